@@ -1,0 +1,16 @@
+/** `md` separates cards; `lg` is the screen margin and the card padding. */
+export const SPACING = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
+
+export const RADII = { field: 12, card: 16, hero: 24, pill: 32 } as const;
+
+export const MIN_TOUCH_SIZE = 48;
+export const MAX_CONTENT_WIDTH = 640;
+export const PRESSED_OPACITY = 0.7;
