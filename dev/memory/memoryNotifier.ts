@@ -1,0 +1,69 @@
+import { asyncNoop, sortBy } from 'es-toolkit';
+
+import type { Clock, LocalNotification, Notifier } from '@/services';
+
+import { createEmitter } from '../observable';
+import type { Switches } from '../switches';
+
+export interface MemoryNotifier extends Notifier {
+  /** In order of delivery time. */
+  listScheduled: () => LocalNotification[];
+  /** The notifications whose delivery time the clock has reached. */
+  listDelivered: () => LocalNotification[];
+  tapNotification: (siteId: string) => void;
+}
+
+export function createMemoryNotifier(
+  scheduledById: Map<string, LocalNotification>,
+  permission: Switches['notifications'],
+  clock: Clock,
+): MemoryNotifier {
+  const delivered: LocalNotification[] = [];
+  const taps = createEmitter<string>();
+
+  function deliverDueNotifications() {
+    for (const notification of scheduledById.values()) {
+      const { id, deliverAt } = notification;
+      if (deliverAt !== null && Date.parse(deliverAt) > clock.getNowMs()) {
+        continue;
+      }
+      scheduledById.delete(id);
+      if (permission.getValue() === 'granted') delivered.push(notification);
+    }
+  }
+
+  function listScheduled() {
+    deliverDueNotifications();
+    return sortBy([...scheduledById.values()], ['deliverAt']);
+  }
+
+  return {
+    scheduleNotification(notification) {
+      deliverDueNotifications();
+      scheduledById.set(notification.id, notification);
+      return Promise.resolve();
+    },
+    cancelNotification(id) {
+      deliverDueNotifications();
+      scheduledById.delete(id);
+      return Promise.resolve();
+    },
+    listScheduledIds: () =>
+      Promise.resolve(listScheduled().map(({ id }) => id)),
+    getPermissionStatus: () => Promise.resolve(permission.getValue()),
+    requestPermission() {
+      if (permission.getValue() === 'undetermined') {
+        permission.setValue('granted');
+      }
+      return Promise.resolve(permission.getValue());
+    },
+    configureChannel: asyncNoop,
+    subscribeToTaps: taps.subscribe,
+    listScheduled,
+    listDelivered() {
+      deliverDueNotifications();
+      return [...delivered];
+    },
+    tapNotification: taps.emit,
+  };
+}

@@ -1,0 +1,79 @@
+import type { CredentialStore, EncryptedStorage } from '@/services';
+
+import type { Switches } from '../switches';
+
+export function createMemoryStorage(
+  values: Map<string, string>,
+  storageSwitch: Switches['storage'],
+): EncryptedStorage {
+  let isOpen = false;
+
+  function getOpenValues() {
+    if (!isOpen) throw new Error('openStorage has not resolved with "ready"');
+    return values;
+  }
+
+  return {
+    openStorage() {
+      const state = storageSwitch.getValue();
+      const result = state === 'full' ? 'ready' : state;
+      isOpen = result === 'ready';
+      return Promise.resolve(result);
+    },
+    eraseStorage() {
+      values.clear();
+      isOpen = false;
+      storageSwitch.setValue('ready');
+      return Promise.resolve();
+    },
+    compactStorage() {
+      getOpenValues();
+    },
+    readValue: key => getOpenValues().get(key),
+    writeValue(key, value) {
+      if (storageSwitch.getValue() === 'full') {
+        throw new Error(`No space left to write key "${key}"`);
+      }
+      getOpenValues().set(key, value);
+    },
+    deleteValue(key) {
+      getOpenValues().delete(key);
+    },
+    listKeys: () => [...getOpenValues().keys()],
+  };
+}
+
+const KEYCHAIN_KEY_PATTERN = /^[\w.-]+$/;
+
+export function createMemoryCredentialStore(
+  secrets: Map<string, string>,
+  storageSwitch: Switches['storage'],
+): CredentialStore {
+  function unlockKeychain() {
+    return storageSwitch.getValue() === 'locked'
+      ? Promise.reject(new Error('The keychain is locked'))
+      : Promise.resolve();
+  }
+
+  return {
+    async readSecret(key) {
+      await unlockKeychain();
+      return secrets.get(key) ?? null;
+    },
+    async writeSecret(key, value) {
+      await unlockKeychain();
+      if (!KEYCHAIN_KEY_PATTERN.test(key)) {
+        throw new Error(`Invalid keychain key "${key}"`);
+      }
+      secrets.set(key, value);
+    },
+    async deleteSecret(key) {
+      await unlockKeychain();
+      secrets.delete(key);
+    },
+    async deleteAllSecrets() {
+      await unlockKeychain();
+      secrets.clear();
+    },
+  };
+}
