@@ -117,7 +117,10 @@ export interface FileService {
 }
 
 export interface PdfPrinter {
-  /** Prints A4 pages into the export directory and resolves with the URI. */
+  /**
+   * Prints A4 pages into the export directory and resolves with the URI. For
+   * equal margins on both platforms, `html` sets `@page { margin: 36pt }`.
+   */
   printToFile(html: string, fileName: string): Promise<string>;
 }
 

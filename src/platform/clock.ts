@@ -1,0 +1,3 @@
+import type { Clock } from '@/services';
+
+export const clock: Clock = { getNowMs: () => Date.now() };
