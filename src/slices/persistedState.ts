@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { liveReadingSchema } from '@/domain/entities/energy';
+import { inverterLinkSchema } from '@/domain/entities/inverterLink';
+import { idSchema } from '@/domain/entities/primitives';
+import { settingsSchema } from '@/domain/entities/settings';
+
+import { sitesStateSchema } from './sites';
+
+/** The slices that redux-persist stores. An absent slice has its initial state. */
+export const persistedStateSchema = z
+  .object({
+    sites: sitesStateSchema,
+    links: z.array(inverterLinkSchema),
+    liveReadings: z.record(idSchema, liveReadingSchema),
+    settings: settingsSchema,
+  })
+  .partial();
+
+export type PersistedState = z.infer<typeof persistedStateSchema>;

@@ -1,0 +1,35 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { combineSlices, createAction } from '@reduxjs/toolkit';
+
+import { linksSlice } from './links';
+import { liveReadingsSlice } from './liveReadings';
+import type { PersistedState } from './persistedState';
+import { runtimeSlice } from './runtime';
+import { settingsSlice } from './settings';
+import { sitesSlice } from './sites';
+
+const slicesReducer = combineSlices(
+  sitesSlice,
+  linksSlice,
+  liveReadingsSlice,
+  settingsSlice,
+  runtimeSlice,
+);
+
+export type RootState = ReturnType<typeof slicesReducer>;
+
+/** Sets the given slices, and resets all others except `runtime`. */
+export const replaceState = createAction<PersistedState>('replaceState');
+
+export function rootReducer(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  if (replaceState.match(action)) {
+    return slicesReducer(
+      { ...action.payload, runtime: state?.runtime },
+      action,
+    );
+  }
+  return slicesReducer(state, action);
+}
