@@ -1,0 +1,3 @@
+export function toRadians(angleDeg: number): number {
+  return (angleDeg * Math.PI) / 180;
+}

@@ -1,0 +1,151 @@
+import { wrapDifferenceDeg } from '@/domain/angles';
+import type { Vector3 } from '@/domain/entities/motion';
+import type {
+  FieldProperties,
+  FieldQuality,
+  ReferenceField,
+} from '@/domain/orientation/referenceField';
+import { rateField } from '@/domain/orientation/referenceField';
+import { calculateBearingDeg, Z_AXIS } from '@/domain/orientation/vectors';
+
+import type { MotionMode } from './attitudeTracker';
+import { createFieldSmoother } from './fieldSmoother';
+import { calculateSmoothingGain } from './lowPass';
+
+/**
+ * Which magnetometer samples correct north:
+ * - `provisional`: all, because none has matched the reference field yet.
+ * - `tracking`: those that match the reference field.
+ * - `averaging`: all, while the caller acquires north.
+ * - `locked`: those that match the acquired field, in direction too.
+ * - `manual`: none.
+ */
+export type NorthMode =
+  'provisional' | 'tracking' | 'averaging' | 'locked' | 'manual';
+
+export interface NorthState {
+  northMode: NorthMode;
+  /** Against the reference field, or against the acquired field once locked. */
+  fieldQuality: FieldQuality;
+  isFieldDisturbed: boolean;
+  /** The smoothed angle from the estimated north to the magnetometer's. */
+  compassErrorDeg: number;
+  /** The expected gyroscope drift since the magnetometer confirmed north. */
+  northDriftDeg: number;
+}
+
+const GATE_SMOOTHING_SECONDS = 0.2;
+const ERROR_SMOOTHING_SECONDS = 0.4;
+const TIME_CONSTANT_SECONDS = { motion: 9, rest: 9, noGyroscope: 0.5 };
+
+/** Detects an east-west disturbance, which changes neither norm nor dip. */
+const MAX_LOCKED_ERROR_DEG = 4;
+
+const DRIFT_DEG_PER_SECOND = { motion: 0.16, rest: 0.025, noGyroscope: 0 };
+
+/** Keeps north as one angle, so that the magnetometer never affects tilt. */
+export function createNorthTracker(referenceField: ReferenceField) {
+  const fieldSmoother = createFieldSmoother(GATE_SMOOTHING_SECONDS);
+  const state: NorthState = {
+    northMode: 'provisional',
+    fieldQuality: 'poor',
+    isFieldDisturbed: true,
+    compassErrorDeg: 0,
+    northDriftDeg: 0,
+  };
+  let expectedField: FieldProperties = referenceField;
+  /** True bearing minus bearing in the level frame. */
+  let offsetDeg = 0;
+  let sampleCount = 0;
+
+  function restartInMode(northMode: NorthMode): void {
+    state.northMode = northMode;
+    state.northDriftDeg = 0;
+    state.compassErrorDeg = 0;
+    sampleCount = 0;
+  }
+
+  function checkField(levelFieldUt: Vector3, intervalSeconds: number): void {
+    fieldSmoother.addSample(levelFieldUt, Z_AXIS, intervalSeconds);
+    state.fieldQuality = rateField(fieldSmoother.properties, expectedField);
+    const isDeflected =
+      state.northMode === 'locked' &&
+      Math.abs(state.compassErrorDeg) > MAX_LOCKED_ERROR_DEG;
+    state.isFieldDisturbed = state.fieldQuality !== 'good' || isDeflected;
+
+    if (state.northMode === 'provisional' && !state.isFieldDisturbed) {
+      restartInMode('tracking');
+    }
+  }
+
+  function shouldFollowField(motionMode: MotionMode): boolean {
+    switch (state.northMode) {
+      case 'provisional':
+      case 'averaging':
+        return true;
+      case 'tracking':
+      case 'locked':
+        return !state.isFieldDisturbed || motionMode === 'noGyroscope';
+      case 'manual':
+        return false;
+    }
+  }
+
+  /** `levelFieldUt` is null for a sample without a usable field. */
+  function updateNorth(
+    levelFieldUt: Vector3 | null,
+    intervalSeconds: number,
+    motionMode: MotionMode,
+  ): void {
+    state.northDriftDeg += DRIFT_DEG_PER_SECOND[motionMode] * intervalSeconds;
+    if (levelFieldUt === null) {
+      state.fieldQuality = 'poor';
+      state.isFieldDisturbed = true;
+      return;
+    }
+
+    checkField(levelFieldUt, intervalSeconds);
+    const errorDeg = wrapDifferenceDeg(
+      referenceField.declinationDeg - calculateTrueBearingDeg(levelFieldUt),
+    );
+    if (sampleCount > 0) {
+      const gain = 1 - Math.exp(-intervalSeconds / ERROR_SMOOTHING_SECONDS);
+      state.compassErrorDeg += gain * (errorDeg - state.compassErrorDeg);
+    }
+
+    if (shouldFollowField(motionMode)) {
+      sampleCount += 1;
+      const gain = calculateSmoothingGain(
+        sampleCount,
+        intervalSeconds,
+        TIME_CONSTANT_SECONDS[motionMode],
+      );
+      offsetDeg += gain * errorDeg;
+      state.northDriftDeg *= 1 - gain;
+    }
+  }
+
+  /** The result is not wrapped. */
+  function calculateTrueBearingDeg(levelVector: Vector3): number {
+    return calculateBearingDeg(levelVector) + offsetDeg;
+  }
+
+  function lockNorth(): void {
+    state.northMode = 'locked';
+    expectedField = { ...fieldSmoother.properties };
+  }
+
+  function setTrueBearing(levelVector: Vector3, bearingDeg: number): void {
+    restartInMode('manual');
+    offsetDeg = bearingDeg - calculateBearingDeg(levelVector);
+  }
+
+  return {
+    state,
+    updateNorth,
+    calculateTrueBearingDeg,
+    startAveraging: () => restartInMode('averaging'),
+    lockNorth,
+    setTrueBearing,
+  };
+}
