@@ -1,0 +1,13 @@
+import type { BrandDefinition } from '@/api/InverterProvider';
+
+import { createSolisProvider } from './createSolisProvider';
+
+export const solisBrand = {
+  displayName: 'Solis',
+  portalUrl: 'https://www.soliscloud.com',
+  credentialFields: [
+    { name: 'keyId', type: 'text' },
+    { name: 'keySecret', type: 'secret' },
+  ],
+  createProvider: createSolisProvider,
+} as const satisfies BrandDefinition;
