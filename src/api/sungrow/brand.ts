@@ -1,0 +1,18 @@
+import type { BrandDefinition } from '@/api/InverterProvider';
+
+import { REGIONS } from './credentials';
+import { createSungrowProvider } from './provider';
+
+export const sungrowBrand = {
+  displayName: 'Sungrow',
+  portalUrl: 'https://developer-api.isolarcloud.com',
+  credentialFields: [
+    { name: 'region', type: 'choice', options: REGIONS },
+    { name: 'appKey', type: 'text' },
+    { name: 'secretKey', type: 'secret' },
+    { name: 'account', type: 'text' },
+    { name: 'password', type: 'secret' },
+    { name: 'rsaPublicKey', type: 'text', isOptional: true },
+  ],
+  createProvider: createSungrowProvider,
+} as const satisfies BrandDefinition;

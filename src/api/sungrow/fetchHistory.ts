@@ -1,0 +1,80 @@
+import { DateTime } from 'luxon';
+
+import type { HistoryRequest } from '@/api/InverterProvider';
+import type { Reading } from '@/domain/entities/energy';
+import { READING_INTERVAL_MS } from '@/domain/entities/energy';
+import type { DateRange } from '@/domain/entities/primitives';
+
+import { isParameterRejected } from './envelope';
+import type { MinuteRow } from './historyResponses';
+import { parseMinuteHistory } from './historyResponses';
+import type { PlantContext } from './plantContext';
+import { convertToReadings } from './readings';
+import { createMinuteHistoryRequest } from './requests';
+
+/** The documented limit. Some applications appear to have a lower one. */
+const MAX_WINDOW_MINUTES = 180;
+
+/** Halving again would move the window bounds off the 5-minute grid. */
+const MIN_WINDOW_MINUTES = 45;
+
+/** Sungrow measures a span between wall-clock times, without daylight saving. */
+function convertToWallClock(timeMs: number, zone: string): DateTime {
+  return DateTime.fromMillis(timeMs, { zone }).setZone('utc', {
+    keepLocalTime: true,
+  });
+}
+
+/** Adjacent windows share their bound, so the result has duplicate rows. */
+async function fetchMinuteRows(
+  context: PlantContext,
+  startMs: number,
+  endMs: number,
+): Promise<MinuteRow[]> {
+  const { timeZone } = context.profile;
+  const end = convertToWallClock(endMs, timeZone);
+  const rows: MinuteRow[] = [];
+  let windowStart = convertToWallClock(startMs, timeZone);
+  let windowMinutes = MAX_WINDOW_MINUTES;
+
+  while (windowStart < end) {
+    const windowEnd = DateTime.min(
+      windowStart.plus({ minutes: windowMinutes }),
+      end,
+    );
+    const envelope = await context.callEndpoint(
+      createMinuteHistoryRequest(context.plantGroup, windowStart, windowEnd),
+    );
+    if (isParameterRejected(envelope) && windowMinutes > MIN_WINDOW_MINUTES) {
+      windowMinutes /= 2;
+    } else {
+      rows.push(...parseMinuteHistory(envelope, timeZone));
+      windowStart = windowEnd;
+    }
+  }
+  return rows;
+}
+
+export async function fetchHistory(
+  context: PlantContext,
+  { timeZone: zone, hasMeter }: HistoryRequest,
+  { from, to }: DateRange,
+): Promise<Reading[]> {
+  const startMs = DateTime.fromISO(from, { zone }).toMillis();
+  const endMs = DateTime.fromISO(to, { zone })
+    .plus({ days: 1 })
+    .startOf('day')
+    .toMillis();
+  const nowMs = context.now.toMillis();
+  const latestRowMs = nowMs - (nowMs % READING_INTERVAL_MS);
+
+  const rows = await fetchMinuteRows(
+    context,
+    startMs,
+    Math.min(endMs, latestRowMs),
+  );
+  return convertToReadings(rows, hasMeter).filter(({ ts }) => {
+    const timeMs = Date.parse(ts);
+    return timeMs >= startMs && timeMs < endMs;
+  });
+}
