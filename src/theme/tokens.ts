@@ -14,3 +14,4 @@ export const RADII = { field: 12, card: 16, hero: 24, pill: 32 } as const;
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 640;
 export const PRESSED_OPACITY = 0.7;
+export const DISABLED_OPACITY = 0.4;

@@ -72,6 +72,16 @@ export function createNumberFormatters(
     return formatRounded(value, [0, maxDigitCount]);
   }
 
+  /** Returns editable text for a number field, which accepts no grouping. */
+  function formatNumberInput(value: number): string {
+    return formatRounded(value, [0, 10], { useGrouping: false });
+  }
+
+  /** Returns editable text for a cost field. */
+  function formatCostInput(amount: number): string {
+    return formatNumber(amount, Number.isInteger(amount) ? 0 : 2);
+  }
+
   /** Uses SI prefixes, because Hermes on iOS has no compact notation. */
   function formatAxisNumber(value: number): string {
     if (!Number.isFinite(value)) return MISSING_VALUE;
@@ -154,6 +164,8 @@ export function createNumberFormatters(
     convertEnergy,
     formatNumber,
     formatDecimal,
+    formatNumberInput,
+    formatCostInput,
     formatAxisNumber,
     formatPercent,
     formatPercentParts,

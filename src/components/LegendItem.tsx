@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { TABULAR_FIGURES } from '@/theme/typography';
+
+import { AppText } from './AppText';
+import { Swatch } from './Swatch';
+import { useFigureLabel } from './useFigureLabel';
+
+interface LegendItemProps {
+  color: ColorName;
+  label: string;
+  /** Formatted text with its unit, shown at the end of the row. */
+  value?: string;
+}
+
+export function LegendItem({ color, label, value }: LegendItemProps) {
+  const figureLabel = useFigureLabel([label, value]);
+
+  return (
+    <View accessible role="group" aria-label={figureLabel} style={styles.row}>
+      <Swatch color={color} />
+      <AppText variant="caption" style={styles.label}>
+        {label}
+      </AppText>
+      {value !== undefined && (
+        <AppText variant="captionStrong" style={TABULAR_FIGURES}>
+          {value}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface RadioRowProps {
+  label: string;
+  description?: string;
+  checked: boolean;
+  onPress: () => void;
+}
+
+export function RadioRow({
+  label,
+  description,
+  checked,
+  onPress,
+}: RadioRowProps) {
+  return (
+    <AppPressable
+      role="radio"
+      label={label}
+      accessibilityHint={description}
+      aria-checked={checked}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon
+        name={checked ? 'radiobox-marked' : 'radiobox-blank'}
+        color={checked ? 'primary' : 'outline'}
+      />
+      <View style={styles.text}>
+        <AppText variant={checked ? 'bodyStrong' : 'body'}>{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption">{description}</AppText>
+        )}
+      </View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+});

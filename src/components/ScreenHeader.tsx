@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** The header does not scroll, so its text must leave room for the content. */
+const MAX_FONT_SCALE = 1.5;
+
+export interface HeaderContentProps {
+  title: string;
+  subtitle?: string;
+  /** Turns the title into a button with a chevron. `label` should include the title. */
+  titleAction?: { label: string; onPress: () => void };
+  /** Icon buttons, a badge or a caption at the end of the header. */
+  actions?: ReactNode;
+}
+
+interface ScreenHeaderProps extends HeaderContentProps {
+  backButton?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  titleAction,
+  actions,
+  backButton,
+}: ScreenHeaderProps) {
+  const heading = (
+    <>
+      <View style={styles.row}>
+        <AppText
+          role="heading"
+          variant={backButton ? 'title' : 'screenTitle'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {titleAction && <Icon name="chevron-down" />}
+      </View>
+      {subtitle !== undefined && (
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {subtitle}
+        </AppText>
+      )}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, styles.header, !backButton && styles.titleInset]}>
+      {backButton}
+      {titleAction ? (
+        <AppPressable
+          {...titleAction}
+          accessibilityValue={{ text: subtitle }}
+          style={styles.heading}
+        >
+          {heading}
+        </AppPressable>
+      ) : (
+        <View style={styles.heading}>{heading}</View>
+      )}
+      <View style={[styles.row, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  header: { padding: SPACING.sm, paddingRight: SPACING.lg },
+  titleInset: { paddingLeft: SPACING.lg + SPACING.xs },
+  heading: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  title: { flexShrink: 1 },
+  actions: { maxWidth: '50%' },
+});

@@ -1,0 +1,166 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import type { ButtonAction } from '@/components/PillButton';
+import { PillButton } from '@/components/PillButton';
+import { RADII, SPACING } from '@/theme/tokens';
+import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
+
+// The Modal itself is not animated: while one animates out, iOS cannot present
+// the next dialog or a share sheet.
+const ENTERING_ANIMATION = FadeIn.duration(150);
+
+export interface DialogProps {
+  visible: boolean;
+  title: string;
+  /** Called by the dismiss button, the backdrop and Android's back button. */
+  onDismiss: () => void;
+}
+
+interface AppDialogProps extends DialogProps {
+  /** The main button, after the dismiss button. */
+  action?: ButtonAction & { destructive?: boolean };
+  /** Defaults to "Cancel" with an `action`, otherwise to "Close". */
+  dismissLabel?: string;
+  /** Pass false for a form: a tap outside then only closes the keyboard. */
+  dismissOnBackdrop?: boolean;
+  /** Pass false when a child scrolls, such as a FlashList. */
+  scrollable?: boolean;
+  children: ReactNode;
+}
+
+/** Its children are mounted only while it is visible, so their state resets. */
+export function AppDialog({
+  visible,
+  title,
+  onDismiss,
+  action,
+  dismissLabel,
+  dismissOnBackdrop = true,
+  scrollable = true,
+  children,
+}: AppDialogProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const backdrop = useBackgroundStyle('backdrop');
+  const surface = useBackgroundStyle('surface');
+  if (!visible) return null;
+
+  const dialogInsets = {
+    marginTop: insets.top + SPACING.lg,
+    marginBottom: insets.bottom + SPACING.lg,
+  };
+  const content = (
+    <View style={styles.content}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <Animated.View
+        entering={ENTERING_ANIMATION}
+        style={[styles.fill, backdrop]}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => {
+              if (dismissOnBackdrop) onDismiss();
+              else Keyboard.dismiss();
+            }}
+            style={StyleSheet.absoluteFill}
+          />
+          <View
+            testID="dialog"
+            onAccessibilityEscape={onDismiss}
+            style={[styles.dialog, surface, dialogInsets]}
+          >
+            {scrollable ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+              >
+                {content}
+              </ScrollView>
+            ) : (
+              content
+            )}
+            <View style={styles.buttons}>
+              <PillButton
+                variant="tonal"
+                size="small"
+                label={
+                  dismissLabel ?? t(action ? 'common.cancel' : 'common.close')
+                }
+                onPress={onDismiss}
+                style={styles.button}
+              />
+              {action && (
+                <PillButton
+                  {...action}
+                  variant={action.destructive ? 'danger' : 'primary'}
+                  size="small"
+                  style={styles.button}
+                />
+              )}
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </Animated.View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    overflow: 'hidden',
+    borderRadius: RADII.hero,
+  },
+  content: {
+    flexShrink: 1,
+    gap: SPACING.md,
+    padding: SPACING.xl,
+    paddingBottom: SPACING.sm,
+  },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+    paddingTop: SPACING.md,
+  },
+  button: { flexGrow: 1 },
+});

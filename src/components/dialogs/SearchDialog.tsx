@@ -1,0 +1,113 @@
+import { FlashList } from '@shopify/flash-list';
+import { partition } from 'es-toolkit';
+import Fuse from 'fuse.js';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { OutlinedInput } from '@/components/forms/OutlinedInput';
+import { RadioRow } from '@/components/RadioRow';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { SPACING } from '@/theme/tokens';
+
+import { AppDialog } from './AppDialog';
+import type { ChoiceDialogProps } from './ChoiceDialog';
+
+const SEARCH_OPTIONS = {
+  keys: ['label', 'description'],
+  threshold: 0.3,
+  ignoreLocation: true,
+  ignoreDiacritics: true,
+};
+
+type SearchListProps<Value> = Pick<
+  ChoiceDialogProps<Value>,
+  'options' | 'value' | 'onSelect'
+>;
+
+function SearchList<Value extends string>({
+  options,
+  value,
+  onSelect,
+}: SearchListProps<Value>) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const searchIndex = useMemo(
+    () => new Fuse(options, SEARCH_OPTIONS),
+    [options],
+  );
+  const pattern = query.trim();
+  const matches =
+    pattern === ''
+      ? partition(options, option => option.value === value).flat()
+      : searchIndex.search(pattern).map(result => result.item);
+  useAnnouncement(matches.length === 0 ? t('common.noMatches') : null);
+
+  return (
+    <>
+      <OutlinedInput
+        label={t('common.search')}
+        value={query}
+        onChangeText={setQuery}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      <View role="radiogroup" style={styles.list}>
+        <FlashList
+          // Each search starts at the top of its results.
+          key={pattern}
+          data={matches}
+          keyExtractor={option => option.value}
+          keyboardShouldPersistTaps="handled"
+          renderItem={({ item }) => (
+            <RadioRow
+              label={item.label}
+              description={item.description}
+              checked={item.value === value}
+              onPress={() => {
+                onSelect(item.value);
+              }}
+            />
+          )}
+          ListEmptyComponent={
+            <AppText
+              color="onSurfaceVariant"
+              align="center"
+              style={styles.emptyText}
+            >
+              {t('common.noMatches')}
+            </AppText>
+          }
+        />
+      </View>
+    </>
+  );
+}
+
+/** A `ChoiceDialog` for long lists. It lists the current value first. */
+export function SearchDialog<Value extends string>({
+  options,
+  value,
+  onSelect,
+  ...dialog
+}: ChoiceDialogProps<Value>) {
+  return (
+    <AppDialog {...dialog} scrollable={false}>
+      <SearchList
+        options={options}
+        value={value}
+        onSelect={selectedValue => {
+          dialog.onDismiss();
+          onSelect(selectedValue);
+        }}
+      />
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexShrink: 1, height: 380 },
+  emptyText: { paddingVertical: SPACING.xl },
+});

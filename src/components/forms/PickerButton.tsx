@@ -1,0 +1,55 @@
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { AppPressable } from '@/components/AppPressable';
+import { AppText } from '@/components/AppText';
+import type { IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
+import { SPACING } from '@/theme/tokens';
+
+import type { FieldTextProps } from './FieldFrame';
+import { FieldFrame } from './FieldFrame';
+
+interface PickerButtonProps extends FieldTextProps {
+  value: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+/** Looks like a field, shows the current value and opens a picker. */
+export function PickerButton({
+  value,
+  icon = 'chevron-down',
+  onPress,
+  ...frame
+}: PickerButtonProps) {
+  return (
+    <FieldFrame {...frame}>
+      <AppPressable
+        label={frame.label}
+        accessibilityValue={{ text: value }}
+        accessibilityHint={frame.error}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
+        style={styles.button}
+      >
+        <AppText style={styles.value}>{value}</AppText>
+        <Icon name={icon} size={22} color="onSurfaceVariant" />
+      </AppPressable>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    paddingLeft: SPACING.lg,
+  },
+  value: { flex: 1, fontSize: 16 },
+});

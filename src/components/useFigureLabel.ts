@@ -1,0 +1,13 @@
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+
+import { MISSING_VALUE } from '@/translations/numberFormatters';
+
+/** Joins the parts of a figure into one phrase for screen readers. */
+export function useFigureLabel(parts: (string | undefined)[]): string {
+  const { t } = useTranslation();
+
+  return compact(parts)
+    .map(part => (part === MISSING_VALUE ? t('common.notAvailable') : part))
+    .join(', ');
+}
