@@ -31,7 +31,6 @@ export const SWITCH_OPTIONS: {
   [Name in SwitchName]: readonly SwitchValues[Name][];
 } = OPTIONS;
 
-export const CLOUD_SWITCH_NAMES: SwitchName[] = ['inverter', 'prices'];
 export const SWITCH_NAMES = Object.keys(OPTIONS) as SwitchName[];
 
 export function createSwitches(): Switches {

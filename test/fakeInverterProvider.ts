@@ -1,5 +1,3 @@
-import { DateTime } from 'luxon';
-
 import type { InverterProvider, Plant } from '@/api/InverterProvider';
 import type { ProviderErrorKind } from '@/api/ProviderError';
 import { ProviderError } from '@/api/ProviderError';
@@ -8,6 +6,8 @@ import type {
   LiveReading,
   Reading,
 } from '@/domain/entities/energy';
+import { isDateInRange } from '@/domain/time/isoDate';
+import { getLocalDate } from '@/domain/time/localTime';
 
 import { buildInverterLink, buildLiveReading } from './builders';
 
@@ -42,16 +42,15 @@ export function createFakeInverterProvider() {
     fetchCurrent: () => sendResponse(data.liveReading),
     fetchHistory: ({ timeZone }, from, to) =>
       sendResponse(
-        data.readings.filter(({ ts }) => {
-          const date = DateTime.fromISO(ts, { zone: timeZone }).toFormat(
-            'yyyy-MM-dd',
-          );
-          return date >= from && date <= to;
-        }),
+        data.readings.filter(({ ts }) =>
+          isDateInRange(getLocalDate(Date.parse(ts), timeZone), { from, to }),
+        ),
       ),
     fetchDailyTotals: (_request, from, to) =>
       sendResponse(
-        data.dailyTotals.filter(({ date }) => date >= from && date <= to),
+        data.dailyTotals.filter(({ date }) =>
+          isDateInRange(date, { from, to }),
+        ),
       ),
   };
 

@@ -1,0 +1,112 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { groupBy } from 'es-toolkit';
+
+import type {
+  DailyTotal,
+  LiveReading,
+  Reading,
+} from '@/domain/entities/energy';
+import type { InverterLink } from '@/domain/entities/inverterLink';
+import type { PricePoint } from '@/domain/entities/pricePoint';
+import type { Settings } from '@/domain/entities/settings';
+import type { Site } from '@/domain/entities/site';
+import { getLocalDate } from '@/domain/time/localTime';
+import type { Services } from '@/services';
+import { setLink } from '@/slices/links';
+import { setLiveReading } from '@/slices/liveReadings';
+import { updateSettings } from '@/slices/settings';
+import { addSite, setActiveSite } from '@/slices/sites';
+import type { AppThunk } from '@/store';
+import { createStore } from '@/store';
+import { startApp } from '@/workflows/startApp';
+import { flushState } from '@/workflows/storage/flushState';
+
+import { TEST_LOGINS } from '../dev/testLogins';
+import type { TestServices } from './createTestServices';
+import { createTestServices } from './createTestServices';
+
+/** The first site is the active one, and owns the live reading and the series. */
+interface Seed {
+  sites?: Site[];
+  links?: InverterLink[];
+  liveReading?: LiveReading;
+  readings?: Reading[];
+  dailyTotals?: DailyTotal[];
+  prices?: PricePoint[];
+  settings?: Partial<Settings>;
+  /** Dispatched last, to seed any other slice. */
+  actions?: UnknownAction[];
+}
+
+export interface TestStoreOptions extends Seed {
+  /** Pass the services of an earlier store to simulate a restart. */
+  services?: TestServices;
+  /** For example a real client that calls a loopback server. */
+  serviceOverrides?: Partial<Services>;
+}
+
+function seedActiveSite(
+  site: Site,
+  { liveReading, readings = [], dailyTotals = [] }: Seed,
+): AppThunk {
+  return (dispatch, _getState, { database }) => {
+    dispatch(setActiveSite(site.id));
+    if (liveReading)
+      dispatch(setLiveReading({ siteId: site.id, reading: liveReading }));
+
+    database.upsertDailyTotals(site.id, dailyTotals);
+    const readingsByDate = groupBy(readings, ({ ts }) =>
+      getLocalDate(Date.parse(ts), site.timeZone),
+    );
+    for (const [date, dayReadings] of Object.entries(readingsByDate)) {
+      database.upsertReadings(site.id, date, dayReadings);
+    }
+  };
+}
+
+function seedStore(seed: Seed): AppThunk<Promise<void>> {
+  const { sites = [], links = [], prices = [], settings, actions = [] } = seed;
+
+  return async (dispatch, _getState, { credentialStore, database }) => {
+    for (const site of sites) dispatch(addSite(site));
+    for (const link of links) {
+      await credentialStore.writeSecret(
+        link.credentialRef,
+        JSON.stringify(TEST_LOGINS[link.brand]),
+      );
+      dispatch(setLink(link));
+    }
+    if (sites[0]) dispatch(seedActiveSite(sites[0], seed));
+    for (const [zone, points] of Object.entries(
+      groupBy(prices, point => point.zone),
+    )) {
+      database.upsertPrices(zone, points);
+    }
+    if (settings) dispatch(updateSettings(settings));
+    for (const action of actions) dispatch(action);
+    await dispatch(flushState());
+  };
+}
+
+/** Returns a started store. The seed is skipped when the storage does not open. */
+export async function createTestStore({
+  services = createTestServices(),
+  serviceOverrides,
+  ...seed
+}: TestStoreOptions = {}) {
+  const { store, dependencies } = createStore({
+    ...services,
+    ...serviceOverrides,
+  });
+
+  // The inverter reports the seeded values, so a sync does not replace them.
+  const { liveReading, readings, dailyTotals } = seed;
+  if (liveReading) services.inverter.setData({ liveReading });
+  if (readings) services.inverter.setData({ readings });
+  if (dailyTotals) services.inverter.setData({ dailyTotals });
+
+  const status = await store.dispatch(startApp());
+  if (status === 'ready') await store.dispatch(seedStore(seed));
+
+  return { store, dependencies, services, database: dependencies.database };
+}
