@@ -1,16 +1,16 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import {
+  CLEARNESS_FORMAT,
+  TEMPERATURE_FORMAT,
+} from '@/domain/forecast/climateTableFormat';
 import type { Grid } from '@/domain/forecast/grid';
 
 import { calibrateClearness } from './calibrateClearness';
 import { convertToClearness, interpolateClimatology } from './climatology';
 import { encodeTable } from './encodeTable';
 import { readCalibrationCities, readClimatology } from './inputFiles';
-import {
-  CLEARNESS_FORMAT,
-  TEMPERATURE_FORMAT,
-} from '@/domain/forecast/climateTableFormat';
 
 const OUTPUT_PATH = 'src/domain/forecast/climateTable.json';
 const IRRADIATION_INPUT_GRID: Grid = {

@@ -4,6 +4,9 @@ import { createClimateLookup } from './climate';
 import { findBestOrientation } from './findBestOrientation';
 import { calculateYearKwhPerKwp, synthesizeYearWeather } from './typicalYear';
 
+/** The search evaluates up to 14 years; coarse steps keep it within a frame. */
+const SEARCH_SAMPLE_COUNT = 16;
+
 export interface OrientationYield {
   bestOrientation: PanelOrientation;
   /** Yield of a 365-day year. */
@@ -16,13 +19,15 @@ export interface OrientationYield {
 export function createOrientationYield(
   coordinates: Coordinates,
 ): OrientationYield {
-  const yearWeather = synthesizeYearWeather(
-    coordinates.lat,
-    createClimateLookup(coordinates),
-  );
+  const { lat } = coordinates;
+  const getClimate = createClimateLookup(coordinates);
+  const yearWeather = synthesizeYearWeather(lat, getClimate);
   const getYearKwhPerKwp = (orientation: PanelOrientation) =>
     calculateYearKwhPerKwp(yearWeather, orientation);
-  const bestOrientation = findBestOrientation(coordinates.lat, yearWeather);
+  const bestOrientation = findBestOrientation(
+    lat,
+    synthesizeYearWeather(lat, getClimate, SEARCH_SAMPLE_COUNT),
+  );
   const bestKwhPerKwp = getYearKwhPerKwp(bestOrientation);
 
   return {

@@ -32,7 +32,7 @@ import {
 import { getTypicalMonth } from './typicalYear';
 
 /** Day weights are normalized per month, which cancels the integration error. */
-const DAY_WEIGHT_SAMPLE_COUNT = 8;
+const DAY_WEIGHT_SAMPLE_COUNT = 6;
 
 /** Expected production in a typical year. Dates are in the site's time zone. */
 export interface SiteForecast {

@@ -48,9 +48,10 @@ export function getTypicalMonth(monthNumber: number): TypicalMonth {
 export function synthesizeYearWeather(
   lat: number,
   getClimate: ClimateLookup,
+  sampleCount?: number,
 ): MonthWeather[] {
   return TYPICAL_MONTHS.map(({ meanDayOfYear, dayCount }) => ({
-    meanDay: synthesizeDayWeather(lat, getClimate(meanDayOfYear)),
+    meanDay: synthesizeDayWeather(lat, getClimate(meanDayOfYear), sampleCount),
     dayCount,
   }));
 }
