@@ -1,9 +1,9 @@
+import type { BackgroundTaskOptions } from 'expo-background-task';
 import {
   BackgroundTaskResult,
   registerTaskAsync,
   unregisterTaskAsync,
 } from 'expo-background-task';
-import type { BackgroundTaskOptions } from 'expo-background-task';
 import { defineTask, getTaskOptionsAsync } from 'expo-task-manager';
 import PQueue from 'p-queue';
 

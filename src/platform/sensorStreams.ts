@@ -8,11 +8,12 @@ import {
 } from 'expo-sensors';
 import { Platform } from 'react-native';
 
+import { toRadians } from '@/domain/angles';
 import type { Vector3 } from '@/domain/entities/motion';
+import { GRAVITY_MPS2 } from '@/domain/orientation/vectors';
 import type { Unsubscribe } from '@/services';
 
-const STANDARD_GRAVITY_MPS2 = 9.80665;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+const RADIANS_PER_DEGREE = toRadians(1);
 const IOS_INTERVAL_MS = 20;
 /** Android forwards the first event after the interval, so 15 ms gives 50 Hz. */
 const ANDROID_INTERVAL_MS = 15;
@@ -63,7 +64,7 @@ function createStream<Measurement>(
 const iosStreams = {
   // Core Motion reports z = -1 g while the phone lies face up.
   acceleration: createStream(Accelerometer, IOS_INTERVAL_MS, measurement =>
-    convertAxes(measurement, -STANDARD_GRAVITY_MPS2),
+    convertAxes(measurement, -GRAVITY_MPS2),
   ),
   // Gyroscope is not bias-compensated on iOS; DeviceMotion is. Its axis order
   // is the reverse of what the type comments of expo-sensors state.
@@ -91,7 +92,7 @@ const iosStreams = {
 
 const androidStreams = {
   acceleration: createStream(Accelerometer, ANDROID_INTERVAL_MS, measurement =>
-    convertAxes(measurement, STANDARD_GRAVITY_MPS2),
+    convertAxes(measurement, GRAVITY_MPS2),
   ),
   rotationRate: createStream(Gyroscope, ANDROID_INTERVAL_MS, convertAxes),
   magneticField: createStream(Magnetometer, ANDROID_INTERVAL_MS, convertAxes),
