@@ -3,6 +3,8 @@ import type { FallbackProps } from 'react-error-boundary';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
+import { logError } from '@/log';
+
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
@@ -23,6 +25,13 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
 
 export function AppErrorBoundary({ children }: { children: ReactNode }) {
   return (
-    <ErrorBoundary FallbackComponent={ErrorFallback}>{children}</ErrorBoundary>
+    <ErrorBoundary
+      FallbackComponent={ErrorFallback}
+      onError={error => {
+        logError('Rendering failed', error);
+      }}
+    >
+      {children}
+    </ErrorBoundary>
   );
 }

@@ -11,7 +11,7 @@ export function AppMark({ size = 36 }: { size?: number }) {
         <Rect width={100} height={100} rx={26} fill={SKY_COLORS.navy} />
         <Circle cx={36} cy={35} r={16} fill={SKY_COLORS.sun} />
         <Path
-          d="M70 62l5 17"
+          d="M69 64l4 13.5"
           stroke={SKY_COLORS.panel}
           strokeWidth={7}
           strokeLinecap="round"

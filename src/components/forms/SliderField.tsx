@@ -45,8 +45,12 @@ export function SliderField({
       <Slider
         accessible
         role="slider"
-        aria-label={label}
-        aria-valuetext={joinQuantity(quantity)}
+        // The native slider is no View, so it does not translate aria-* props.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: joinQuantity(quantity) }}
+        aria-valuemin={range.min}
+        aria-valuemax={range.max}
+        aria-valuenow={value}
         tapToSeek
         value={value}
         minimumValue={range.min}
