@@ -105,7 +105,8 @@ module.exports = defineConfig(
       ],
       '@typescript-eslint/no-require-imports': [
         'error',
-        { allow: ['\\.(png|ttf)$'] },
+        // Assets, and the one of its two entries that dev/index.ts evaluates.
+        { allow: ['\\.(png|ttf)$', 'Entry$'] },
       ],
       '@typescript-eslint/no-unused-vars': [
         'error',

@@ -1,16 +1,15 @@
 const path = require('node:path');
 
-const androidPreset = require('jest-expo/android/jest-preset');
-const iosPreset = require('jest-expo/ios/jest-preset');
-
 /** Name prefixes of packages that ship ES modules, Flow or TypeScript. */
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@expo',
   '@noble',
+  '@peculiar',
   '@react-native',
   '@react-navigation',
   '@scure',
   '@shopify',
+  'asn1js',
   'color',
   'd3-',
   'expo',
@@ -18,6 +17,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'immer',
   'internmap',
   'is-any-array',
+  'micro-',
   'ml-array-',
   'nanoid',
   'p-queue',
@@ -65,25 +65,32 @@ function createNodeProject(options) {
 
 /** Returns a Jest project on the jest-expo preset of `platform`. */
 function createNativeProject(platform, options) {
-  const preset = platform === 'ios' ? iosPreset : androidPreset;
+  const babelTransform = [
+    'babel-jest',
+    {
+      configFile: require.resolve('./babel.config'),
+      caller: { name: 'metro', bundler: 'jest', platform },
+    },
+  ];
   return {
     ...baseProject,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/test/setup/skiaEnvironment.js',
-    resolver: 'react-native-reanimated/jest/resolver.js',
+    resolver: '<rootDir>/test/setup/resolver.js',
     moduleNameMapper: {
       ...baseProject.moduleNameMapper,
       // Jest has no XMLHttpRequest; the Node build reaches loopback servers.
       '^axios$': require.resolve('axios'),
     },
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     setupFiles: [
       '@shopify/flash-list/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',
       'react-native-gesture-handler/jestSetup.js',
       '<rootDir>/test/setup/nativeModules.js',
     ],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/testingLibrary.js'],
     ...options,
   };
 }
