@@ -29,11 +29,17 @@ export function createStateStorage(
   storage: KeyValueStorage,
   onWriteResult: (isSaved: boolean) => void,
 ) {
+  async function writeState(state: PersistedState): Promise<void> {
+    writePersistedState(storage, state);
+  }
+
   return {
     getItem: async () => readPersistedState(storage),
     async setItem(_key: string, state: PersistedState) {
       try {
-        writePersistedState(storage, state);
+        // A flush calls this inside a reducer, where `onWriteResult` must not
+        // dispatch. Awaiting the write defers the result.
+        await writeState(state);
         onWriteResult(true);
       } catch (error) {
         logError('Writing the persisted state failed', error);

@@ -1,0 +1,10 @@
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSites } from '@/slices/sites';
+import { WelcomeScreen } from '@/views/welcome/WelcomeScreen';
+
+import { TabNavigator } from './TabNavigator';
+
+export function HomeScreen() {
+  const hasSites = useAppSelector(state => selectSites(state).length > 0);
+  return hasSites ? <TabNavigator /> : <WelcomeScreen />;
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { DashboardScreen } from '@/views/dashboard/DashboardScreen';
+import { MoreScreen } from '@/views/more/MoreScreen';
+
+import { ActiveSiteGate } from './ActiveSiteGate';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => (
+        <ActiveSiteGate>{children}</ActiveSiteGate>
+      )}
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

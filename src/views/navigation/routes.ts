@@ -1,0 +1,44 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Coordinates } from '@/domain/entities/site';
+
+export type TabRoutes = {
+  Dashboard: undefined;
+  More: undefined;
+};
+
+export type StackRoutes = {
+  /** The tabs, or Welcome while no site exists. */
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  /** Adds a site, or edits the one with `siteId`. */
+  SiteSetup:
+    | {
+        siteId?: string;
+        /** Set by the Orientation screen when it returns to the form. */
+        measured?: { tiltDeg: number; azimuthDeg: number | null };
+      }
+    | undefined;
+  InverterLink: { siteId: string };
+  Tariff: { siteId: string };
+  /** With `coordinates`, it measures for the SiteSetup form below it. */
+  Orientation: { siteId: string } | { coordinates: Coordinates };
+};
+
+export type StackProps<Route extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Route>;
+
+export type TabProps<Route extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Route>,
+  StackProps<'Home'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
