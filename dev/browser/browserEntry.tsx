@@ -36,10 +36,12 @@ async function installRequestedFixture(services: DeviceServices) {
   const name = readChoiceParameter('fixture', FIXTURE_NAMES);
   if (name === null) return;
 
+  // These two conditions also determine which data the fixture has.
+  const switches = createSwitches();
   const inverterCondition = readParameter('inverter');
-  await installFixture(name, services, {
-    isStale: inverterCondition === 'stale',
-  });
+  if (inverterCondition === 'stale') switches.inverter.setValue('stale');
+  bindSwitchToParameter(switches, 'prices');
+  await installFixture(name, services, switches);
 
   // Otherwise the app would complete the backfill before its first frame.
   if (name === 'backfilling')
