@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 
 import { READING_INTERVAL_MS } from '@/domain/entities/energy';
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '@/domain/time/durations';
+import type { TimeSpan } from '@/domain/time/localTime';
 
 /** A counter below this share of its peak has been reset, not corrected. */
 const RESET_SHARE = 0.5;
@@ -18,9 +18,7 @@ export interface CounterSample {
   counterWh: number;
 }
 
-interface CounterIncrease {
-  startMs: number;
-  endMs: number;
+interface CounterIncrease extends TimeSpan {
   energyWh: number;
 }
 

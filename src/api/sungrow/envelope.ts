@@ -3,10 +3,9 @@ import { z } from 'zod';
 import { parseWithSchema, sanitizeProviderMessage } from '@/api/parseResponse';
 import type { ProviderErrorKind } from '@/api/ProviderError';
 import { PROVIDER_ERROR_KINDS, ProviderError } from '@/api/ProviderError';
+import { HOUR_MS } from '@/domain/time/durations';
 
 import { codeSchema } from './values';
-
-const HOUR_MS = 3_600_000;
 
 const SUCCESS_CODE = '1';
 const INVALID_PARAMETER_CODE = '010';

@@ -1,8 +1,9 @@
 import type { LiveReading } from '@/domain/entities/energy';
+import { addDays } from '@/domain/time/isoDate';
+import { getLocalDate } from '@/domain/time/localTime';
 
 import { parseDayHistory } from './historyResponses';
 import type { PlantContext } from './plantContext';
-import { formatDate } from './plantTime';
 import type { PointValues } from './points';
 import { DEVICE_TYPES, readQuantity } from './points';
 import { readBatterySocPct } from './powerFlows';
@@ -38,10 +39,11 @@ async function fetchHasMeter(context: PlantContext): Promise<boolean> {
   if (devices.some(({ type }) => type === DEVICE_TYPES.meter)) return true;
 
   // It is unconfirmed that every meter appears in the device list.
-  const { now, plantGroup } = context;
+  const { nowMs, plantGroup, profile } = context;
+  const today = getLocalDate(nowMs, profile.timeZone);
   const recentDays = {
-    from: formatDate(now.minus({ days: METER_DETECTION_DAY_COUNT })),
-    to: formatDate(now.minus({ days: 1 })),
+    from: addDays(today, -METER_DETECTION_DAY_COUNT),
+    to: addDays(today, -1),
   };
   const request = createDayHistoryRequest(plantGroup, recentDays, 'current');
   const rows = parseDayHistory(await context.callEndpoint(request));
@@ -88,6 +90,6 @@ export async function fetchCurrent(
     timeZone: context.profile.timeZone,
     hasMeter: await detectMeter(context, values),
     inverterRows: hasBattery ? await fetchHybridInverterRows(context) : [],
-    nowMs: context.now.toMillis(),
+    nowMs: context.nowMs,
   });
 }

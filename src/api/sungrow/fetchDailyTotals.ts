@@ -1,14 +1,19 @@
-import { groupBy, isNotNil, round, sortBy, sumBy } from 'es-toolkit';
-import { DateTime } from 'luxon';
+import { groupBy, isNotNil, range, round, sortBy, sumBy } from 'es-toolkit';
 
 import type { HistoryRequest } from '@/api/InverterProvider';
 import type { DailyEnergy, EnergyTotals } from '@/domain/entities/energy';
 import type { DateRange } from '@/domain/entities/primitives';
+import {
+  addDays,
+  countDays,
+  getEarlierDate,
+  isDateInRange,
+} from '@/domain/time/isoDate';
+import { getLocalDate } from '@/domain/time/localTime';
 
 import type { DayRow } from './historyResponses';
 import { parseDayHistory } from './historyResponses';
 import type { PlantContext } from './plantContext';
-import { formatDate } from './plantTime';
 import { DEVICE_TYPES, readEnergyTotals } from './points';
 import type { DeviceGroup } from './requests';
 import { createDayHistoryRequest, getDeviceGroup } from './requests';
@@ -21,15 +26,10 @@ const INVERTER_TYPES = [
 ];
 
 function splitIntoSpans({ from, to }: DateRange): DateRange[] {
-  const last = DateTime.fromISO(to, { zone: 'utc' });
-  const spans: DateRange[] = [];
-  let start = DateTime.fromISO(from, { zone: 'utc' });
-  while (start <= last) {
-    const end = DateTime.min(start.plus({ days: MAX_SPAN_DAYS - 1 }), last);
-    spans.push({ from: formatDate(start), to: formatDate(end) });
-    start = end.plus({ days: 1 });
-  }
-  return spans;
+  return range(0, countDays({ from, to }), MAX_SPAN_DAYS).map(dayOffset => ({
+    from: addDays(from, dayOffset),
+    to: getEarlierDate(addDays(from, dayOffset + MAX_SPAN_DAYS - 1), to),
+  }));
 }
 
 /** Day history of the plant key is unconfirmed, so inverters are the fallback. */
@@ -96,13 +96,12 @@ export async function fetchDailyTotals(
   { hasMeter }: HistoryRequest,
   { from, to }: DateRange,
 ): Promise<DailyEnergy[]> {
-  const today = formatDate(context.now);
+  const today = getLocalDate(context.nowMs, context.profile.timeZone);
+  const spans = splitIntoSpans({ from, to: getEarlierDate(to, today) });
   const rows: DayRow[] = [];
-  for (const span of splitIntoSpans({ from, to: to < today ? to : today })) {
+  for (const span of spans) {
     const spanRows = await fetchDayRows(context, span);
-    rows.push(
-      ...spanRows.filter(({ date }) => date >= span.from && date <= span.to),
-    );
+    rows.push(...spanRows.filter(({ date }) => isDateInRange(date, span)));
   }
   return convertToDailyEnergies(rows, hasMeter);
 }

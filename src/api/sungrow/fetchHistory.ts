@@ -4,6 +4,7 @@ import type { HistoryRequest } from '@/api/InverterProvider';
 import type { Reading } from '@/domain/entities/energy';
 import { READING_INTERVAL_MS } from '@/domain/entities/energy';
 import type { DateRange } from '@/domain/entities/primitives';
+import { getDaySpan } from '@/domain/time/localTime';
 
 import { isParameterRejected } from './envelope';
 import type { MinuteRow } from './historyResponses';
@@ -57,15 +58,12 @@ async function fetchMinuteRows(
 
 export async function fetchHistory(
   context: PlantContext,
-  { timeZone: zone, hasMeter }: HistoryRequest,
+  { timeZone, hasMeter }: HistoryRequest,
   { from, to }: DateRange,
 ): Promise<Reading[]> {
-  const startMs = DateTime.fromISO(from, { zone }).toMillis();
-  const endMs = DateTime.fromISO(to, { zone })
-    .plus({ days: 1 })
-    .startOf('day')
-    .toMillis();
-  const nowMs = context.now.toMillis();
+  const { startMs } = getDaySpan(from, timeZone);
+  const { endMs } = getDaySpan(to, timeZone);
+  const { nowMs } = context;
   const latestRowMs = nowMs - (nowMs % READING_INTERVAL_MS);
 
   const rows = await fetchMinuteRows(

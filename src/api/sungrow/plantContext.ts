@@ -1,7 +1,6 @@
-import { DateTime } from 'luxon';
-
 import type { PlantConnection } from '@/api/InverterProvider';
 import { ProviderError } from '@/api/ProviderError';
+import { HOUR_MS } from '@/domain/time/durations';
 import type { Clock } from '@/services';
 
 import type { Device } from './accountResponses';
@@ -14,7 +13,7 @@ import { resolvePlantTimeZone } from './plantTime';
 import type { DeviceGroup } from './requests';
 import { getPlantGroup } from './requests';
 
-const PROFILE_LIFETIME_MS = 6 * 3_600_000;
+const PROFILE_LIFETIME_MS = 6 * HOUR_MS;
 
 /** What rarely changes about a plant. Null members are loaded on first use. */
 interface PlantProfile {
@@ -29,8 +28,7 @@ interface PlantProfile {
 export interface PlantContext {
   plantGroup: DeviceGroup;
   profile: PlantProfile;
-  /** In the plant's zone. */
-  now: DateTime;
+  nowMs: number;
   callEndpoint(request: EndpointRequest): Promise<Envelope>;
   loadDevices(): Promise<Device[]>;
 }
@@ -95,7 +93,7 @@ export function createContextLoader(client: SungrowClient, clock: Clock) {
       return {
         plantGroup: getPlantGroup(connection.plantId),
         profile,
-        now: DateTime.fromMillis(clock.getNowMs(), { zone: profile.timeZone }),
+        nowMs: clock.getNowMs(),
         callEndpoint: request => client.callEndpoint(connection, request),
         async loadDevices() {
           profile.devices ??= await fetchDevices(client, connection);

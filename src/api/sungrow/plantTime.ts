@@ -1,8 +1,5 @@
 import { DateTime, FixedOffsetZone } from 'luxon';
 
-/** The phone's locale can have other digits or another calendar. */
-const FORMAT_OPTIONS = { locale: 'en-US' };
-
 const TIMESTAMP_PATTERN = /^(20\d{6})(\d{6})$/;
 const UTC_OFFSET_PATTERN =
   /^(?:GMT|UTC)(?:([+-])([01]?\d(?:\.\d+)?)(?::?([0-5]\d))?)?$/;
@@ -56,9 +53,6 @@ export function listTimestampInstantsMs(
 }
 
 export function formatTimestamp(time: DateTime): string {
-  return time.toFormat('yyyyMMddHHmmss', FORMAT_OPTIONS);
-}
-
-export function formatDate(time: DateTime): string {
-  return time.toFormat('yyyy-MM-dd', FORMAT_OPTIONS);
+  // The phone's locale can have other digits or another calendar.
+  return time.toFormat('yyyyMMddHHmmss', { locale: 'en-US' });
 }

@@ -2,6 +2,7 @@ import { groupBy, range, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Reading } from '@/domain/entities/energy';
 import { READING_INTERVAL_MS } from '@/domain/entities/energy';
+import { toIsoDateTime } from '@/domain/time/isoDate';
 
 import { calculateIntervalEnergies } from './counters';
 import type { MinuteRow } from './historyResponses';
@@ -93,7 +94,7 @@ function convertDayRows(
       const productionWh =
         getProductionWh(timeMs) ?? (powerW ?? 0) / INTERVALS_PER_HOUR;
       return {
-        ts: new Date(timeMs).toISOString(),
+        ts: toIsoDateTime(timeMs),
         powerW: powerW ?? productionWh * INTERVALS_PER_HOUR,
         productionWh,
         consumptionWh: getConsumptionWh(timeMs),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { ProviderError } from '@/api/ProviderError';
 import type { LiveReading } from '@/domain/entities/energy';
+import { toIsoDateTime } from '@/domain/time/isoDate';
 
 import { parseResultData } from './envelope';
 import { listTimestampInstantsMs } from './plantTime';
@@ -82,7 +83,7 @@ export function parseRealTimeData(
     );
   }
   return {
-    ts: new Date(readDeviceTimeMs(values, context)).toISOString(),
+    ts: toIsoDateTime(readDeviceTimeMs(values, context)),
     ...readPowerFlows(values, inverterRows, hasMeter),
     hasMeter,
     todayTotals,
