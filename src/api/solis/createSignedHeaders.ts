@@ -6,9 +6,12 @@ import { base64 } from '@scure/base';
 /** SolisCloud answers HTTP 403 when the signed value includes a charset. */
 const CONTENT_TYPE = 'application/json';
 
-interface UnsignedRequest {
+export interface SigningKey {
   keyId: string;
   keySecret: string;
+}
+
+interface UnsignedRequest extends SigningKey {
   /** With its leading slash. */
   path: string;
   body: string;

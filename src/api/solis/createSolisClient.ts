@@ -5,6 +5,7 @@ import type { RequestPriority } from '@/api/requestQueue';
 import { createRequestQueue } from '@/api/requestQueue';
 import { sendRequest } from '@/api/sendRequest';
 
+import type { SigningKey } from './createSignedHeaders';
 import { createSignedHeaders } from './createSignedHeaders';
 import { createHttpError } from './envelope';
 
@@ -44,20 +45,19 @@ export function createSolisClient({
   let clockOffsetMs = 0;
 
   function sendSignedRequest(
-    credentials: Credentials,
+    key: SigningKey,
     endpoint: Endpoint,
     body: string,
   ) {
-    const keyId = normalizeCredential(credentials.keyId, 'keyId');
-    const keySecret = normalizeCredential(credentials.keySecret, 'keySecret');
     const path = `/v1/api/${endpoint}`;
+    const priority = ENDPOINT_PRIORITIES[endpoint];
 
-    return queue.enqueueRequest(keyId, ENDPOINT_PRIORITIES[endpoint], () => {
+    return queue.enqueueRequest(key.keyId, priority, () => {
       const timeMs = clock.getNowMs() + clockOffsetMs;
       return sendRequest({
         method: 'POST',
         url: baseUrl + path,
-        headers: createSignedHeaders({ keyId, keySecret, path, body, timeMs }),
+        headers: createSignedHeaders({ ...key, path, body, timeMs }),
         body,
         timeoutMs,
       });
@@ -66,17 +66,22 @@ export function createSolisClient({
 
   return {
     async callEndpoint(credentials, endpoint, parameters) {
+      const key = {
+        keyId: normalizeCredential(credentials.keyId, 'keyId'),
+        keySecret: normalizeCredential(credentials.keySecret, 'keySecret'),
+      };
       const body = JSON.stringify(parameters);
-      let response = await sendSignedRequest(credentials, endpoint, body);
+      let response = await sendSignedRequest(key, endpoint, body);
 
       if (response.status === CLOCK_SKEW_STATUS) {
         const nowMs = clock.getNowMs();
         clockOffsetMs = (response.serverTimeMs ?? nowMs) - nowMs;
-        response = await sendSignedRequest(credentials, endpoint, body);
+        response = await sendSignedRequest(key, endpoint, body);
       }
 
       if (response.status !== 200) {
-        throw createHttpError(response.status, response.text);
+        const redactedText = response.text.replaceAll(key.keyId, '***');
+        throw createHttpError(response.status, redactedText);
       }
       return parseJsonText(response.text);
     },
