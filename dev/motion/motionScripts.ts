@@ -19,9 +19,9 @@ export const MOTION_SCRIPTS = {
   figureEight: {
     durationSeconds: 10,
     getPose: progress => ({
-      pitchDeg: 150 * calculateWave(2, progress),
-      rollDeg: 170 * calculateWave(3, progress),
-      spinDeg: 720 * progress,
+      pitchDeg: 120 * calculateWave(3, progress),
+      rollDeg: 140 * calculateWave(4, progress),
+      spinDeg: 1080 * progress,
     }),
   },
   planarSweep: {

@@ -116,7 +116,12 @@ export function createOrientationFilter(referenceField: ReferenceField) {
       attitude.hasVertical() && hasDirection(magneticFieldUt)
         ? attitude.rotateToLevel(levelVector, magneticFieldUt)
         : null;
-    north.updateNorth(levelFieldUt, intervalSeconds, motionMode);
+    north.updateNorth(
+      levelFieldUt,
+      vec3.length(rateRadps),
+      intervalSeconds,
+      motionMode,
+    );
   }
 
   function calculateAxisBearingDeg(axis: Readonly<Vector3>): number {

@@ -24,7 +24,7 @@ const GOOD_TOLERANCE = { normRatio: 0.1, dipDeg: 5 };
  * A building attenuates the field by 12-16% and changes its dip by up to 6°,
  * while its direction stays usable.
  */
-const FAIR_TOLERANCE = { normRatio: 0.2, dipDeg: 8 };
+export const FAIR_TOLERANCE = { normRatio: 0.2, dipDeg: 8 };
 
 /** Evaluates the World Magnetic Model 2025. */
 export function calculateReferenceField(

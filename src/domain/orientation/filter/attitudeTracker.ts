@@ -35,12 +35,20 @@ export function createAttitudeTracker(biasEstimator: BiasEstimator) {
   const attitude = createQuaternion();
   const rotationStep = createQuaternion();
   const correction = createQuaternion();
+  const previousRateRadps = createVector();
+  const coning = createVector();
   const rotationAxis = createVector();
   const up = createVector();
   let hasVertical = false;
 
+  /** Trapezoidal rule, with the first-order correction for a moving axis. */
   function integrateRate(rateRadps: Vector3, intervalSeconds: number): void {
-    vec3.subtract(rotationAxis, rateRadps, biasEstimator.biasRadps);
+    vec3.cross(coning, previousRateRadps, rateRadps);
+    vec3.lerp(rotationAxis, previousRateRadps, rateRadps, 0.5);
+    vec3.scaleAndAdd(rotationAxis, rotationAxis, coning, intervalSeconds / 12);
+    vec3.subtract(rotationAxis, rotationAxis, biasEstimator.biasRadps);
+    vec3.copy(previousRateRadps, rateRadps);
+
     const angleRad = vec3.length(rotationAxis) * intervalSeconds;
     vec3.normalize(rotationAxis, rotationAxis);
     quat.setAxisAngle(rotationStep, rotationAxis, angleRad);

@@ -27,7 +27,6 @@ export function createDriftObserver(
   const eastAxis = createVector();
   const northAxis = createVector();
   const horizontalBiasRadps = createVector();
-  let motionSeconds = 0;
 
   function observeCorrection(
     attitude: Quaternion,
@@ -56,10 +55,7 @@ export function createDriftObserver(
       intervalSeconds,
       timeConstantSeconds,
     );
-
-    // Earlier corrections are the gravity filter's transient, not drift.
-    motionSeconds = isAtRest ? 0 : motionSeconds + intervalSeconds;
-    if (motionSeconds < timeConstantSeconds) return;
+    if (isAtRest || intervalSeconds === 0) return;
 
     // The vector part of a small quaternion is half its rotation vector.
     const eastRadps = appliedRadps[0] - (2 * correction[0]) / intervalSeconds;

@@ -10,7 +10,7 @@ import { calculateBearingDeg, Z_AXIS } from '@/domain/orientation/vectors';
 
 import type { MotionMode } from './attitudeTracker';
 import { createFieldSmoother } from './fieldSmoother';
-import { calculateSmoothingGain } from './lowPass';
+import { createNorthGain } from './northGain';
 
 /**
  * Which magnetometer samples correct north:
@@ -56,13 +56,14 @@ export function createNorthTracker(referenceField: ReferenceField) {
   let expectedField: FieldProperties = referenceField;
   /** True bearing minus bearing in the level frame. */
   let offsetDeg = 0;
-  let sampleCount = 0;
+  let northGain = createNorthGain();
 
   function restartInMode(northMode: NorthMode): void {
+    expectedField = referenceField;
     state.northMode = northMode;
     state.northDriftDeg = 0;
     state.compassErrorDeg = 0;
-    sampleCount = 0;
+    northGain = createNorthGain();
   }
 
   function checkField(levelFieldUt: Vector3, intervalSeconds: number): void {
@@ -94,10 +95,16 @@ export function createNorthTracker(referenceField: ReferenceField) {
   /** `levelFieldUt` is null for a sample without a usable field. */
   function updateNorth(
     levelFieldUt: Vector3 | null,
+    speedRadps: number,
     intervalSeconds: number,
     motionMode: MotionMode,
   ): void {
     state.northDriftDeg += DRIFT_DEG_PER_SECOND[motionMode] * intervalSeconds;
+    northGain.addDrift(
+      speedRadps,
+      intervalSeconds,
+      TIME_CONSTANT_SECONDS[motionMode],
+    );
     if (levelFieldUt === null) {
       state.fieldQuality = 'poor';
       state.isFieldDisturbed = true;
@@ -108,18 +115,13 @@ export function createNorthTracker(referenceField: ReferenceField) {
     const errorDeg = wrapDifferenceDeg(
       referenceField.declinationDeg - calculateTrueBearingDeg(levelFieldUt),
     );
-    if (sampleCount > 0) {
+    if (northGain.hasSamples()) {
       const gain = 1 - Math.exp(-intervalSeconds / ERROR_SMOOTHING_SECONDS);
       state.compassErrorDeg += gain * (errorDeg - state.compassErrorDeg);
     }
 
     if (shouldFollowField(motionMode)) {
-      sampleCount += 1;
-      const gain = calculateSmoothingGain(
-        sampleCount,
-        intervalSeconds,
-        TIME_CONSTANT_SECONDS[motionMode],
-      );
+      const gain = northGain.addSample(speedRadps, intervalSeconds);
       offsetDeg += gain * errorDeg;
       state.northDriftDeg *= 1 - gain;
     }

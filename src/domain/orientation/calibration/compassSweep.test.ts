@@ -1,0 +1,65 @@
+import { sortBy } from 'es-toolkit';
+
+import { BERLIN_FIELD, connectPhone, scaleVector } from '@test/motion';
+
+import { createCompassSweep } from './compassSweep';
+
+function runSweep(scriptName, transformField = (fieldUt, _seconds) => fieldUt) {
+  const sweep = createCompassSweep(BERLIN_FIELD.fieldNormUt);
+  const phone = connectPhone(sample =>
+    sweep.processSample({
+      ...sample,
+      rawMagneticFieldUt: transformField(
+        sample.rawMagneticFieldUt,
+        sample.timestampSeconds,
+      ),
+    }),
+  );
+  phone.startScript(scriptName);
+  return { verdict: phone.advanceSeconds(21), states: phone.results };
+}
+
+it('finds the hard-iron offset from a figure eight', () => {
+  expect(runSweep('figureEight').verdict).toEqual({
+    status: 'accepted',
+    quality: 'good',
+    offsetUt: [62, -140, 385].map(offsetUt => expect.closeTo(offsetUt, 0)),
+  });
+});
+
+it('reports progress that only rises', () => {
+  const states = runSweep('figureEight').states.filter(
+    state => state.status === 'sweeping',
+  );
+
+  expect(states).toEqual(sortBy(states, ['progressPct']));
+  expect(states.at(-1).progressPct).toBeGreaterThan(80);
+});
+
+it('rejects a sweep in one plane', () => {
+  expect(runSweep('planarSweep').verdict.reason).toBe('planar');
+});
+
+it('rejects a phone that hardly moves', () => {
+  expect(runSweep('wobble').verdict.reason).toBe('incomplete');
+});
+
+it('rejects a field that changes during the sweep', () => {
+  const { verdict } = runSweep('figureEight', ([x, y, z], seconds) => [
+    x + 20 * Math.sin(5 * Math.min(seconds, 10)),
+    y,
+    z,
+  ]);
+
+  expect(verdict.reason).toBe('distorted');
+});
+
+it('rejects a field 30% under the model', () => {
+  const { verdict } = runSweep('figureEight', field => scaleVector(field, 0.7));
+
+  expect(verdict.reason).toBe('wrongStrength');
+});
+
+it('rejects a phone without an uncalibrated stream', () => {
+  expect(runSweep('figureEight', () => null).verdict.reason).toBe('noData');
+});

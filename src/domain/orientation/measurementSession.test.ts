@@ -1,0 +1,262 @@
+import { BERLIN_FIELD, connectPhone, scaleVector } from '@test/motion';
+
+import { createMeasurementSession } from './measurementSession';
+
+const COMPASS_CALIBRATION = { hardIronOffsetUt: [62, -140, 385] };
+
+function startSession(
+  settings = {},
+  { overrideSample = _sample => ({}), ...options } = {},
+) {
+  const session = createMeasurementSession({
+    referenceField: BERLIN_FIELD,
+    hasMagnetometer: settings.hasMagnetometer ?? true,
+    ...options,
+  });
+  const phone = connectPhone(
+    sample => session.processSample({ ...sample, ...overrideSample(sample) }),
+    { tiltDeg: 30, azimuthDeg: 180, ...settings },
+  );
+  return { session, phone };
+}
+
+function startWithNorth(settings = {}, options = {}) {
+  const { session, phone } = startSession(settings, options);
+  phone.advanceSeconds(2);
+  session.acquireNorth();
+  return { session, phone, measurement: phone.advanceSeconds(6) };
+}
+
+describe('north', () => {
+  it('gives no azimuth until the user starts the acquisition', () => {
+    const { phone } = startSession();
+
+    expect(phone.advanceSeconds(5)).toMatchObject({
+      north: { status: 'pending' },
+      reading: { azimuthDeg: null },
+    });
+  });
+
+  it('gives the true azimuth after the acquisition', () => {
+    expect(startWithNorth().measurement).toMatchObject({
+      north: { source: 'compass', isAccurate: true, uncertaintyDeg: 3 },
+      reading: { azimuthDeg: expect.closeTo(180, 0) },
+    });
+  });
+
+  it('accepts an indoor field, 15% under the model, with less accuracy', () => {
+    const overrideSample = sample => ({
+      magneticFieldUt: scaleVector(sample.magneticFieldUt, 0.85),
+    });
+
+    const { measurement } = startWithNorth({}, { overrideSample });
+
+    expect(measurement.north).toMatchObject({
+      source: 'compass',
+      isAccurate: false,
+      uncertaintyDeg: 6,
+    });
+  });
+
+  it('does not acquire north in a disturbed field', () => {
+    const { measurement } = startWithNorth({ isFieldDisturbed: true });
+
+    expect(measurement.north.status).toBe('disturbed');
+  });
+
+  it('carries north by gyroscope onto a panel that disturbs the field', () => {
+    const { phone } = startWithNorth();
+
+    const { north, reading } = phone.advanceSeconds(10, {
+      isFieldDisturbed: true,
+      azimuthDeg: 220,
+    });
+
+    expect(north.source).toBe('gyroscope');
+    expect(Math.abs(reading.azimuthDeg - 220)).toBeLessThan(1);
+  });
+
+  it('rejects an eastward disturbance that keeps norm and dip', () => {
+    const overrideSample = ({
+      timestampSeconds,
+      magneticFieldUt: [x, y, z],
+    }) => ({
+      magneticFieldUt: [timestampSeconds > 8 ? x + 4 : x, y, z],
+    });
+    const { phone } = startWithNorth({}, { overrideSample });
+
+    const { north, reading } = phone.advanceSeconds(20);
+
+    expect(north.source).toBe('gyroscope');
+    expect(Math.abs(reading.azimuthDeg - 180)).toBeLessThan(1);
+  });
+
+  it('expires a carried north after half a minute of movement', () => {
+    const { phone } = startWithNorth();
+    phone.startScript('wobble');
+
+    expect(phone.advanceSeconds(35, { isFieldDisturbed: true })).toMatchObject({
+      north: { status: 'expired' },
+      reading: { azimuthDeg: null },
+    });
+  });
+
+  it('expires north when the sensors were interrupted', () => {
+    const overrideSample = ({ timestampSeconds }) =>
+      timestampSeconds > 9 ? { timestampSeconds: timestampSeconds + 5 } : {};
+    const { phone } = startWithNorth({}, { overrideSample });
+
+    expect(phone.advanceSeconds(2).north.status).toBe('expired');
+  });
+
+  it('cannot carry north without a gyroscope', () => {
+    const { phone } = startWithNorth({ hasGyroscope: false });
+
+    expect(phone.advanceSeconds(1, { isFieldDisturbed: true })).toMatchObject({
+      north: { status: 'disturbed' },
+      reading: { azimuthDeg: null },
+    });
+  });
+
+  it.each([{ hasMagnetometer: false }, { referenceField: null }])(
+    'measures tilt only with %p',
+    options => {
+      const { phone } = startSession({}, options);
+
+      expect(phone.advanceSeconds(2)).toMatchObject({
+        north: { status: 'unavailable' },
+        reading: { tiltDeg: expect.closeTo(30, 0), azimuthDeg: null },
+      });
+    },
+  );
+
+  it('takes north from a shadow and ignores the disturbed compass', () => {
+    const { session, phone } = startSession({
+      tiltDeg: 0,
+      azimuthDeg: 200,
+      isFieldDisturbed: true,
+    });
+    phone.advanceSeconds(3);
+
+    session.setNorthFromSun({ azimuthDeg: 200, elevationDeg: 30 });
+
+    expect(
+      phone.advanceSeconds(5, { tiltDeg: 35, azimuthDeg: 150 }),
+    ).toMatchObject({
+      north: { source: 'sun' },
+      reading: { azimuthDeg: expect.closeTo(150, 0) },
+    });
+  });
+});
+
+describe('stored compass calibration', () => {
+  function measureWithCalibration(calibration, settings) {
+    const { session, phone } = startSession(settings);
+    session.setCompassCalibration(calibration);
+    session.acquireNorth();
+    return phone.advanceSeconds(8);
+  }
+
+  it('replaces an OS field that fails validation', () => {
+    const { reading } = measureWithCalibration(COMPASS_CALIBRATION, {
+      hasStaleOsCalibration: true,
+    });
+
+    expect(reading.azimuthDeg).toBeCloseTo(180, 0);
+  });
+
+  it('does not replace a valid OS field', () => {
+    const { reading } = measureWithCalibration(
+      { hardIronOffsetUt: [64, -140, 385] },
+      {},
+    );
+
+    expect(reading.azimuthDeg).toBeCloseTo(180, 0);
+  });
+
+  it('is not used when the offset has changed since', () => {
+    const { north } = measureWithCalibration(
+      { hardIronOffsetUt: [62, -100, 385] },
+      { hasStaleOsCalibration: true },
+    );
+
+    expect(north.status).toBe('disturbed');
+  });
+});
+
+describe('pose', () => {
+  it('gives the heading and no azimuth when nearly flat', () => {
+    const { measurement } = startWithNorth({ tiltDeg: 2, spinDeg: 90 });
+
+    expect(measurement).toMatchObject({
+      pose: 'flat',
+      bearingDeg: expect.closeTo(270, 0),
+      reading: { azimuthDeg: null },
+    });
+  });
+
+  it('gives no reading when face down', () => {
+    const { measurement } = startWithNorth({ isFaceDown: true });
+
+    expect(measurement).toMatchObject({ pose: 'faceDown', reading: null });
+  });
+
+  it('reads a facade that overhangs by 2° as 90°', () => {
+    const { measurement } = startWithNorth({ tiltDeg: 92 });
+
+    expect(measurement.reading.tiltDeg).toBe(90);
+  });
+});
+
+describe('hold', () => {
+  const HELD_AT_30_DEG = {
+    holdStatus: 'held',
+    reading: { tiltDeg: expect.closeTo(30, 0) },
+  };
+
+  it('keeps a held reading while the phone moves', () => {
+    const { session, phone } = startWithNorth();
+
+    session.holdReading();
+
+    expect(phone.advanceSeconds(5, { tiltDeg: 70 })).toMatchObject(
+      HELD_AT_30_DEG,
+    );
+  });
+
+  it('waits while the phone is still moving', () => {
+    const { session, phone } = startWithNorth();
+    phone.startScript('wobble');
+    phone.advanceSeconds(3);
+
+    session.holdReading();
+
+    expect(phone.advanceSeconds(1).holdStatus).toBe('waiting');
+  });
+
+  it('holds automatically when the phone is lifted', () => {
+    const { phone } = startWithNorth();
+
+    phone.startScript('lift');
+
+    expect(phone.advanceSeconds(0.7)).toMatchObject(HELD_AT_30_DEG);
+  });
+
+  it('stays live while the panel is adjusted', () => {
+    const { phone } = startWithNorth();
+
+    expect(
+      phone.advanceSeconds(3, { tiltDeg: 50, azimuthDeg: 200 }).holdStatus,
+    ).toBe('live');
+  });
+
+  it('follows the phone again after a release', () => {
+    const { session, phone } = startWithNorth();
+    session.holdReading();
+    phone.advanceSeconds(3, { tiltDeg: 50 });
+
+    session.releaseReading();
+
+    expect(phone.advanceSeconds(0.1).reading.tiltDeg).toBeCloseTo(50, 0);
+  });
+});

@@ -1,0 +1,96 @@
+import { vec3 } from 'gl-matrix';
+
+import { createCompassSweep } from '@/domain/orientation/calibration/compassSweep';
+import { fitHardIron } from '@/domain/orientation/calibration/fitHardIron';
+import { createMeasurementSession } from '@/domain/orientation/measurementSession';
+import { calculateReferenceField } from '@/domain/orientation/referenceField';
+
+import { listRecordings, manifest, readRecording } from './orientationReplay';
+import { readSampleText } from './samples';
+
+/** The magnetic model at the time and location of the phone recordings. */
+const GRENOBLE_FIELD = {
+  fieldNormUt: 47.1,
+  fieldDipDeg: 61,
+  declinationDeg: 0,
+};
+
+function acquireNorth(fileName) {
+  const session = createMeasurementSession({
+    referenceField: GRENOBLE_FIELD,
+    hasMagnetometer: true,
+  });
+  session.acquireNorth();
+  return readRecording(fileName)
+    .filter(row => row.timestampSeconds < 15)
+    .map(session.processSample)
+    .at(-1).north;
+}
+
+function convertDecimalYearToMs(decimalYear) {
+  const year = Math.floor(decimalYear);
+  return (
+    Date.UTC(year) +
+    (decimalYear - year) * (Date.UTC(year + 1) - Date.UTC(year))
+  );
+}
+
+describe.each(listRecordings('phone_sweep'))('%s', fileName => {
+  const rows = readRecording(fileName);
+  const expectedOffsetUt = manifest[fileName].hard_iron_sphere_ut;
+
+  it('gives the reference hard-iron offset within 1 µT', () => {
+    const { offsetUt } = fitHardIron(rows.map(row => row.rawMagneticFieldUt));
+
+    expect(vec3.distance(offsetUt, expectedOffsetUt)).toBeLessThan(1);
+  });
+
+  // Soft iron moves the fit of a part of the sphere by up to 2.3 µT.
+  it('is accepted by the guided sweep, within 3 µT of the whole file', () => {
+    const sweep = createCompassSweep(GRENOBLE_FIELD.fieldNormUt);
+
+    const verdict = rows.map(sweep.processSample).at(-1);
+
+    expect(verdict.status).toBe('accepted');
+    expect(vec3.distance(verdict.offsetUt, expectedOffsetUt)).toBeLessThan(3);
+  });
+});
+
+it.each(listRecordings('phone_undisturbed'))(
+  'acquires north in the indoor field of %s',
+  fileName => {
+    expect(acquireNorth(fileName).status).toBe('valid');
+  },
+);
+
+it.each(listRecordings('phone_rest'))(
+  'refuses the 34 µT field of %s',
+  fileName => {
+    expect(acquireNorth(fileName).status).toBe('disturbed');
+  },
+);
+
+it('matches the 100 WMM2025 test values', () => {
+  const rows = readSampleText('orientation', 'WMM2025_TEST_VALUES.txt')
+    .split('\n')
+    .filter(line => /^\s*\d/.test(line))
+    .map(line => line.trim().split(/\s+/).map(Number));
+
+  expect(rows).toHaveLength(100);
+  for (const row of rows) {
+    const [year, altitudeKm, lat, lon, declinationDeg, dipDeg] = row;
+    const normNt = row[10];
+
+    expect(
+      calculateReferenceField(
+        { lat, lon },
+        convertDecimalYearToMs(year),
+        altitudeKm,
+      ),
+    ).toEqual({
+      declinationDeg: expect.closeTo(declinationDeg, 1),
+      fieldDipDeg: expect.closeTo(dipDeg, 1),
+      fieldNormUt: expect.closeTo(normNt / 1000, 2),
+    });
+  }
+});
