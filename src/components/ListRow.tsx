@@ -9,6 +9,7 @@ import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
+import { joinLabel } from './joinLabel';
 
 export const ICON_TILE_SIZE = 40;
 
@@ -61,8 +62,7 @@ export function ListRow({
     <View style={styles.row}>
       {onPress ? (
         <AppPressable
-          label={content.title}
-          accessibilityValue={{ text: content.value }}
+          label={joinLabel([content.title, content.value])}
           disabled={disabled}
           onPress={onPress}
           style={styles.content}

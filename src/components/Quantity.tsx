@@ -15,6 +15,9 @@ const SIZE_METRICS = {
   52: { unitSize: 22, maxFontScale: 1.2 },
 };
 
+/** A long amount wraps at its currency sign instead of inside its digits. */
+const CURRENCY_SPACE_PATTERN = /\u00A0(?=\D)|(?<=\D)\u00A0/;
+
 export interface QuantityProps extends QuantityParts {
   size?: keyof typeof SIZE_METRICS;
   color?: ColorName;
@@ -44,7 +47,7 @@ export function Quantity({
         style,
       ]}
     >
-      {value}
+      {value.replace(CURRENCY_SPACE_PATTERN, ' ')}
       {unit !== undefined && (
         <AppText
           variant="caption"

@@ -5,6 +5,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { joinLabel } from './joinLabel';
 
 interface RadioRowProps {
   label: string;
@@ -22,8 +23,7 @@ export function RadioRow({
   return (
     <AppPressable
       role="radio"
-      label={label}
-      accessibilityHint={description}
+      label={joinLabel([label, description])}
       aria-checked={checked}
       onPress={onPress}
       style={styles.row}

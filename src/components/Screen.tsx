@@ -62,6 +62,8 @@ export function Screen({
       {scrollable ? (
         <KeyboardAwareScrollView
           testID="screen-scroll-view"
+          // Lets a hardware keyboard scroll a screen that has no controls.
+          tabIndex={0}
           bottomOffset={CARET_CLEARANCE + (footer ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}

@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { joinLabel } from './joinLabel';
 
 /** The header does not scroll, so its text must leave room for the content. */
 const MAX_FONT_SCALE = 1.5;
@@ -13,7 +14,7 @@ const MAX_FONT_SCALE = 1.5;
 export interface HeaderContentProps {
   title: string;
   subtitle?: string;
-  /** Turns the title into a button with a chevron. `label` should include the title. */
+  /** Turns the title into a button whose `label` names the action. */
   titleAction?: { label: string; onPress: () => void };
   /** Icon buttons, a badge or a caption at the end of the header. */
   actions?: ReactNode;
@@ -56,8 +57,8 @@ export function ScreenHeader({
       {backButton}
       {titleAction ? (
         <AppPressable
-          {...titleAction}
-          accessibilityValue={{ text: subtitle }}
+          label={joinLabel([title, subtitle, titleAction.label])}
+          onPress={titleAction.onPress}
           style={styles.heading}
         >
           {heading}

@@ -59,6 +59,7 @@ export function DatePickerDialog({
         endDate: toPickerDate(maxDate),
       }}
       startWeekOnMonday={device.getLocale().firstWeekday === MONDAY}
+      allowEditing={false}
       inputEnabled={false}
       onConfirm={confirmDate}
       onDismiss={onDismiss}

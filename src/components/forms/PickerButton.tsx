@@ -4,6 +4,7 @@ import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
 import { Icon } from '@/components/Icon';
+import { joinLabel } from '@/components/joinLabel';
 import { SPACING } from '@/theme/tokens';
 
 import type { FieldTextProps } from './FieldFrame';
@@ -25,8 +26,7 @@ export function PickerButton({
   return (
     <FieldFrame {...frame}>
       <AppPressable
-        label={frame.label}
-        accessibilityValue={{ text: value }}
+        label={joinLabel([frame.label, value])}
         accessibilityHint={frame.error}
         onPress={() => {
           Keyboard.dismiss();
