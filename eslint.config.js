@@ -98,6 +98,7 @@ module.exports = defineConfig(
     extends: [typescriptEslint.configs.recommended],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-empty-object-type': [
         'error',
