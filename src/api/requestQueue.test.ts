@@ -1,7 +1,8 @@
 import type { RequestPriority } from './requestQueue';
 import { createRequestQueue } from './requestQueue';
 
-beforeEach(() => jest.useFakeTimers({ now: 0 }));
+// p-queue starts its next task from a microtask.
+beforeEach(() => jest.useFakeTimers({ now: 0, doNotFake: ['queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
 /** Enqueues requests that never settle and returns their start times. */
