@@ -15,6 +15,8 @@ interface ProviderErrorDetails {
   providerMessage?: string;
   /** Minimum delay before the next request, where a quota defines one. */
   retryAfterMs?: number;
+  /** The credential field that the client rejected before any request. */
+  invalidField?: string;
 }
 
 /**
@@ -25,6 +27,7 @@ export class ProviderError extends Error {
   readonly kind: ProviderErrorKind;
   readonly providerMessage: string | null;
   readonly retryAfterMs: number | null;
+  readonly invalidField: string | null;
 
   constructor(
     kind: ProviderErrorKind,
@@ -36,5 +39,6 @@ export class ProviderError extends Error {
     this.kind = kind;
     this.providerMessage = details.providerMessage ?? null;
     this.retryAfterMs = details.retryAfterMs ?? null;
+    this.invalidField = details.invalidField ?? null;
   }
 }

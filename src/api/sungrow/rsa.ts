@@ -51,7 +51,7 @@ export function parseRsaPublicKey(text: string): RsaPublicKey {
     throw new ProviderError(
       'auth',
       `rsaPublicKey of ${text.length} characters is not a Base64 X.509 RSA key`,
-      { providerMessage: 'Invalid RSA public key' },
+      { invalidField: 'rsaPublicKey' },
     );
   }
 }
