@@ -18,6 +18,8 @@ import { createStateStorage, STATE_KEY } from '@/slices/stateStorage';
 export interface Dependencies extends Services {
   database: Database;
   generations: Generations;
+  /** The tasks of `runSingleFlight`, by key. */
+  runningTasks: Map<string, Promise<boolean>>;
   getPersistor(): Persistor;
 }
 
@@ -42,6 +44,7 @@ export function createStore(services: Services) {
     ...services,
     database: createDatabase(generations.activeStorage),
     generations,
+    runningTasks: new Map(),
     getPersistor: () => persistor,
   };
 

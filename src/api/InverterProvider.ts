@@ -3,7 +3,7 @@ import type {
   LiveReading,
   Reading,
 } from '@/domain/entities/energy';
-import type { IsoDate } from '@/domain/entities/primitives';
+import type { IsoDate, IsoDateTime } from '@/domain/entities/primitives';
 import type { Clock, RandomSource } from '@/services';
 
 /** Values by `CredentialField.name`. */
@@ -29,6 +29,8 @@ export interface PlantConnection extends InverterAccount {
 export interface HistoryRequest extends PlantConnection {
   /** From the last `LiveReading`. When false, grid values become null. */
   hasMeter: boolean;
+  /** The `ts` of a stored reading. `fetchHistory` can omit earlier readings. */
+  since?: IsoDateTime;
 }
 
 export interface Plant {

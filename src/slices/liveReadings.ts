@@ -1,8 +1,9 @@
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 import type { LiveReading } from '@/domain/entities/energy';
 
+import { removeSiteLink } from './links';
 import { removeSite } from './sites';
 
 const initialState: Record<string, LiveReading> = {};
@@ -20,9 +21,12 @@ export const liveReadingsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(removeSite, (state, { payload: siteId }) => {
-      delete state[siteId];
-    }),
+    builder.addMatcher(
+      isAnyOf(removeSite, removeSiteLink),
+      (state, { payload: siteId }) => {
+        delete state[siteId];
+      },
+    ),
   selectors: {
     selectLiveReading: (state, siteId: string) => state[siteId] ?? null,
   },

@@ -5,7 +5,10 @@ import { inverterLinkSchema } from '@/domain/entities/inverterLink';
 import { idSchema } from '@/domain/entities/primitives';
 import { settingsSchema } from '@/domain/entities/settings';
 
+import { recalculationsStateSchema } from './recalculations';
 import { sitesStateSchema } from './sites';
+import { syncFailuresStateSchema } from './syncFailures';
+import { syncProgressStateSchema } from './syncProgress';
 
 /** The slices that redux-persist stores. An absent slice has its initial state. */
 export const persistedStateSchema = z
@@ -14,6 +17,9 @@ export const persistedStateSchema = z
     links: z.array(inverterLinkSchema),
     liveReadings: z.record(idSchema, liveReadingSchema),
     settings: settingsSchema,
+    syncProgress: syncProgressStateSchema,
+    syncFailures: syncFailuresStateSchema,
+    recalculations: recalculationsStateSchema,
   })
   .partial();
 

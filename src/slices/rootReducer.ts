@@ -4,15 +4,23 @@ import { combineSlices, createAction } from '@reduxjs/toolkit';
 import { linksSlice } from './links';
 import { liveReadingsSlice } from './liveReadings';
 import type { PersistedState } from './persistedState';
+import { recalculationsSlice } from './recalculations';
 import { runtimeSlice } from './runtime';
 import { settingsSlice } from './settings';
 import { sitesSlice } from './sites';
+import { syncActivitySlice } from './syncActivity';
+import { syncFailuresSlice } from './syncFailures';
+import { syncProgressSlice } from './syncProgress';
 
 const slicesReducer = combineSlices(
   sitesSlice,
   linksSlice,
   liveReadingsSlice,
   settingsSlice,
+  syncProgressSlice,
+  syncFailuresSlice,
+  syncActivitySlice,
+  recalculationsSlice,
   runtimeSlice,
 );
 

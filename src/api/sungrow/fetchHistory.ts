@@ -58,10 +58,12 @@ async function fetchMinuteRows(
 
 export async function fetchHistory(
   context: PlantContext,
-  { timeZone, hasMeter }: HistoryRequest,
+  { timeZone, hasMeter, since }: HistoryRequest,
   { from, to }: DateRange,
 ): Promise<Reading[]> {
-  const { startMs } = getDaySpan(from, timeZone);
+  const startMs = since
+    ? Date.parse(since)
+    : getDaySpan(from, timeZone).startMs;
   const { endMs } = getDaySpan(to, timeZone);
   const { nowMs } = context;
   const latestRowMs = nowMs - (nowMs % READING_INTERVAL_MS);

@@ -1,7 +1,9 @@
+import { useAutomaticSync } from './useAutomaticSync';
 import { useStatePersistence } from './useStatePersistence';
 
 /** Runs the effects that do not belong to a screen. */
 export function AppEffects() {
   useStatePersistence();
+  useAutomaticSync();
   return null;
 }

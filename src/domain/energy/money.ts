@@ -1,0 +1,106 @@
+import { sumBy } from 'es-toolkit';
+
+import type {
+  DailyEnergy,
+  DailyTotal,
+  EnergyTotals,
+  MoneyTotals,
+  Reading,
+} from '@/domain/entities/energy';
+import type { Site } from '@/domain/entities/site';
+import type { ImportPrice } from '@/domain/tariff/importPrices';
+import { calculateMeanPrice } from '@/domain/tariff/importPrices';
+import { getTariffOnDate } from '@/domain/tariff/tariffHistory';
+
+import { getReadingEnergy } from './energyTotals';
+import { calculateSelfSuppliedKwh } from './ratios';
+
+type DayMoney = MoneyTotals & Pick<DailyTotal, 'priceBasis'>;
+
+interface DayInput {
+  energy: DailyEnergy;
+  /** In ascending order. */
+  readings: Reading[];
+  /** The day's price series; empty for a fixed price. */
+  prices: ImportPrice[];
+}
+
+interface Valuation extends Pick<DailyTotal, 'priceBasis'> {
+  /** The value at import prices of the quantity that `getKwh` selects. */
+  calculateValue(getKwh: (energy: EnergyTotals) => number): number;
+}
+
+/** True when the savings use the assumed self-consumption. */
+export function isSavingsEstimated(energy: EnergyTotals): boolean {
+  return energy.productionKwh > 0 && calculateSelfSuppliedKwh(energy) === null;
+}
+
+function listPricedIntervals({ readings, prices }: DayInput) {
+  let priceIndex = 0;
+  return readings.flatMap(reading => {
+    const timeMs = Date.parse(reading.ts);
+    while (timeMs >= (prices[priceIndex]?.endMs ?? Infinity)) priceIndex += 1;
+    const price = prices[priceIndex];
+    return price ? { energy: getReadingEnergy(reading), price } : [];
+  });
+}
+
+/** The difference between the daily total and the readings has the mean price. */
+function createMarketValuation(day: DayInput): Valuation {
+  const intervals = listPricedIntervals(day);
+  const meanPrice = calculateMeanPrice(day.prices);
+  const hasFallback = intervals.some(
+    ({ price }) => price.source === 'fallback',
+  );
+
+  return {
+    priceBasis: hasFallback ? 'fallback' : 'market',
+    calculateValue(getKwh) {
+      const readingKwh = sumBy(intervals, ({ energy }) => getKwh(energy));
+      const readingValue = sumBy(
+        intervals,
+        ({ energy, price }) => getKwh(energy) * price.pricePerKwh,
+      );
+      return readingValue + (getKwh(day.energy) - readingKwh) * meanPrice;
+    },
+  };
+}
+
+function createValuation(day: DayInput, fixedTariff: number): Valuation {
+  const isMarketTariff = day.prices.length > 0;
+  if (isMarketTariff && day.readings.length > 0)
+    return createMarketValuation(day);
+  return {
+    priceBasis: isMarketTariff ? 'fallback' : 'fixed',
+    calculateValue: getKwh => getKwh(day.energy) * fixedTariff,
+  };
+}
+
+export function calculateDayMoney(site: Site, day: DayInput): DayMoney {
+  const { energy } = day;
+  const { fixedTariff, feedInTariff } = getTariffOnDate(site, energy.date);
+  const { priceBasis, calculateValue } = createValuation(day, fixedTariff);
+  const isEstimated = isSavingsEstimated(energy);
+
+  function getSelfSuppliedKwh(totals: EnergyTotals): number {
+    const measuredKwh = isEstimated ? null : calculateSelfSuppliedKwh(totals);
+    return (
+      measuredKwh ??
+      (totals.productionKwh * site.assumedSelfConsumptionPct) / 100
+    );
+  }
+
+  const exportKwh =
+    energy.exportKwh ??
+    Math.max(0, energy.productionKwh - getSelfSuppliedKwh(energy));
+  const feedInIncome = exportKwh * feedInTariff;
+  return {
+    savings: calculateValue(getSelfSuppliedKwh) + feedInIncome,
+    feedInIncome,
+    gridCost:
+      energy.importKwh === null
+        ? null
+        : calculateValue(({ importKwh }) => importKwh ?? 0),
+    priceBasis,
+  };
+}

@@ -1,0 +1,40 @@
+// A date set is a list of ascending ranges that neither overlap nor touch.
+import { sortBy } from 'es-toolkit';
+
+import type { DateRange } from '@/domain/entities/primitives';
+import { addDays, getEarlierDate, getLaterDate } from '@/domain/time/isoDate';
+
+export function addDateRange(
+  dateSet: DateRange[],
+  addition: DateRange,
+): DateRange[] {
+  const merged: DateRange[] = [];
+  for (const { from, to } of sortBy([...dateSet, addition], ['from'])) {
+    const previous = merged.at(-1);
+    if (previous && from <= addDays(previous.to, 1)) {
+      previous.to = getLaterDate(previous.to, to);
+    } else {
+      merged.push({ from, to });
+    }
+  }
+  return merged;
+}
+
+export function removeDateRange(
+  dateSet: DateRange[],
+  removal: DateRange,
+): DateRange[] {
+  return dateSet
+    .flatMap(({ from, to }) => [
+      { from, to: getEarlierDate(to, addDays(removal.from, -1)) },
+      { from: getLaterDate(from, addDays(removal.to, 1)), to },
+    ])
+    .filter(({ from, to }) => from <= to);
+}
+
+/** The parts of `bounds` that `dateSet` does not cover. */
+export function listGaps(dateSet: DateRange[], bounds: DateRange): DateRange[] {
+  return bounds.from > bounds.to
+    ? []
+    : dateSet.reduce(removeDateRange, [bounds]);
+}

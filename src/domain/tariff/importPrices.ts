@@ -1,0 +1,70 @@
+import { sumBy } from 'es-toolkit';
+
+import type { PricePoint } from '@/domain/entities/pricePoint';
+import type { Tariff } from '@/domain/entities/site';
+import type { TimeSpan } from '@/domain/time/localTime';
+
+import { findPriceZone } from './priceZones';
+
+const KWH_PER_MWH = 1000;
+
+/** What the owner pays for grid energy, in the site's currency. */
+export interface ImportPrice extends TimeSpan {
+  pricePerKwh: number;
+  source: PricePoint['source'];
+}
+
+/** Converts a wholesale price to the retail price per kWh. */
+export function calculateImportPrice(
+  pricePerMwh: number,
+  { exchangeRate, surchargePerKwh, vatPct }: Tariff,
+): number {
+  const netPrice = (pricePerMwh / KWH_PER_MWH) * exchangeRate + surchargePerKwh;
+  return netPrice * (1 + vatPct / 100);
+}
+
+/**
+ * Covers `span` without gaps: time without a published price has the fixed
+ * tariff and the source `fallback`. `points` must be in ascending order.
+ */
+export function createPriceSeries(
+  points: PricePoint[],
+  tariff: Tariff,
+  span: TimeSpan,
+): ImportPrice[] {
+  const zoneCurrency =
+    tariff.priceZone && findPriceZone(tariff.priceZone)?.currency;
+  const series: ImportPrice[] = [];
+
+  function extendSeries(
+    untilMs: number,
+    pricePerKwh: number,
+    source: ImportPrice['source'],
+  ) {
+    const startMs = series.at(-1)?.endMs ?? span.startMs;
+    const endMs = Math.min(untilMs, span.endMs);
+    if (endMs > startMs) series.push({ startMs, endMs, pricePerKwh, source });
+  }
+
+  for (const { start, end, pricePerMwh, currency } of points) {
+    // `exchangeRate` does not apply to a currency that the zone used earlier.
+    if (currency !== zoneCurrency) continue;
+    extendSeries(Date.parse(start), tariff.fixedTariff, 'fallback');
+    extendSeries(
+      Date.parse(end),
+      calculateImportPrice(pricePerMwh, tariff),
+      'entsoe',
+    );
+  }
+  extendSeries(span.endMs, tariff.fixedTariff, 'fallback');
+  return series;
+}
+
+/** Weighted by duration, because a series can mix resolutions. */
+export function calculateMeanPrice(series: ImportPrice[]): number {
+  const getDurationMs = ({ startMs, endMs }: TimeSpan) => endMs - startMs;
+  return (
+    sumBy(series, price => price.pricePerKwh * getDurationMs(price)) /
+    sumBy(series, getDurationMs)
+  );
+}

@@ -1,0 +1,141 @@
+import type { PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import type { IsoDate } from '@/domain/entities/primitives';
+import {
+  idSchema,
+  isoDateSchema,
+  isoDateTimeSchema,
+} from '@/domain/entities/primitives';
+import type { BackfillStep } from '@/domain/sync/backfillPlan';
+import { addDateRange, removeDateRange } from '@/domain/sync/dateRanges';
+
+import { removeSite } from './sites';
+
+const dateSetSchema = z.array(
+  z.object({ from: isoDateSchema, to: isoDateSchema }),
+);
+
+const siteProgressSchema = z.object({
+  /** Identifies the plant of the stored series. It outlives the link. */
+  plantKey: z.string().nullable(),
+  /** The dates that need no further request, by series. */
+  totals: dateSetSchema,
+  readings: dateSetSchema,
+  prices: dateSetSchema,
+  /** Final dates with recorded energy, for which the provider has no total. */
+  unconfirmedDates: z.array(isoDateSchema),
+  /** The last request for the readings of the dates that are not final. */
+  openReadingsFetch: z
+    .object({ liveReadingTs: isoDateTimeSchema, fetchedAtMs: z.number() })
+    .nullable(),
+  /** By date, the time of the last response that lacked some of its prices. */
+  priceAttemptsMs: z.record(isoDateSchema, z.number()),
+});
+
+export const syncProgressStateSchema = z.record(idSchema, siteProgressSchema);
+
+export type SyncProgress = z.infer<typeof siteProgressSchema>;
+type SyncProgressState = z.infer<typeof syncProgressStateSchema>;
+type SiteAction<Payload> = PayloadAction<{ siteId: string } & Payload>;
+
+function createProgress(plantKey: string | null = null): SyncProgress {
+  return {
+    plantKey,
+    totals: [],
+    readings: [],
+    prices: [],
+    unconfirmedDates: [],
+    openReadingsFetch: null,
+    priceAttemptsMs: {},
+  };
+}
+
+const NO_PROGRESS = createProgress();
+const initialState: SyncProgressState = {};
+
+function ensureProgress(
+  state: SyncProgressState,
+  siteId: string,
+): SyncProgress {
+  return (state[siteId] ??= createProgress());
+}
+
+/** What has been loaded, by site ID. Data is always written before its progress. */
+export const syncProgressSlice = createSlice({
+  name: 'syncProgress',
+  initialState,
+  reducers: {
+    resetSyncProgress(
+      state,
+      { payload }: SiteAction<Pick<SyncProgress, 'plantKey'>>,
+    ) {
+      state[payload.siteId] = createProgress(payload.plantKey);
+    },
+    updateSyncProgress(
+      state,
+      { payload }: SiteAction<{ changes: Partial<SyncProgress> }>,
+    ) {
+      Object.assign(ensureProgress(state, payload.siteId), payload.changes);
+    },
+    markDatesLoaded(
+      state,
+      { payload: { siteId, series, dateRange } }: SiteAction<BackfillStep>,
+    ) {
+      const progress = ensureProgress(state, siteId);
+      progress[series] = addDateRange(progress[series], dateRange);
+    },
+    markDatesAbsent(
+      state,
+      { payload: { siteId, series, dateRange } }: SiteAction<BackfillStep>,
+    ) {
+      const progress = ensureProgress(state, siteId);
+      progress[series] = removeDateRange(progress[series], dateRange);
+    },
+    recordPriceAttempt(
+      state,
+      {
+        payload,
+      }: SiteAction<{
+        finalDates: IsoDate[];
+        retryDates: IsoDate[];
+        nowMs: number;
+      }>,
+    ) {
+      const progress = ensureProgress(state, payload.siteId);
+      for (const date of payload.retryDates)
+        progress.priceAttemptsMs[date] = payload.nowMs;
+      for (const date of payload.finalDates) {
+        progress.prices = addDateRange(progress.prices, {
+          from: date,
+          to: date,
+        });
+        delete progress.priceAttemptsMs[date];
+      }
+    },
+    resetPriceProgress(state, { payload: siteId }: PayloadAction<string>) {
+      Object.assign(ensureProgress(state, siteId), {
+        prices: [],
+        priceAttemptsMs: {},
+      });
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(removeSite, (state, { payload: siteId }) => {
+      delete state[siteId];
+    }),
+  selectors: {
+    selectSyncProgress: (state, siteId: string) => state[siteId] ?? NO_PROGRESS,
+  },
+});
+
+export const {
+  resetSyncProgress,
+  updateSyncProgress,
+  markDatesLoaded,
+  markDatesAbsent,
+  recordPriceAttempt,
+  resetPriceProgress,
+} = syncProgressSlice.actions;
+export const { selectSyncProgress } = syncProgressSlice.selectors;

@@ -1,0 +1,74 @@
+import { difference } from 'es-toolkit';
+
+import type { DatabaseReader } from '@/database/createDatabase';
+import { readDayPrices } from '@/database/dayPrices';
+import type { IsoDate } from '@/domain/entities/primitives';
+import type { Site } from '@/domain/entities/site';
+import type { PriceStep } from '@/domain/sync/pricePlan';
+import { canPricesStillAppear } from '@/domain/sync/pricePlan';
+import { toIsoDateTime } from '@/domain/time/isoDate';
+import { getDaySpan, getLocalDate } from '@/domain/time/localTime';
+import { selectSite } from '@/slices/sites';
+import { clearSyncFailure } from '@/slices/syncFailures';
+import { recordPriceAttempt } from '@/slices/syncProgress';
+import type { AppThunk } from '@/store';
+import { repriceDailyTotal } from '@/workflows/totals/deriveDailyTotal';
+
+function lacksPrices(
+  reader: DatabaseReader,
+  site: Site,
+  date: IsoDate,
+): boolean {
+  return readDayPrices(reader, site, date).some(
+    ({ source }) => source === 'fallback',
+  );
+}
+
+/**
+ * Requests the step's prices unless they are stored, which another site can
+ * have done, and reprices its days. Discards the response when `site` changed.
+ */
+export function loadPrices(
+  site: Site,
+  { zone, dates, dateRange }: PriceStep,
+  token: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { clock, database, priceProvider }) => {
+    const { id: siteId, timeZone } = site;
+
+    if (dates.some(date => lacksPrices(database, site, date))) {
+      const start = toIsoDateTime(getDaySpan(dateRange.from, timeZone).startMs);
+      const end = toIsoDateTime(getDaySpan(dateRange.to, timeZone).endMs);
+      const points = await priceProvider.fetchPrices({
+        token,
+        zone,
+        start,
+        end,
+      });
+      if (selectSite(getState(), siteId) !== site) return;
+      database.upsertPrices(zone, points);
+      dispatch(clearSyncFailure({ siteId, stage: 'prices' }));
+    }
+
+    const totals = database.readDailyTotals(siteId, dateRange);
+    database.upsertDailyTotals(
+      siteId,
+      totals.map(total => repriceDailyTotal(database, site, total)),
+    );
+
+    const nowMs = clock.getNowMs();
+    const today = getLocalDate(nowMs, timeZone);
+    const retryDates = dates.filter(
+      date =>
+        canPricesStillAppear(date, today) && lacksPrices(database, site, date),
+    );
+    dispatch(
+      recordPriceAttempt({
+        siteId,
+        finalDates: difference(dates, retryDates),
+        retryDates,
+        nowMs,
+      }),
+    );
+  };
+}

@@ -1,0 +1,44 @@
+import type { Tariff } from '@/domain/entities/site';
+import { siteSchema } from '@/domain/entities/site';
+import { requestRecalculation } from '@/slices/recalculations';
+import { selectSite, updateSite } from '@/slices/sites';
+import { resetPriceProgress } from '@/slices/syncProgress';
+import type { AppThunk } from '@/store';
+import { flushState } from '@/workflows/storage/flushState';
+import { syncSite } from '@/workflows/sync/syncSite';
+import { recalculateTotals } from '@/workflows/totals/recalculateTotals';
+
+import type { NewSite } from './createSite';
+
+/** Tariff fields change through `changeTariff`. */
+type SiteChanges = Partial<Omit<NewSite, keyof Tariff>>;
+
+/** Resolves after the stored days reflect the changes. Rejects when the site cannot be stored. */
+export function editSite(
+  siteId: string,
+  changes: SiteChanges,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const previousSite = selectSite(getState(), siteId);
+    if (!previousSite) return;
+
+    const site = siteSchema.parse({ ...previousSite, ...changes });
+    const hasChanged = (field: keyof SiteChanges) =>
+      site[field] !== previousSite[field];
+    const hasLocationChanged =
+      hasChanged('lat') || hasChanged('lon') || hasChanged('timeZone');
+
+    if (hasLocationChanged || hasChanged('assumedSelfConsumptionPct')) {
+      dispatch(
+        requestRecalculation({ siteId, fromDate: null, hasLocationChanged }),
+      );
+    }
+    if (hasChanged('timeZone')) dispatch(resetPriceProgress(siteId));
+    dispatch(updateSite({ siteId, changes: site }));
+    await dispatch(flushState());
+
+    await dispatch(recalculateTotals(siteId));
+    if (hasChanged('installDate') || hasChanged('timeZone'))
+      void dispatch(syncSite(siteId));
+  };
+}

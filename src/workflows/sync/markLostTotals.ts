@@ -1,0 +1,45 @@
+import {
+  countDays,
+  getEarlierDate,
+  getLaterDate,
+  getMonthRange,
+  listMonths,
+} from '@/domain/time/isoDate';
+import { markDatesAbsent, selectSyncProgress } from '@/slices/syncProgress';
+import type { AppThunk } from '@/store';
+import { processInBatches } from '@/workflows/processInBatches';
+
+import type { SyncSession } from './runInverterStage';
+
+const MONTHS_PER_BATCH = 24;
+
+/** Makes backfill reload each month whose totals are corrupt or were skipped. */
+export function markLostTotals({
+  siteId,
+  requireSite,
+}: SyncSession): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { database }) => {
+    const loadedMonthRanges = selectSyncProgress(
+      getState(),
+      siteId,
+    ).totals.flatMap(loaded =>
+      listMonths(loaded)
+        .map(getMonthRange)
+        .map(({ from, to }) => ({
+          from: getLaterDate(from, loaded.from),
+          to: getEarlierDate(to, loaded.to),
+        })),
+    );
+
+    await processInBatches(
+      loadedMonthRanges,
+      dateRange => {
+        const totals = database.readDailyTotals(requireSite().id, dateRange);
+        if (totals.length < countDays(dateRange)) {
+          dispatch(markDatesAbsent({ siteId, series: 'totals', dateRange }));
+        }
+      },
+      { batchSize: MONTHS_PER_BATCH },
+    );
+  };
+}

@@ -1,0 +1,34 @@
+import type { LiveReading } from '@/domain/entities/energy';
+import { liveReadingSchema } from '@/domain/entities/energy';
+import { parseWithSchema } from '@/api/parseResponse';
+import { addDays } from '@/domain/time/isoDate';
+import { getLocalDate } from '@/domain/time/localTime';
+import { setLiveReading } from '@/slices/liveReadings';
+import { selectSite } from '@/slices/sites';
+import type { AppThunk } from '@/store';
+
+import { storeLiveTotal, storeUnreportedDays } from './storeTotals';
+
+/** Stores the reading and the total of its date. Later past dates become missing days. */
+export function storeLiveReading(
+  siteId: string,
+  reading: LiveReading,
+): AppThunk {
+  return (dispatch, getState, { clock, database }) => {
+    const site = selectSite(getState(), siteId);
+    if (!site) return;
+
+    // An invalid value in a persisted slice would block every later state write.
+    dispatch(
+      setLiveReading({
+        siteId,
+        reading: parseWithSchema(liveReadingSchema, reading, 'live reading'),
+      }),
+    );
+    storeLiveTotal(database, site, reading);
+    storeUnreportedDays(database, site, {
+      from: addDays(getLocalDate(Date.parse(reading.ts), site.timeZone), 1),
+      to: addDays(getLocalDate(clock.getNowMs(), site.timeZone), -1),
+    });
+  };
+}

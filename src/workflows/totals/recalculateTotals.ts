@@ -1,0 +1,119 @@
+import { groupBy, partition } from 'es-toolkit';
+
+import type { Database } from '@/database/createDatabase';
+import { encodeReadingDay } from '@/database/readingDay';
+import type { IsoDate } from '@/domain/entities/primitives';
+import type { Site } from '@/domain/entities/site';
+import { getMonth, getMonthRange } from '@/domain/time/isoDate';
+import { getDaySpan, getLocalDate } from '@/domain/time/localTime';
+import { logError } from '@/log';
+import type { Recalculation } from '@/slices/recalculations';
+import {
+  finishRecalculation,
+  selectRecalculation,
+} from '@/slices/recalculations';
+import { selectSite } from '@/slices/sites';
+import { setRecalculationProgress } from '@/slices/syncActivity';
+import type { AppThunk } from '@/store';
+import { processInBatches } from '@/workflows/processInBatches';
+import { runSingleFlight } from '@/workflows/runSingleFlight';
+
+import { deriveDailyTotal, repriceDailyTotal } from './deriveDailyTotal';
+
+/** Moves the readings that the site's time zone assigns to another date. */
+function regroupReadings(database: Database, site: Site, date: IsoDate): void {
+  const { startMs, endMs } = getDaySpan(date, site.timeZone);
+  const [retained, moved] = partition(
+    database.readReadings(site.id, date),
+    ({ ts }) => Date.parse(ts) >= startMs && Date.parse(ts) < endMs,
+  );
+  if (moved.length === 0) return;
+
+  // The copy precedes the removal, so an interruption loses no reading.
+  const movedByDate = groupBy(moved, ({ ts }) =>
+    getLocalDate(Date.parse(ts), site.timeZone),
+  );
+  for (const [targetDate, readings] of Object.entries(movedByDate)) {
+    database.upsertReadings(site.id, targetDate, readings);
+  }
+  database.writeReadingDay(site.id, date, encodeReadingDay(retained));
+}
+
+/** Each operation covers one month, and repeating it changes nothing. */
+function listOperations(
+  database: Database,
+  site: Site,
+  { fromDate, hasLocationChanged }: Recalculation,
+): (() => void)[] {
+  const datesToRegroup = hasLocationChanged
+    ? database.listReadingDates(site.id)
+    : [];
+  const regroupOperations = Object.values(
+    groupBy(datesToRegroup, getMonth),
+  ).map(
+    dates => () => dates.forEach(date => regroupReadings(database, site, date)),
+  );
+
+  const updateTotal = hasLocationChanged ? deriveDailyTotal : repriceDailyTotal;
+  const totalOperations = database
+    .listTotalMonths(site.id)
+    .filter(month => fromDate === null || month >= getMonth(fromDate))
+    .map(month => () => {
+      const totals = database.readDailyTotals(site.id, getMonthRange(month));
+      database.upsertDailyTotals(
+        site.id,
+        totals.map(total => updateTotal(database, site, total)),
+      );
+    });
+
+  return [...regroupOperations, ...totalOperations];
+}
+
+/** Starts again when another edit widens the request during the run. */
+function processRecalculations(siteId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { database }) => {
+    const site = selectSite(getState(), siteId);
+    const request = selectRecalculation(getState(), siteId);
+    if (!site || !request) return;
+
+    const isCurrent = () => selectRecalculation(getState(), siteId) === request;
+    await processInBatches(
+      listOperations(database, site, request),
+      runOperation => {
+        if (isCurrent()) runOperation();
+      },
+      {
+        batchSize: 1,
+        onProgress: progress =>
+          dispatch(setRecalculationProgress({ siteId, progress })),
+      },
+    );
+
+    if (isCurrent()) dispatch(finishRecalculation(siteId));
+    else await dispatch(processRecalculations(siteId));
+  };
+}
+
+/**
+ * Runs the site's pending recalculation, if any. After a failed write it
+ * resolves with false and stays pending, so the next sync repeats it.
+ */
+export function recalculateTotals(siteId: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    if (!selectRecalculation(getState(), siteId)) return true;
+
+    return dispatch(
+      runSingleFlight(`recalculation/${siteId}`, async () => {
+        try {
+          await dispatch(processRecalculations(siteId));
+          return true;
+        } catch (error) {
+          logError(`Recalculating the totals of site ${siteId} failed`, error);
+          return false;
+        } finally {
+          dispatch(setRecalculationProgress({ siteId, progress: null }));
+        }
+      }),
+    );
+  };
+}
