@@ -50,7 +50,7 @@ async function storeSiteInEarlierProcess() {
   });
   const { store } = createStore(services as Services);
   await store.dispatch(startApp());
-  store.dispatch(addSite(buildSite({ name: 'Barn roof' })));
+  store.dispatch(addSite(buildSite()));
   await store.dispatch(flushState());
 }
 
@@ -84,12 +84,14 @@ describe('a process that starts in the background', () => {
     expect(await runTask('sync')).toBe(BackgroundTaskResult.Success);
   });
 
-  it('replaces the splash screen with the stored site', async () => {
+  it("replaces the splash screen with the stored site's tabs", async () => {
     setLockState('unlocked');
 
     await renderRootComponent();
 
-    expect(await screen.findByText('Barn roof')).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('tab', { name: 'Dashboard' }),
+    ).toBeOnTheScreen();
     expect(SplashScreen.hide).toHaveBeenCalled();
   });
 });
