@@ -49,6 +49,20 @@ it('requests a day in 8 windows', async () => {
   expect(server.listCalls(ENDPOINT)).toHaveLength(8);
 });
 
+it('requests only the windows after `since`', async () => {
+  const { server, provider, request } = await connectToSungrowServer();
+
+  await provider.fetchHistory(
+    { ...request, since: '2026-06-15T10:45:00.000Z' },
+    '2026-06-15',
+    '2026-06-15',
+  );
+
+  expect(server.listCalls(ENDPOINT)).toMatchObject([
+    { start_time_stamp: '20260615124500' },
+  ]);
+});
+
 it('ends the last window at the current time', async () => {
   const { server, provider, request } = await connectToSungrowServer();
 
