@@ -1,7 +1,9 @@
 import { registerRootComponent, reloadAppAsync } from 'expo';
 
 import { App } from '@/App';
+import { defineSyncTask } from '@/platform/backgroundScheduler';
 import { createDeviceServices } from '@/platform/createDeviceServices';
+import { runBackgroundSync } from '@/workflows/sync/runBackgroundSync';
 
 import { createDevStore } from './createDevStore';
 import { createDevClock } from './devClock';
@@ -40,6 +42,8 @@ const panel = (
     <SwitchSection name="prices" switches={switches} />
   </>
 );
+
+defineSyncTask(() => store.dispatch(runBackgroundSync()));
 
 registerRootComponent(() => (
   <DevLayout panel={panel}>

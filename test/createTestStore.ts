@@ -10,12 +10,14 @@ import type { InverterLink } from '@/domain/entities/inverterLink';
 import type { PricePoint } from '@/domain/entities/pricePoint';
 import type { Settings } from '@/domain/entities/settings';
 import type { Site } from '@/domain/entities/site';
+import { addDays } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
 import type { Services } from '@/services';
 import { setLink } from '@/slices/links';
 import { setLiveReading } from '@/slices/liveReadings';
 import { updateSettings } from '@/slices/settings';
 import { addSite, setActiveSite } from '@/slices/sites';
+import { markDatesLoaded } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
 import { createStore } from '@/store';
 import { startApp } from '@/workflows/startApp';
@@ -64,11 +66,32 @@ function seedActiveSite(
   };
 }
 
+/** Keeps a sync from backfilling. Undo it with `resetSyncProgress` in `actions`. */
+function markHistoryLoaded(site: Site): AppThunk {
+  return (dispatch, _getState, { clock }) => {
+    const yesterday = addDays(
+      getLocalDate(clock.getNowMs(), site.timeZone),
+      -1,
+    );
+    if (yesterday < site.installDate) return;
+
+    const dateRange = { from: site.installDate, to: yesterday };
+    dispatch(markDatesLoaded({ siteId: site.id, series: 'totals', dateRange }));
+    dispatch(
+      markDatesLoaded({ siteId: site.id, series: 'readings', dateRange }),
+    );
+  };
+}
+
 function seedStore(seed: Seed): AppThunk<Promise<void>> {
   const { sites = [], links = [], prices = [], settings, actions = [] } = seed;
 
   return async (dispatch, _getState, { credentialStore, database }) => {
-    for (const site of sites) dispatch(addSite(site));
+    for (const site of sites) {
+      dispatch(addSite(site));
+      if (links.some(link => link.siteId === site.id))
+        dispatch(markHistoryLoaded(site));
+    }
     for (const link of links) {
       await credentialStore.writeSecret(
         link.credentialRef,

@@ -6,7 +6,10 @@ import { selectActiveSite } from '@/slices/sites';
 import { createDevControls } from '../createDevControls';
 import { createDevStore } from '../createDevStore';
 import { createDevClock } from '../devClock';
-import { FIXTURE_NAMES } from '../fixtures/fixtures';
+import {
+  FIXTURE_INVERTER_CONDITIONS,
+  FIXTURE_NAMES,
+} from '../fixtures/fixtures';
 import { installFixture } from '../fixtures/installFixture';
 import type { DeviceServices } from '../memory/createMemoryServices';
 import { MUNICH } from '../memory/createMemoryServices';
@@ -43,9 +46,10 @@ async function installRequestedFixture(services: DeviceServices) {
   bindSwitchToParameter(switches, 'prices');
   await installFixture(name, services, switches);
 
-  // Otherwise the app would complete the backfill before its first frame.
-  if (name === 'backfilling')
-    writeParameter('inverter', inverterCondition ?? 'slow_history');
+  writeParameter(
+    'inverter',
+    inverterCondition ?? FIXTURE_INVERTER_CONDITIONS[name] ?? null,
+  );
   // A reload keeps the changes made since.
   writeParameter('fixture', null);
 }
