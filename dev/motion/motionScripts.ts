@@ -19,9 +19,9 @@ export const MOTION_SCRIPTS = {
   figureEight: {
     durationSeconds: 10,
     getPose: progress => ({
-      pitchDeg: 120 * calculateWave(3, progress),
-      rollDeg: 140 * calculateWave(4, progress),
-      spinDeg: 1080 * progress,
+      pitchDeg: 150 * calculateWave(3, progress),
+      rollDeg: 60 * calculateWave(4, progress),
+      spinDeg: 7 * 360 * progress,
     }),
   },
   planarSweep: {
@@ -29,7 +29,7 @@ export const MOTION_SCRIPTS = {
     getPose: progress => ({
       pitchDeg: 0,
       rollDeg: 0,
-      spinDeg: 1800 * progress,
+      spinDeg: 5 * 360 * progress,
     }),
   },
   halfTurn: {

@@ -6,6 +6,7 @@ import { idSchema } from '@/domain/entities/primitives';
 import { settingsSchema } from '@/domain/entities/settings';
 
 import { recalculationsStateSchema } from './recalculations';
+import { orientationStateSchema } from './orientation';
 import { sitesStateSchema } from './sites';
 import { syncFailuresStateSchema } from './syncFailures';
 import { syncProgressStateSchema } from './syncProgress';
@@ -17,6 +18,7 @@ export const persistedStateSchema = z
     links: z.array(inverterLinkSchema),
     liveReadings: z.record(idSchema, liveReadingSchema),
     settings: settingsSchema,
+    orientation: orientationStateSchema,
     syncProgress: syncProgressStateSchema,
     syncFailures: syncFailuresStateSchema,
     recalculations: recalculationsStateSchema,

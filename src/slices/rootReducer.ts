@@ -3,6 +3,7 @@ import { combineSlices, createAction } from '@reduxjs/toolkit';
 
 import { linksSlice } from './links';
 import { liveReadingsSlice } from './liveReadings';
+import { orientationSlice } from './orientation';
 import type { PersistedState } from './persistedState';
 import { recalculationsSlice } from './recalculations';
 import { runtimeSlice } from './runtime';
@@ -17,6 +18,7 @@ const slicesReducer = combineSlices(
   linksSlice,
   liveReadingsSlice,
   settingsSlice,
+  orientationSlice,
   syncProgressSlice,
   syncFailuresSlice,
   syncActivitySlice,

@@ -109,6 +109,14 @@ describe('north', () => {
     expect(phone.advanceSeconds(2).north.status).toBe('expired');
   });
 
+  it('expires north when the gyroscope stops reporting', () => {
+    const overrideSample = ({ timestampSeconds }) =>
+      timestampSeconds > 9 ? { rotationRateRadps: null } : {};
+    const { phone } = startWithNorth({}, { overrideSample });
+
+    expect(phone.advanceSeconds(2).north.status).toBe('expired');
+  });
+
   it('cannot carry north without a gyroscope', () => {
     const { phone } = startWithNorth({ hasGyroscope: false });
 
@@ -118,17 +126,14 @@ describe('north', () => {
     });
   });
 
-  it.each([{ hasMagnetometer: false }, { referenceField: null }])(
-    'measures tilt only with %p',
-    options => {
-      const { phone } = startSession({}, options);
+  it('measures tilt only without a magnetometer', () => {
+    const { phone } = startSession({ hasMagnetometer: false });
 
-      expect(phone.advanceSeconds(2)).toMatchObject({
-        north: { status: 'unavailable' },
-        reading: { tiltDeg: expect.closeTo(30, 0), azimuthDeg: null },
-      });
-    },
-  );
+    expect(phone.advanceSeconds(2)).toMatchObject({
+      north: { status: 'unavailable' },
+      reading: { tiltDeg: expect.closeTo(30, 0), azimuthDeg: null },
+    });
+  });
 
   it('takes north from a shadow and ignores the disturbed compass', () => {
     const { session, phone } = startSession({

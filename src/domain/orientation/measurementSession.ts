@@ -25,17 +25,9 @@ export interface Measurement extends Observation {
 }
 
 interface SessionOptions {
-  /** Null without coordinates: true north is unknown, so only tilt is measured. */
-  referenceField: ReferenceField | null;
+  referenceField: ReferenceField;
   hasMagnetometer: boolean;
 }
-
-/** No measured field matches it. */
-const UNKNOWN_FIELD: ReferenceField = {
-  fieldNormUt: 0,
-  fieldDipDeg: 0,
-  declinationDeg: 0,
-};
 
 /** The state of one visit to the assistant. Commands apply from the next sample. */
 export function createMeasurementSession({
@@ -43,11 +35,8 @@ export function createMeasurementSession({
   hasMagnetometer,
 }: SessionOptions) {
   const sampleTimer = createSampleTimer();
-  const filter = createOrientationFilter(referenceField ?? UNKNOWN_FIELD);
-  const acquisition = createNorthAcquisition(
-    filter,
-    hasMagnetometer && referenceField !== null,
-  );
+  const filter = createOrientationFilter(referenceField);
+  const acquisition = createNorthAcquisition(filter, hasMagnetometer);
   const observer = createObserver();
   const liftDetector = createLiftDetector();
   const alignmentTracker = createAlignmentTracker();
@@ -111,7 +100,6 @@ export function createMeasurementSession({
     setCompassCalibration(compass: SensorCalibration['compass']): void {
       fieldSelector =
         compass &&
-        referenceField &&
         createFieldSelector(referenceField, compass.hardIronOffsetUt);
     },
     setLevelCalibration(level: SensorCalibration['level']): void {

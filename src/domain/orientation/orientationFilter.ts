@@ -67,26 +67,33 @@ export function createOrientationFilter(referenceField: ReferenceField) {
     north = createNorthTracker(referenceField);
   }
 
+  function hasRate(): boolean {
+    return rateAgeSeconds <= MAX_RATE_AGE_SECONDS;
+  }
+
   function applyGyroscope(
     { rotationRateRadps }: FilterSample,
     intervalSeconds: number,
   ): void {
+    const hadRate = hasRate();
     rateAgeSeconds += intervalSeconds;
     if (isFiniteVector(rotationRateRadps)) {
       vec3.copy(rateRadps, rotationRateRadps);
       rateAgeSeconds = 0;
     }
-    if (rateAgeSeconds > MAX_RATE_AGE_SECONDS) return;
-
-    attitude.integrateRate(rateRadps, intervalSeconds);
-    biasEstimator.addProcessNoise(intervalSeconds);
+    if (hasRate()) {
+      attitude.integrateRate(rateRadps, intervalSeconds);
+      biasEstimator.addProcessNoise(intervalSeconds);
+    } else if (hadRate) {
+      resetAttitude();
+    }
   }
 
   function detectMotionMode(
     accelerationMps2: Vector3,
     intervalSeconds: number,
   ): MotionMode {
-    if (rateAgeSeconds > MAX_RATE_AGE_SECONDS) return 'noGyroscope';
+    if (!hasRate()) return 'noGyroscope';
     return restDetector.detectRest(accelerationMps2, rateRadps, intervalSeconds)
       ? 'rest'
       : 'motion';
