@@ -109,8 +109,10 @@ export function SwitchRow({
         <RowContent {...content} />
       </Pressable>
       <Switch
-        aria-label={content.title}
-        aria-disabled={disabled}
+        accessible
+        // The native switch is no View, so it does not translate aria-* props.
+        accessibilityLabel={content.title}
+        accessibilityState={{ checked, disabled }}
         disabled={disabled}
         value={checked}
         onValueChange={onChange}

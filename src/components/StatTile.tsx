@@ -4,11 +4,16 @@ import { Card } from './Card';
 import type { FigureProps } from './Figure';
 import { Figure } from './Figure';
 
+/** A longer value does not fit half of a 320-point screen at size 28. */
+const MAX_LARGE_VALUE_LENGTH = 6;
+
 /** One figure on its own card. Tiles in a `Columns` row have equal heights. */
 export function StatTile(figure: FigureProps) {
+  const size = figure.value.length > MAX_LARGE_VALUE_LENGTH ? 22 : 28;
+
   return (
     <Card style={styles.tile}>
-      <Figure size={28} {...figure} />
+      <Figure size={size} {...figure} />
     </Card>
   );
 }

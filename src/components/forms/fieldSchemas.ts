@@ -17,11 +17,9 @@ interface NumberRules {
 /** Returns builders of zod schemas that validate typed text. */
 export function createFieldSchemas(t: TFunction, formatters: Formatters) {
   const { formatDecimal, getCurrencySymbol } = formatters;
-  const sample = formatDecimal(1_000_000.5);
-  const separators = {
-    group: sample.charAt(1),
-    decimal: sample.charAt(sample.length - 2),
-  };
+  const [group = ',', decimal = '.'] =
+    formatDecimal(10_000.5).match(/\D/g) ?? [];
+  const separators = { group, decimal };
 
   function describeError(
     result: NumberInputResult,

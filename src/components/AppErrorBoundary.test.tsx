@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { renderComponent } from '@test/renderComponent';
+
+import { AppErrorBoundary } from './AppErrorBoundary';
+
+jest.mock('@/log');
+
+it('renders its children again after "Try again"', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  let shouldThrow = true;
+  function Content() {
+    if (shouldThrow) throw new Error('Render failure');
+    return <Text>Dashboard</Text>;
+  }
+  await renderComponent(
+    <AppErrorBoundary>
+      <Content />
+    </AppErrorBoundary>,
+  );
+
+  shouldThrow = false;
+  await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(screen.getByText('Dashboard')).toBeOnTheScreen();
+});

@@ -1,0 +1,23 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderComponent } from '@test/renderComponent';
+
+import { Figure } from './Figure';
+
+it('is read as one phrase with its unit', async () => {
+  await renderComponent(
+    <Figure label="Best day" value="55.9" unit="kWh" caption="5 April" />,
+  );
+
+  expect(
+    screen.getByLabelText('Best day, 55.9 kWh, 5 April'),
+  ).toBeOnTheScreen();
+});
+
+it('reads a missing value as words', async () => {
+  await renderComponent(<Figure label="Self-sufficiency" value="—" />);
+
+  expect(
+    screen.getByLabelText('Self-sufficiency, Not available'),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,23 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+
+import { renderComponent } from '@test/renderComponent';
+
+import { SecretField } from './SecretField';
+
+function PasswordForm() {
+  const { control } = useForm({ defaultValues: { password: '' } });
+  return <SecretField control={control} name="password" label="Password" />;
+}
+
+it('hides its text until the user reveals it', async () => {
+  await renderComponent(<PasswordForm />);
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Show Password' }));
+
+  expect(screen.getByLabelText('Password')).toHaveProp(
+    'secureTextEntry',
+    false,
+  );
+});

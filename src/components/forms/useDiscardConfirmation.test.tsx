@@ -1,0 +1,81 @@
+import { NavigationContainer, useNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { PillButton } from '@/components/PillButton';
+import { StackScreen } from '@/components/StackScreen';
+import { renderComponent } from '@test/renderComponent';
+
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+
+const Stack = createNativeStackNavigator();
+
+function FormScreen({ isDirty }: { isDirty: boolean }) {
+  const navigation = useNavigation();
+  const { discardDialog, allowLeaving } = useDiscardConfirmation(isDirty);
+
+  function saveForm() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <StackScreen title="Edit site">
+      <PillButton label="Save" onPress={saveForm} />
+      {discardDialog}
+    </StackScreen>
+  );
+}
+
+function renderForm({ isDirty }: { isDirty: boolean }) {
+  return renderComponent(
+    <NavigationContainer
+      initialState={{ routes: [{ name: 'Home' }, { name: 'Form' }] }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home">{() => null}</Stack.Screen>
+        <Stack.Screen name="Form">
+          {() => <FormScreen isDirty={isDirty} />}
+        </Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+}
+
+function pressButton(name: string) {
+  return fireEvent.press(screen.getByRole('button', { name }));
+}
+
+it('leaves an unchanged form without asking', async () => {
+  await renderForm({ isDirty: false });
+
+  await pressButton('Back');
+
+  expect(screen.queryByText('Edit site')).toBeNull();
+});
+
+it('stays on a changed form after "Keep editing"', async () => {
+  await renderForm({ isDirty: true });
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getByText('Edit site')).toBeOnTheScreen();
+});
+
+it('leaves a changed form after "Discard"', async () => {
+  await renderForm({ isDirty: true });
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  expect(screen.queryByText('Edit site')).toBeNull();
+});
+
+it('leaves a saved form without asking', async () => {
+  await renderForm({ isDirty: true });
+
+  await pressButton('Save');
+
+  expect(screen.queryByText('Edit site')).toBeNull();
+});
