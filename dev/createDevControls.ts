@@ -50,7 +50,8 @@ export function createDevControls({
 }: DevControlsOptions): DevControls {
   function resumeApp() {
     lifecycle.setIsInForeground(false);
-    lifecycle.setIsInForeground(true);
+    // React would batch two changes in one task and render neither.
+    setTimeout(() => lifecycle.setIsInForeground(true));
   }
 
   return {

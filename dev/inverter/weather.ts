@@ -9,8 +9,9 @@ import { sampleNoise, sampleSmoothNoise } from '../noise';
 import type { Installation } from './clearSky';
 import { createClearSkyModel, INTERVALS_PER_DAY } from './clearSky';
 
+// These seeds give sunshine at the time of the screenshots, 2026-05-18T12:05Z.
 const SUNSHINE_SEED = 61;
-const CLOUD_SEED = 2;
+const CLOUD_SEED = 105;
 const OVERCAST_SEED = 3;
 
 const MEAN_OVERCAST_TRANSMITTANCE = 0.2;
