@@ -55,8 +55,8 @@ export default defineConfig({
     : {
         command: [
           'tsx ../scripts/copyCanvasKit.ts',
-          'expo export --platform web',
-          `sirv dist --single --quiet --host 127.0.0.1 --port ${STATIC_PORT}`,
+          'expo export --platform web --output-dir dist/web',
+          `sirv dist/web --single --quiet --host 127.0.0.1 --port ${STATIC_PORT}`,
         ].join(' && '),
         cwd: path.resolve(__dirname, '../dev'),
         env: { EXPO_OFFLINE: '1' },

@@ -1,5 +1,5 @@
 // Exports the production Hermes bundles and checks their contents and size.
-import { execSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { findBundleProblems } from './findBundleProblems';
 
-const OUTPUT_DIRECTORY = 'dist';
+const OUTPUT_DIRECTORY = 'dist/production';
 
 const metadataSchema = z.object({
   fileMetadata: z.record(
@@ -28,10 +28,11 @@ const hasHermesCompiler =
   process.platform !== 'linux' || process.arch === 'x64';
 const bytecodeFlag = hasHermesCompiler ? '' : '--no-bytecode';
 
-execSync(
+const exportResult = spawnSync(
   `expo export --platform ios --platform android --source-maps --output-dir ${OUTPUT_DIRECTORY} ${bytecodeFlag}`,
-  { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1' } },
+  { shell: true, stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1' } },
 );
+if (exportResult.status !== 0) process.exit(1);
 
 const { fileMetadata } = metadataSchema.parse(readOutputJson('metadata.json'));
 

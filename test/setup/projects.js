@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@shopify',
   'asn1js',
   'color',
+  'country-to-currency',
   'd3-',
   'expo',
   'fast-check',

@@ -1,0 +1,41 @@
+import type { Page } from '@playwright/test';
+
+import type { MotionScriptName } from '../../dev/motion/motionScripts';
+import type { PhoneSettings } from '../../dev/motion/phoneSettings';
+import { openApp } from './openApp';
+
+export async function openAssistant(
+  page: Page,
+  phoneSettings: Partial<PhoneSettings> = {},
+) {
+  await openApp(page, { fixture: 'unlinked' });
+  await advancePhone(page, 0, phoneSettings);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Orientation' }).click();
+}
+
+export function clickButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Applies `changes` to the simulated phone and emits that duration at once. */
+export function advancePhone(
+  page: Page,
+  durationSeconds: number,
+  changes: Partial<PhoneSettings> = {},
+) {
+  return page.evaluate(
+    step => {
+      window.devControls.phone.updateSettings(step.changes);
+      window.devControls.phone.advanceSeconds(step.durationSeconds);
+    },
+    { changes, durationSeconds },
+  );
+}
+
+export function startPhoneScript(page: Page, scriptName: MotionScriptName) {
+  return page.evaluate(
+    name => window.devControls.phone.startScript(name),
+    scriptName,
+  );
+}
