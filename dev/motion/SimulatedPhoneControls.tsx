@@ -16,6 +16,7 @@ const SLIDERS = [
 const SWITCHES = [
   { key: 'hasNoise', label: 'Sensor noise' },
   { key: 'isFieldDisturbed', label: 'Disturb the magnetic field' },
+  { key: 'isIndoors', label: 'Indoor field' },
   { key: 'hasStaleOsCalibration', label: 'Stale OS compass calibration' },
   { key: 'hasCameraBump', label: 'Camera bump' },
   { key: 'isFaceDown', label: 'Face down' },

@@ -11,6 +11,8 @@ export interface PhoneSettings extends SensorAvailability {
   hasNoise: boolean;
   /** Adds the field of a nearby conductor. */
   isFieldDisturbed: boolean;
+  /** Attenuates the field as a building does. */
+  isIndoors: boolean;
   /** Adds an offset to the OS-calibrated field; compass calibration fixes it. */
   hasStaleOsCalibration: boolean;
   /** Raises the top edge; level calibration fixes it. */
@@ -24,6 +26,7 @@ export const DEFAULT_PHONE_SETTINGS: PhoneSettings = {
   isFaceDown: false,
   hasNoise: true,
   isFieldDisturbed: false,
+  isIndoors: false,
   hasStaleOsCalibration: false,
   hasCameraBump: false,
   hasAccelerometer: true,

@@ -12,10 +12,11 @@ import {
 import type { PhoneMotion } from './phoneKinematics';
 import type { PhoneSettings } from './phoneSettings';
 
-export const HARD_IRON_OFFSET_UT: Vector3 = [62, -140, 385];
+const HARD_IRON_OFFSET_UT: Vector3 = [62, -140, 385];
 const STALE_OS_OFFSET_UT: Vector3 = [14, -9, -22];
 const DISTURBANCE_UT: Vector3 = [24, 6, -18];
 const GYROSCOPE_BIAS_RADPS: Vector3 = [0.002, -0.001, 0.0015];
+const INDOOR_FIELD_RATIO = 0.85;
 const ZERO_VECTOR = createVector();
 
 /** Standard deviations per axis, typical of a phone. */
@@ -79,6 +80,9 @@ export function createSensorModel() {
       calculateWorldField(referenceField),
       settings.isFieldDisturbed ? DISTURBANCE_UT : ZERO_VECTOR,
     );
+    if (settings.isIndoors) {
+      vec3.scale(worldFieldUt, worldFieldUt, INDOOR_FIELD_RATIO);
+    }
     const fieldUt = addNoise(
       rotateToDevice(worldFieldUt),
       MAGNETOMETER_NOISE_UT,

@@ -14,8 +14,11 @@ export async function openAssistant(
   await page.getByRole('button', { name: 'Orientation' }).click();
 }
 
+/** Also matches a list row, whose label continues with its value. */
 export function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return page
+    .getByRole('button', { name: new RegExp(`^${name}(,|$)`) })
+    .click();
 }
 
 /** Applies `changes` to the simulated phone and emits that duration at once. */

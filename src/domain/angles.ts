@@ -20,3 +20,12 @@ export function wrapDifferenceDeg(angleDeg: number): number {
 export function roundBearingDeg(bearingDeg: number): number {
   return wrapBearingDeg(Math.round(bearingDeg));
 }
+
+/** Returns a function that makes successive bearings continuous: 359, 361, 363. */
+export function createBearingUnwrapper() {
+  let unwrappedDeg = 0;
+  return (bearingDeg: number): number => {
+    unwrappedDeg += wrapDifferenceDeg(bearingDeg - unwrappedDeg);
+    return unwrappedDeg;
+  };
+}

@@ -11,7 +11,7 @@ export const orientationStateSchema = z.object({
 });
 
 const initialState: z.infer<typeof orientationStateSchema> = {
-  calibration: { compass: null, level: null },
+  calibration: { hardIronOffsetUt: null, surfaceNormal: null },
   hasSeenHelp: false,
 };
 

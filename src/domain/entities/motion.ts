@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { isoDateTimeSchema } from './primitives';
-
 const vector3Schema = z.tuple([z.number(), z.number(), z.number()]);
 
 /** Device axes: +x right, +y to the top edge, +z out of the screen. */
@@ -25,21 +23,12 @@ export interface SensorAvailability {
   hasMagnetometer: boolean;
 }
 
+/** A field is null until that calibration has been done. */
 export const sensorCalibrationSchema = z.object({
-  compass: z
-    .object({
-      /** Applies to `rawMagneticFieldUt` only. */
-      hardIronOffsetUt: vector3Schema,
-      calibratedAt: isoDateTimeSchema,
-    })
-    .nullable(),
-  level: z
-    .object({
-      /** Unit normal of the supporting surface, in device axes. */
-      surfaceNormal: vector3Schema,
-      calibratedAt: isoDateTimeSchema,
-    })
-    .nullable(),
+  /** Applies to `rawMagneticFieldUt` only. */
+  hardIronOffsetUt: vector3Schema.nullable(),
+  /** Unit normal of the supporting surface, in device axes. */
+  surfaceNormal: vector3Schema.nullable(),
 });
 
 export type SensorCalibration = z.infer<typeof sensorCalibrationSchema>;

@@ -157,7 +157,7 @@ describe('north', () => {
 describe('stored compass calibration', () => {
   function measureWithCalibration(calibration, settings) {
     const { session, phone } = startSession(settings);
-    session.setCompassCalibration(calibration);
+    session.setCalibration(calibration);
     session.acquireNorth();
     return phone.advanceSeconds(8);
   }

@@ -2,7 +2,6 @@ import type { MotionSample, SensorCalibration } from '@/domain/entities/motion';
 import type { PanelOrientation } from '@/domain/entities/site';
 import type { SunPosition } from '@/domain/sun/sunPosition';
 
-import type { FieldSelector } from './calibration/fieldSelector';
 import { createFieldSelector } from './calibration/fieldSelector';
 import { calculateShadowBearingDeg } from './calibration/sunNorth';
 import { createOrientationFilter } from './orientationFilter';
@@ -15,7 +14,7 @@ import { createNorthAcquisition } from './session/northAcquisition';
 import type { Observation } from './session/observation';
 import { createObserver } from './session/observation';
 import type { HoldStatus } from './session/readingHold';
-import { createReadingHold } from './session/readingHold';
+import { createReadingHold, isNorthResolved } from './session/readingHold';
 import { hasDirection } from './vectors';
 
 /** While a reading is held, the observation is the held one. */
@@ -37,11 +36,11 @@ export function createMeasurementSession({
   const sampleTimer = createSampleTimer();
   const filter = createOrientationFilter(referenceField);
   const acquisition = createNorthAcquisition(filter, hasMagnetometer);
+  const fieldSelector = createFieldSelector(referenceField);
   const observer = createObserver();
   const liftDetector = createLiftDetector();
   const alignmentTracker = createAlignmentTracker();
   let hold = createReadingHold();
-  let fieldSelector: FieldSelector | null = null;
   let target: PanelOrientation | null = null;
 
   /** Returns null for a sample without a usable acceleration. */
@@ -49,27 +48,30 @@ export function createMeasurementSession({
     if (!hasDirection(sample.accelerationMps2)) return null;
 
     const intervalSeconds = sampleTimer.measureSeconds(sample.timestampSeconds);
-    const estimate = filter.processSample(
-      fieldSelector
-        ? { ...sample, magneticFieldUt: fieldSelector.selectField(sample) }
-        : sample,
-    );
-    // The choice is final once north is locked: the array distorts both fields.
-    if (estimate.northMode !== 'locked')
-      fieldSelector?.validateFields(sample, intervalSeconds);
+    const estimate = filter.processSample({
+      ...sample,
+      magneticFieldUt: fieldSelector.selectField(sample),
+    });
 
     acquisition.processEstimate(estimate, intervalSeconds);
     const north = acquisition.describeNorth(estimate);
+    // The choice of field holds while north does: the array distorts both.
+    if (north.status !== 'valid') {
+      fieldSelector.validateFields(sample, intervalSeconds);
+    }
+
     const observation = hold.applyHold(
       observer.observeEstimate(estimate, north, intervalSeconds),
       liftDetector.detectLift(sample, intervalSeconds),
       intervalSeconds,
     );
+    // Tilt alone is on target only once the user has chosen to go without north.
+    const isSteady = observation.isSteady && isNorthResolved(observation.north);
     return {
       ...observation,
       holdStatus: hold.getStatus(),
       alignment: alignmentTracker.trackAlignment(
-        observation,
+        { reading: observation.reading, isSteady },
         target,
         intervalSeconds,
       ),
@@ -84,7 +86,11 @@ export function createMeasurementSession({
     processSample,
     releaseReading,
     holdReading: () => hold.requestHold(),
-    skipNorth: acquisition.skipAcquisition,
+    skipNorth: () => acquisition.clearNorth('skipped'),
+    discardNorth(): void {
+      releaseReading();
+      acquisition.clearNorth('pending');
+    },
     acquireNorth(): void {
       releaseReading();
       acquisition.startAcquisition();
@@ -97,13 +103,12 @@ export function createMeasurementSession({
     setTarget(orientation: PanelOrientation | null): void {
       target = orientation;
     },
-    setCompassCalibration(compass: SensorCalibration['compass']): void {
-      fieldSelector =
-        compass &&
-        createFieldSelector(referenceField, compass.hardIronOffsetUt);
-    },
-    setLevelCalibration(level: SensorCalibration['level']): void {
-      filter.setSurfaceNormal(level && level.surfaceNormal);
+    setCalibration({
+      hardIronOffsetUt,
+      surfaceNormal,
+    }: SensorCalibration): void {
+      fieldSelector.setOffset(hardIronOffsetUt);
+      filter.setSurfaceNormal(surfaceNormal);
     },
   };
 }

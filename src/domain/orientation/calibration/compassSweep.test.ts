@@ -16,7 +16,7 @@ function runSweep(scriptName, transformField = (fieldUt, _seconds) => fieldUt) {
     }),
   );
   phone.startScript(scriptName);
-  return { verdict: phone.advanceSeconds(21), states: phone.results };
+  return { verdict: phone.advanceSeconds(61), states: phone.results };
 }
 
 it('finds the hard-iron offset from a figure eight', () => {

@@ -23,7 +23,7 @@ const MAX_POINT_COUNT = 600;
 
 const EVALUATION_INTERVAL_SECONDS = 0.25;
 const TIMEOUT_SECONDS = 60;
-/** The sweep also ends after this long without a new point. */
+/** A started sweep also ends after this long without a new point. */
 const IDLE_TIMEOUT_SECONDS = 10;
 
 const REQUIRED_COVERAGE = 0.8;
@@ -88,11 +88,14 @@ export function createCompassSweep(expectedNormUt: number) {
       previousProgressPct,
       calculateProgressPct(pointsUt),
     );
+    const isIdle =
+      progressPct > 0 &&
+      elapsedSeconds - lastPointSeconds >= IDLE_TIMEOUT_SECONDS;
     const hasEnded =
       progressPct >= 100 ||
       pointsUt.length >= MAX_POINT_COUNT ||
       elapsedSeconds >= TIMEOUT_SECONDS ||
-      elapsedSeconds - lastPointSeconds >= IDLE_TIMEOUT_SECONDS;
+      isIdle;
     return hasEnded
       ? judgeSweep(pointsUt, expectedNormUt)
       : { status: 'sweeping', progressPct };

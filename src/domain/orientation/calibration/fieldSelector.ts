@@ -30,17 +30,19 @@ function createFieldValidator(expectedField: FieldProperties) {
  * offset. A sphere fit is often worse than a healthy OS calibration, and offsets
  * change from day to day, so ours is used only where it validates better.
  */
-export function createFieldSelector(
-  expectedField: FieldProperties,
-  hardIronOffsetUt: Vector3,
-) {
+export function createFieldSelector(expectedField: FieldProperties) {
   const osValidator = createFieldValidator(expectedField);
   const ownValidator = createFieldValidator(expectedField);
   const correctedFieldUt = createVector();
+  let hardIronOffsetUt: Vector3 | null = null;
   let isUsingOwnField = false;
 
+  function setOffset(offsetUt: Vector3 | null): void {
+    hardIronOffsetUt = offsetUt;
+  }
+
   function correctField({ rawMagneticFieldUt }: MotionSample): Vector3 | null {
-    if (!hasDirection(rawMagneticFieldUt)) return null;
+    if (!hardIronOffsetUt || !hasDirection(rawMagneticFieldUt)) return null;
     vec3.subtract(correctedFieldUt, rawMagneticFieldUt, hardIronOffsetUt);
     return correctedFieldUt;
   }
@@ -58,7 +60,5 @@ export function createFieldSelector(
     return isUsingOwnField ? correctField(sample) : sample.magneticFieldUt;
   }
 
-  return { validateFields, selectField };
+  return { setOffset, validateFields, selectField };
 }
-
-export type FieldSelector = ReturnType<typeof createFieldSelector>;

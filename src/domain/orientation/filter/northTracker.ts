@@ -20,8 +20,7 @@ import { createNorthGain } from './northGain';
  * - `locked`: those that match the acquired field, in direction too.
  * - `manual`: none.
  */
-export type NorthMode =
-  'provisional' | 'tracking' | 'averaging' | 'locked' | 'manual';
+type NorthMode = 'provisional' | 'tracking' | 'averaging' | 'locked' | 'manual';
 
 export interface NorthState {
   northMode: NorthMode;
@@ -66,11 +65,16 @@ export function createNorthTracker(referenceField: ReferenceField) {
     northGain = createNorthGain();
   }
 
-  function checkField(levelFieldUt: Vector3, intervalSeconds: number): void {
+  function checkField(
+    levelFieldUt: Vector3,
+    intervalSeconds: number,
+    motionMode: MotionMode,
+  ): void {
     fieldSmoother.addSample(levelFieldUt, Z_AXIS, intervalSeconds);
     state.fieldQuality = rateField(fieldSmoother.properties, expectedField);
     const isDeflected =
       state.northMode === 'locked' &&
+      motionMode !== 'noGyroscope' &&
       Math.abs(state.compassErrorDeg) > MAX_LOCKED_ERROR_DEG;
     state.isFieldDisturbed = state.fieldQuality !== 'good' || isDeflected;
 
@@ -111,7 +115,7 @@ export function createNorthTracker(referenceField: ReferenceField) {
       return;
     }
 
-    checkField(levelFieldUt, intervalSeconds);
+    checkField(levelFieldUt, intervalSeconds, motionMode);
     const errorDeg = wrapDifferenceDeg(
       referenceField.declinationDeg - calculateTrueBearingDeg(levelFieldUt),
     );

@@ -14,7 +14,7 @@ import type {
 export type MissingNorthStatus =
   'unavailable' | 'pending' | 'acquiring' | 'disturbed' | 'expired' | 'skipped';
 
-export interface ValidNorth {
+interface ValidNorth {
   status: 'valid';
   /** `gyroscope` carries the compass's north through a disturbed field. */
   source: 'compass' | 'gyroscope' | 'sun';
@@ -27,7 +27,7 @@ export type North = ValidNorth | { status: MissingNorthStatus };
 
 const AVERAGING_SECONDS = 2;
 const MAX_AVERAGING_ERROR_DEG = 5;
-const ACQUISITION_TIMEOUT_SECONDS = 4;
+const ACQUISITION_TIMEOUT_SECONDS = 2.5;
 const MAX_DRIFT_DEG = 5;
 const ACQUIRED_UNCERTAINTY_DEG = { good: 3, fair: 6, sun: 2 };
 
@@ -58,8 +58,8 @@ export function createNorthAcquisition(
     origin = 'sun';
   }
 
-  function skipAcquisition(): void {
-    status = hasCompass ? 'skipped' : 'unavailable';
+  function clearNorth(reason: 'pending' | 'skipped' | 'expired'): void {
+    status = hasCompass ? reason : 'unavailable';
   }
 
   function continueAcquisition(
@@ -93,7 +93,7 @@ export function createNorthAcquisition(
       const hasNorth =
         estimate.northMode === 'locked' || estimate.northMode === 'manual';
       if (!hasNorth || estimate.northDriftDeg > MAX_DRIFT_DEG)
-        status = 'expired';
+        clearNorth('expired');
     }
   }
 
@@ -118,7 +118,7 @@ export function createNorthAcquisition(
 
   return {
     startAcquisition,
-    skipAcquisition,
+    clearNorth,
     setHeadingFromSun,
     processEstimate,
     describeNorth,

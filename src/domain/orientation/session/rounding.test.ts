@@ -1,4 +1,4 @@
-import { roundReading } from './roundReading';
+import { roundReading } from './rounding';
 
 it.each([
   [359.6, 0],

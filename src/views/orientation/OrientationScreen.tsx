@@ -1,0 +1,61 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { PanelReading } from '@/domain/orientation/session/observation';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSite } from '@/slices/sites';
+import { CalibrationScreen } from '@/views/calibration/CalibrationScreen';
+import { CompassCalibrationScreen } from '@/views/calibration/CompassCalibrationScreen';
+import { LevelCalibrationScreen } from '@/views/calibration/LevelCalibrationScreen';
+import { SunCalibrationScreen } from '@/views/calibration/SunCalibrationScreen';
+import type { StackProps } from '@/views/navigation/routes';
+
+import { AssistantScreen } from './assistant/AssistantScreen';
+import type { OrientationRoutes } from './routes';
+import { SensorFallbackScreen } from './SensorFallbackScreen';
+import { SessionProvider } from './SessionProvider';
+import { useSensorAvailability } from './useSensorAvailability';
+
+const Stack = createNativeStackNavigator<OrientationRoutes>();
+
+/** The stack is nested so that the gyroscope carries north between its screens. */
+export function OrientationScreen({
+  navigation,
+  route: { params },
+}: StackProps<'Orientation'>) {
+  const availability = useSensorAvailability();
+  const site = useAppSelector(state =>
+    'siteId' in params ? selectSite(state, params.siteId) : null,
+  );
+  const coordinates = 'coordinates' in params ? params.coordinates : site;
+
+  function finishMeasurement(measured: PanelReading) {
+    // A second tap during the transition must not pop another screen.
+    if (!navigation.isFocused()) return;
+    if (site) navigation.goBack();
+    else navigation.popTo('SiteSetup', { measured }, { merge: true });
+  }
+
+  if (coordinates === null) return null;
+  if (!availability?.hasAccelerometer)
+    return <SensorFallbackScreen isWaiting={availability === null} />;
+
+  return (
+    <SessionProvider coordinates={coordinates} availability={availability}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Assistant">
+          {() => <AssistantScreen site={site} onFinish={finishMeasurement} />}
+        </Stack.Screen>
+        <Stack.Screen name="Calibration" component={CalibrationScreen} />
+        <Stack.Screen
+          name="CompassCalibration"
+          component={CompassCalibrationScreen}
+        />
+        <Stack.Screen
+          name="LevelCalibration"
+          component={LevelCalibrationScreen}
+        />
+        <Stack.Screen name="SunCalibration" component={SunCalibrationScreen} />
+      </Stack.Navigator>
+    </SessionProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Skeleton } from '@/components/Skeleton';
+import { StackScreen } from '@/components/StackScreen';
+
+const SENSOR_TIMEOUT_MS = 4000;
+
+/** A sensor that is still awaited after the timeout counts as unavailable. */
+export function SensorFallbackScreen({ isWaiting }: { isWaiting: boolean }) {
+  const { t } = useTranslation();
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasTimedOut(true), SENSOR_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <StackScreen title={t('orientation.title')}>
+      {isWaiting && !hasTimedOut ? (
+        <Skeleton height={560} label={t('common.loading')} />
+      ) : (
+        <EmptyState
+          illustration="panel"
+          title={t('orientation.noSensor.title')}
+          message={t('orientation.noSensor.body')}
+        />
+      )}
+    </StackScreen>
+  );
+}

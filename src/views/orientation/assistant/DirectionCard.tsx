@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Quantity } from '@/components/Quantity';
+import { useFigureLabel } from '@/components/useFigureLabel';
+import type { Measurement } from '@/domain/orientation/measurementSession';
+import { useFormatters } from '@/hooks/useFormatters';
+import { SPACING } from '@/theme/tokens';
+import { TABULAR_FIGURES } from '@/theme/typography';
+import { CompassDial } from '@/views/orientation/instruments/CompassDial';
+import { DIAL_SIZE } from '@/views/orientation/instruments/CompassRose';
+import { useDirectionFormatter } from '@/views/orientation/useDirectionFormatter';
+
+import { useGuidance } from './useGuidance';
+import { useHint } from './useHint';
+
+/** The text inside the dial must fit between the compass points. */
+const MAX_DIAL_FONT_SCALE = 1.15;
+const MIN_LARGE_VALUE_WINDOW_WIDTH = 360;
+
+interface DirectionCardProps {
+  measurement: Measurement;
+  targetDeg: number;
+}
+
+export function DirectionCard({ measurement, targetDeg }: DirectionCardProps) {
+  const { t } = useTranslation();
+  const { formatDegrees } = useFormatters();
+  const formatDirection = useDirectionFormatter();
+  const isCompact = useWindowDimensions().width < MIN_LARGE_VALUE_WINDOW_WIDTH;
+  const { alignment, bearingDeg, pose } = measurement;
+  const guidance = useGuidance('azimuth', alignment.azimuth);
+  const hint = useHint(measurement);
+
+  const isFlat = pose === 'flat';
+  const isOnTarget = alignment.azimuth?.isOnTarget ?? false;
+  const color = isOnTarget ? 'success' : 'onSurface';
+  const label = t(
+    isFlat ? 'orientation.dial.phonePoints' : 'orientation.dial.panelFaces',
+  );
+  const caption = isFlat
+    ? undefined
+    : t('orientation.dial.target', { direction: formatDirection(targetDeg) });
+  const figureLabel = useFigureLabel([
+    label,
+    formatDirection(bearingDeg, 'long'),
+    caption,
+  ]);
+  const dialTextProps = {
+    variant: isCompact ? 'caption' : 'body',
+    color: 'onSurfaceVariant',
+    align: 'center',
+    maxFontSizeMultiplier: MAX_DIAL_FONT_SCALE,
+    style: styles.dialText,
+  } as const;
+
+  return (
+    <Card
+      color={isOnTarget ? 'successContainer' : 'surface'}
+      style={styles.card}
+    >
+      <View
+        accessible
+        role="group"
+        aria-label={figureLabel}
+        style={styles.dial}
+      >
+        <CompassDial
+          targetDeg={isFlat ? null : targetDeg}
+          isOnTarget={isOnTarget}
+        />
+        <AppText {...dialTextProps}>{label}</AppText>
+        <Quantity
+          value={formatDegrees(bearingDeg)}
+          size={isCompact ? 36 : 52}
+          color={color}
+        />
+        <AppText {...dialTextProps}>{caption}</AppText>
+      </View>
+      <View style={styles.guidance}>
+        <Icon name={guidance?.icon ?? 'spirit-level'} color={color} />
+        <AppText variant="subtitle" color={color} style={styles.guidanceText}>
+          {guidance?.text ?? t('orientation.dial.flat')}
+        </AppText>
+      </View>
+      <AppText variant="caption" align="center">
+        {hint}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+    paddingVertical: SPACING.md,
+  },
+  dial: {
+    width: '100%',
+    maxWidth: DIAL_SIZE,
+    aspectRatio: 1,
+    marginBottom: -SPACING.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dialText: { maxWidth: '46%', minHeight: 18 },
+  guidance: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    maxWidth: '100%',
+  },
+  guidanceText: { flexShrink: 1, ...TABULAR_FIGURES },
+});

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { AppDialog } from '@/components/dialogs/AppDialog';
+import { Icon } from '@/components/Icon';
+import { LabeledIconButton } from '@/components/LabeledIconButton';
+import { TOLERANCE_DEG } from '@/domain/orientation/session/alignment';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { markHelpSeen, selectHasSeenHelp } from '@/slices/orientation';
+import { SPACING } from '@/theme/tokens';
+import { PhoneOnPanelIllustration } from '@/views/orientation/illustrations/assistantIllustrations';
+
+interface HelpStepProps {
+  stepNumber: 1 | 2 | 3;
+  title: string;
+  body: string;
+}
+
+function HelpStep({ stepNumber, title, body }: HelpStepProps) {
+  return (
+    <View accessible style={styles.step}>
+      <Icon name={`numeric-${stepNumber}-circle`} color="primary" />
+      <View style={styles.stepText}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText color="onSurfaceVariant">{body}</AppText>
+      </View>
+    </View>
+  );
+}
+
+/** Its dialog opens by itself on first use. */
+export function HelpButton() {
+  const { t } = useTranslation();
+  const { formatDegrees } = useFormatters();
+  const dispatch = useAppDispatch();
+  const hasSeenHelp = useAppSelector(selectHasSeenHelp);
+  const [isOpen, setIsOpen] = useState(!hasSeenHelp);
+
+  function closeHelp() {
+    setIsOpen(false);
+    dispatch(markHelpSeen());
+  }
+
+  return (
+    <>
+      <LabeledIconButton
+        icon="help-circle-outline"
+        label={t('orientation.help.title')}
+        onPress={() => setIsOpen(true)}
+      />
+      <AppDialog
+        visible={isOpen}
+        title={t('orientation.help.title')}
+        dismissLabel={t('orientation.help.dismiss')}
+        onDismiss={closeHelp}
+      >
+        <PhoneOnPanelIllustration />
+        <HelpStep
+          stepNumber={1}
+          title={t('orientation.north.find')}
+          body={t('orientation.help.northBody')}
+        />
+        <HelpStep
+          stepNumber={2}
+          title={t('orientation.help.layTitle')}
+          body={t('orientation.help.layBody', {
+            angle: formatDegrees(TOLERANCE_DEG),
+          })}
+        />
+        <HelpStep
+          stepNumber={3}
+          title={t('orientation.help.saveTitle')}
+          body={t('orientation.help.saveBody')}
+        />
+        <Badge
+          tone="warning"
+          icon="alert-outline"
+          label={t('orientation.help.safety')}
+        />
+      </AppDialog>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: SPACING.md },
+  stepText: { flex: 1, paddingTop: SPACING.xxs },
+});

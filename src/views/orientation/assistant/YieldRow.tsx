@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { useFigureLabel } from '@/components/useFigureLabel';
+import type { Site } from '@/domain/entities/site';
+import type { OrientationYield } from '@/domain/forecast/orientationYield';
+import type { Measurement } from '@/domain/orientation/measurementSession';
+import { useFormatters } from '@/hooks/useFormatters';
+import { SPACING } from '@/theme/tokens';
+import { MISSING_VALUE } from '@/translations/numberFormatters';
+
+interface YieldRowProps {
+  measurement: Measurement;
+  orientationYield: OrientationYield;
+  site: Site | null;
+}
+
+/** An unmeasured azimuth is the site's; for a flat panel, any azimuth serves. */
+function calculateSharePct({
+  measurement: { reading, pose },
+  orientationYield,
+  site,
+}: YieldRowProps): number | null {
+  const azimuthDeg =
+    reading?.azimuthDeg ?? site?.azimuthDeg ?? (pose === 'flat' ? 90 : null);
+  if (reading === null || azimuthDeg === null) return null;
+  return orientationYield.getShareOfBestPct({
+    tiltDeg: reading.tiltDeg,
+    azimuthDeg,
+  });
+}
+
+export function YieldRow(props: YieldRowProps) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const sharePct = calculateSharePct(props);
+  const label = t('orientation.yield.label');
+  const value =
+    sharePct === null
+      ? MISSING_VALUE
+      : t('orientation.yield.share', { share: formatPercent(sharePct) });
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={useFigureLabel([label, value])}
+      style={styles.row}
+    >
+      <AppText variant="caption">{label}</AppText>
+      <AppText variant="bodyStrong">{value}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.xxs,
+  },
+});

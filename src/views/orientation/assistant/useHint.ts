@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Measurement } from '@/domain/orientation/measurementSession';
+
+/** Says whether the reading is held, steady or still moving. */
+export function useHint({
+  holdStatus,
+  isSteady,
+  pose,
+  north,
+}: Measurement): string {
+  const { t } = useTranslation();
+  if (holdStatus !== 'live') return t(`orientation.hint.${holdStatus}`);
+  if (!isSteady) return t('orientation.hint.moving');
+  const isShowingHeading = pose === 'flat' && north.status === 'valid';
+  return t(
+    isShowingHeading ? 'orientation.hint.flat' : 'orientation.hint.steady',
+  );
+}

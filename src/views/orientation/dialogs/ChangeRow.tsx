@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Quantity } from '@/components/Quantity';
+import { useFigureLabel } from '@/components/useFigureLabel';
+import { RADII, SPACING } from '@/theme/tokens';
+import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
+
+interface ChangeRowProps {
+  label: string;
+  from: string;
+  to: string;
+  caption?: string;
+}
+
+export function ChangeRow({ label, from, to, caption }: ChangeRowProps) {
+  const { t } = useTranslation();
+  const background = useBackgroundStyle('background');
+  const figureLabel = useFigureLabel([
+    t('orientation.save.change', { label, from, to }),
+    caption,
+  ]);
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={figureLabel}
+      style={[styles.row, background]}
+    >
+      <AppText variant="caption">{label}</AppText>
+      <View style={styles.values}>
+        <AppText color="onSurfaceVariant">{from}</AppText>
+        <Icon name="arrow-right" size={18} color="onSurfaceVariant" />
+        <Quantity value={to} />
+      </View>
+      {caption !== undefined && (
+        <AppText variant="captionStrong">{caption}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xxs, padding: SPACING.md, borderRadius: RADII.field },
+  values: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+});

@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+
+import type { MotionSample } from '@/domain/entities/motion';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useServices } from '@/hooks/useServices';
+
+const MIN_RENDER_INTERVAL_SECONDS = 0.1;
+
+/**
+ * Passes every motion sample to `processSample` while the screen is focused and
+ * in the foreground. Renders only for a changed result, at most at 10 Hz.
+ */
+export function useSampleState<State>(
+  processSample: (sample: MotionSample) => State | null,
+): State | null {
+  const { motionSensors } = useServices();
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  const [state, setState] = useState<State | null>(null);
+
+  useEffect(() => {
+    if (!isFocused || !isInForeground) return;
+    let renderedState: State | null = null;
+    let renderedAtSeconds = -Infinity;
+
+    return motionSensors.subscribeToSamples(sample => {
+      const nextState = processSample(sample);
+      const isDue =
+        Math.abs(sample.timestampSeconds - renderedAtSeconds) >=
+        MIN_RENDER_INTERVAL_SECONDS;
+      if (nextState === null || !isDue || isEqual(nextState, renderedState))
+        return;
+
+      renderedState = nextState;
+      renderedAtSeconds = sample.timestampSeconds;
+      setState(nextState);
+    });
+  }, [isFocused, isInForeground, motionSensors, processSample]);
+
+  return state;
+}
