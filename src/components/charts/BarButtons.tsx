@@ -1,0 +1,52 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { useFigureLabel } from '@/components/useFigureLabel';
+import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
+
+import type { ChartBar, ChartDetail } from './chartTypes';
+
+interface BarButtonProps extends ChartDetail {
+  onPress: () => void;
+}
+
+function BarButton({ title, rows, onPress }: BarButtonProps) {
+  const pressedBackground = useBackgroundStyle('surfaceDisabled');
+  const label = useFigureLabel([
+    title,
+    ...rows.flatMap(row => [row.label, row.value]),
+  ]);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.column, pressed && pressedBackground]}
+    />
+  );
+}
+
+interface BarButtonsProps {
+  bars: ChartBar[];
+  describeBar: (index: number) => ChartDetail;
+}
+
+/** A canvas has no accessibility tree, so a transparent button covers each bar. */
+export function BarButtons({ bars, describeBar }: BarButtonsProps) {
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.row]}>
+      {bars.map(({ onPress }, index) =>
+        onPress ? (
+          <BarButton key={index} {...describeBar(index)} onPress={onPress} />
+        ) : (
+          <View key={index} style={styles.column} />
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  column: { flex: 1, borderRadius: 2 },
+});

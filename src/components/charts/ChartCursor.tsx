@@ -1,0 +1,109 @@
+import { clamp } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+
+import { AppText } from '@/components/AppText';
+import { LegendItem } from '@/components/LegendItem';
+import { RADII, SPACING } from '@/theme/tokens';
+import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
+
+import type { ChartDetail } from './chartTypes';
+
+/** A finger that moves earlier scrolls the screen; one that lifts earlier taps. */
+const ACTIVATION_DELAY_MS = 250;
+
+export interface CursorColumns {
+  /** The plot is divided into this many columns of equal width. */
+  columnCount: number;
+  describeColumn: (index: number) => ChartDetail;
+}
+
+function ColumnTooltip({
+  index,
+  columnCount,
+  describeColumn,
+}: CursorColumns & { index: number }) {
+  const highlightBackground = useBackgroundStyle('onSurface');
+  const tooltipBackground = useBackgroundStyle('surfaceVariant');
+  const { title, rows } = describeColumn(index);
+  const columnStyle = {
+    left: `${(100 * index) / columnCount}%`,
+    width: `${100 / columnCount}%`,
+  } as const;
+  const oppositeSide = index < columnCount / 2 ? styles.right : styles.left;
+
+  return (
+    <>
+      <View style={[styles.highlight, highlightBackground, columnStyle]} />
+      <View style={[styles.tooltip, tooltipBackground, oppositeSide]}>
+        <AppText variant="captionStrong">{title}</AppText>
+        {rows.map(row => (
+          <LegendItem key={row.label} {...row} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+/** Shows the values of the column under a finger that presses and drags. */
+export function ChartCursor({
+  children,
+  ...columns
+}: CursorColumns & { children: ReactNode }) {
+  const [width, setWidth] = useState(1);
+  const [index, setIndex] = useState<number | null>(null);
+  const { columnCount } = columns;
+
+  function selectColumn({ x }: { x: number }) {
+    setIndex(clamp(Math.floor((x / width) * columnCount), 0, columnCount - 1));
+  }
+
+  const gesture = usePanGesture({
+    testID: 'chart-cursor',
+    activateAfterLongPress: ACTIVATION_DELAY_MS,
+    disableReanimated: true,
+    onActivate: selectColumn,
+    onUpdate: selectColumn,
+    onFinalize: () => {
+      setIndex(null);
+    },
+  });
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        onLayout={event => {
+          setWidth(event.nativeEvent.layout.width);
+        }}
+      >
+        {children}
+        {index !== null && index >= 0 && index < columnCount && (
+          <ColumnTooltip index={index} {...columns} />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    minWidth: 2,
+    borderRadius: 2,
+    opacity: 0.18,
+  },
+  tooltip: {
+    position: 'absolute',
+    top: -SPACING.sm,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.field,
+  },
+  left: { left: -SPACING.sm },
+  right: { right: -SPACING.xl },
+});

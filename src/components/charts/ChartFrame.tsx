@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ChartBounds } from 'victory-native';
+import { CartesianChart } from 'victory-native';
+
+import type { NumberRange } from '@/domain/entities/primitives';
+import { useFormatters } from '@/hooks/useFormatters';
+import { SPACING } from '@/theme/tokens';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+import { XAxisLabels, YAxisLabels } from './AxisLabels';
+import type { CursorColumns } from './ChartCursor';
+import { ChartCursor } from './ChartCursor';
+import type { ChartLine, ChartProps } from './chartTypes';
+import { LineSeries, MARKER_RADIUS } from './LineSeries';
+import { createValueAxis } from './valueAxis';
+
+const DEFAULT_HEIGHT = 112;
+
+/** The canvas exceeds the plot by this much, so a marker at its edge stays whole. */
+const CANVAS_PADDING = Math.ceil(MARKER_RADIUS);
+
+interface ChartFrameProps extends ChartProps {
+  xRange: NumberRange;
+  lines: ChartLine[];
+  /** Values besides those of `lines` that the axis must include. */
+  extraValues?: number[];
+  /** Skia elements that are drawn behind the lines. */
+  renderBars?: (chartBounds: ChartBounds) => ReactNode;
+  cursor?: CursorColumns;
+  /** Views that cover the plot. */
+  overlay?: ReactNode;
+}
+
+/** Labels are React Native text, so they follow the app's font and the font scale. */
+export function ChartFrame({
+  summary,
+  xLabels,
+  xRange,
+  lines,
+  extraValues = [],
+  height = DEFAULT_HEIGHT,
+  formatYLabel,
+  renderBars,
+  cursor,
+  overlay,
+}: ChartFrameProps) {
+  const { colors } = useAppTheme();
+  const { formatAxisNumber } = useFormatters();
+  const lineValues = lines.flatMap(line => line.points.map(({ y }) => y ?? 0));
+  const axis = createValueAxis([...lineValues, ...extraValues]);
+  const heightStyle = { height };
+
+  // Each series has its own x values, so `data` only defines the scales.
+  const corners = [
+    { x: xRange.min, y: axis.min },
+    { x: xRange.max, y: axis.max },
+  ];
+  const gridLines = {
+    tickValues: axis.ticks,
+    tickCount: axis.ticks.length,
+    lineColor: colors.outlineVariant,
+    lineWidth: 1,
+  };
+
+  const plot = (
+    <View style={heightStyle}>
+      <View accessible role="img" aria-label={summary} style={styles.canvas}>
+        <CartesianChart
+          data={corners}
+          xKey="x"
+          yKeys={['y']}
+          domain={{ y: [axis.min, axis.max] }}
+          padding={CANVAS_PADDING}
+          yAxis={[gridLines]}
+          renderOutside={() =>
+            lines.map((line, index) => <LineSeries key={index} line={line} />)
+          }
+        >
+          {({ chartBounds }) => renderBars?.(chartBounds)}
+        </CartesianChart>
+      </View>
+      {overlay}
+    </View>
+  );
+
+  return (
+    <View style={styles.chart}>
+      <View style={styles.plotColumn}>
+        {cursor ? <ChartCursor {...cursor}>{plot}</ChartCursor> : plot}
+        <XAxisLabels labels={xLabels} xRange={xRange} />
+      </View>
+      <YAxisLabels
+        axis={axis}
+        height={height}
+        formatLabel={formatYLabel ?? formatAxisNumber}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.sm },
+  // The tooltip overlaps the value labels.
+  plotColumn: { flex: 1, zIndex: 1 },
+  canvas: { flex: 1, margin: -CANVAS_PADDING },
+});
