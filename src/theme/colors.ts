@@ -1,11 +1,13 @@
 /** The live power card and the brand artwork are dark in both themes. */
 export const SKY_COLORS = {
   liveGradient: ['#24509A', '#14284F', '#101E3C'],
+  nightGradient: ['#1B2C5E', '#121D42', '#0F1836'],
   staleGradient: ['#414F68', '#262D3D', '#1B202C'],
   onSky: '#FFFFFF',
   onSkyVariant: '#CBD6EC',
   navy: '#16305C',
   sun: '#FFC24D',
+  staleSun: '#E3D0A8',
   panel: '#7FA6F2',
 } as const;
 

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ProgressBar } from '@/components/ProgressBar';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectBackfillProgress } from '@/slices/backfillProgress';
+import { selectSyncFailure } from '@/slices/syncFailures';
+
+import type { DashboardProps } from './useDashboard';
+
+const HISTORY_STAGES = ['recent', 'backfill'] as const;
+
+export function BackfillCard({ dashboard }: DashboardProps) {
+  const { site, connection } = dashboard;
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const progress = useAppSelector(state =>
+    selectBackfillProgress(state, site.id),
+  );
+  const isPaused = useAppSelector(state =>
+    HISTORY_STAGES.some(stage => selectSyncFailure(state, site.id, stage)),
+  );
+  if (progress === null || connection !== 'ok') return null;
+
+  const title = t('dashboard.backfill.title');
+  const progressPct = progress * 100;
+  return (
+    <Card
+      title={title}
+      accessory={
+        <AppText variant="captionStrong">{formatPercent(progressPct)}</AppText>
+      }
+    >
+      <ProgressBar label={title} progressPct={progressPct} height={8} />
+      <AppText variant="caption">
+        {t(`dashboard.backfill.${isPaused ? 'paused' : 'running'}`)}
+      </AppText>
+    </Card>
+  );
+}

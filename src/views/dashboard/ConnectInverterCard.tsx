@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { PillButton } from '@/components/PillButton';
+
+export function ConnectInverterCard({ siteId }: { siteId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Card title={t('dashboard.connection.connectTitle')}>
+      <AppText color="onSurfaceVariant">
+        {t('dashboard.connection.connectBody')}
+      </AppText>
+      <PillButton
+        icon="cloud-sync-outline"
+        label={t('dashboard.connection.connect')}
+        onPress={() => navigation.navigate('InverterLink', { siteId })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { Columns } from '@/components/Columns';
+import { StatTile } from '@/components/StatTile';
+import { isSavingsEstimated } from '@/domain/energy/money';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import type { DashboardProps } from './useDashboard';
+
+function ProductionTile({ dashboard: { total, comparison } }: DashboardProps) {
+  const { t } = useTranslation();
+  const { formatEnergyParts, formatPercent } = useFormatters();
+
+  function getCaption() {
+    if (!total) return t('dashboard.today.noReading');
+    if (!comparison) return undefined;
+
+    const { actualKwh, expectedKwh } = comparison;
+    const deviationPct = Math.round((actualKwh / expectedKwh - 1) * 100);
+    if (deviationPct === 0) return t('dashboard.today.onForecast');
+    const percent = formatPercent(Math.abs(deviationPct));
+    return deviationPct > 0
+      ? t('dashboard.today.aboveForecast', { percent })
+      : t('dashboard.today.belowForecast', { percent });
+  }
+
+  return (
+    <StatTile
+      label={t('dashboard.today.produced')}
+      icon="white-balance-sunny"
+      caption={getCaption()}
+      {...formatEnergyParts(total?.productionKwh ?? null)}
+    />
+  );
+}
+
+function SavingsTile({ dashboard: { total, site } }: DashboardProps) {
+  const { t } = useTranslation();
+  const { formatMoney, formatPercent } = useFormatters();
+
+  function getCaption() {
+    if (!total) return t('dashboard.today.noReading');
+    if (isSavingsEstimated(total)) {
+      const percent = formatPercent(site.assumedSelfConsumptionPct);
+      return t('dashboard.today.estimated', { percent });
+    }
+    const amount = formatMoney(total.feedInIncome, site.currency);
+    return t('dashboard.today.feedIn', { amount });
+  }
+
+  return (
+    <StatTile
+      label={t('dashboard.today.saved')}
+      icon="piggy-bank-outline"
+      iconColor="success"
+      value={formatMoney(total?.savings ?? null, site.currency)}
+      color={total && total.savings >= 0 ? 'success' : 'onSurface'}
+      caption={getCaption()}
+    />
+  );
+}
+
+export function TodayTiles({ dashboard }: DashboardProps) {
+  return (
+    <Columns>
+      <ProductionTile dashboard={dashboard} />
+      <SavingsTile dashboard={dashboard} />
+    </Columns>
+  );
+}

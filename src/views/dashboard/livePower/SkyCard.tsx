@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { AppText } from '@/components/AppText';
+import { Quantity } from '@/components/Quantity';
+import { useFigureLabel } from '@/components/useFigureLabel';
+import { isDaylight } from '@/domain/sun/sunPosition';
+import { SKY_COLORS } from '@/theme/colors';
+import { paperThemes } from '@/theme/themes';
+import { RADII, SPACING } from '@/theme/tokens';
+import type { QuantityParts } from '@/translations/numberFormatters';
+import { joinQuantity } from '@/translations/numberFormatters';
+import type { DashboardProps } from '@/views/dashboard/useDashboard';
+
+import { Artwork } from './Artwork';
+import { NightArc, SunArc } from './SunArc';
+import { calculateSunProgress } from './sunProgress';
+import { SunTimesRow } from './SunTimesRow';
+
+const SKY_THEME = {
+  ...paperThemes.dark,
+  colors: {
+    ...paperThemes.dark.colors,
+    onSurface: SKY_COLORS.onSky,
+    onSurfaceVariant: SKY_COLORS.onSkyVariant,
+  },
+};
+
+function SkyGradient({ colors }: { colors: readonly string[] }) {
+  const gradientId = useId();
+
+  return (
+    <Artwork>
+      {size => (
+        <>
+          <Defs>
+            <LinearGradient id={gradientId} x1={0.3} y1={0} x2={0.6} y2={1}>
+              <Stop offset={0} stopColor={colors[0]} />
+              <Stop offset={0.6} stopColor={colors[1]} />
+              <Stop offset={1} stopColor={colors[2]} />
+            </LinearGradient>
+          </Defs>
+          <Rect {...size} fill={`url(#${gradientId})`} />
+        </>
+      )}
+    </Artwork>
+  );
+}
+
+interface SkyCardProps extends DashboardProps {
+  label: string;
+  quantity: QuantityParts;
+  children?: ReactNode;
+}
+
+/** One large figure under the sun's path. It is dark in both themes. */
+export function SkyCard({
+  dashboard,
+  label,
+  quantity,
+  children,
+}: SkyCardProps) {
+  const { site, sunTimes, freshness, nowMs } = dashboard;
+  const figureLabel = useFigureLabel([label, joinQuantity(quantity)]);
+  const isStale = freshness === 'stale';
+  const isSunUp = isDaylight(nowMs, site);
+  const gradient = isSunUp ? SKY_COLORS.liveGradient : SKY_COLORS.nightGradient;
+
+  return (
+    <ThemeProvider theme={SKY_THEME}>
+      <View style={styles.card}>
+        <SkyGradient colors={isStale ? SKY_COLORS.staleGradient : gradient} />
+        <View
+          accessible
+          role="group"
+          aria-label={figureLabel}
+          style={styles.figure}
+        >
+          <Artwork>
+            {size =>
+              isSunUp ? (
+                <SunArc
+                  size={size}
+                  progress={calculateSunProgress(dashboard, nowMs)}
+                  color={isStale ? SKY_COLORS.staleSun : SKY_COLORS.sun}
+                />
+              ) : (
+                <NightArc size={size} />
+              )
+            }
+          </Artwork>
+          <AppText variant="caption" align="center" style={styles.label}>
+            {label}
+          </AppText>
+          <Quantity {...quantity} size={52} />
+        </View>
+        <SunTimesRow sunTimes={sunTimes} site={site} />
+        {children}
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    overflow: 'hidden',
+    paddingBottom: SPACING.lg,
+    borderRadius: RADII.hero,
+    backgroundColor: SKY_COLORS.navy,
+  },
+  figure: { alignItems: 'center', paddingTop: 54 },
+  label: { maxWidth: '55%', marginBottom: -SPACING.xs },
+});

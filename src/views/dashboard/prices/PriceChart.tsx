@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+
+import { BarChart } from '@/components/charts/BarChart';
+import type { ChartBar, ChartDetail } from '@/components/charts/chartTypes';
+import { useHourLabels } from '@/components/charts/useHourLabels';
+import { Columns } from '@/components/Columns';
+import { Figure } from '@/components/Figure';
+import type { IsoDate } from '@/domain/entities/primitives';
+import type { Site } from '@/domain/entities/site';
+import type { TimeSpan } from '@/domain/time/localTime';
+import { getDaySpan } from '@/domain/time/localTime';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import type { PriceColumns } from './priceColumns';
+
+const CHART_HEIGHT = 84;
+const OPACITIES = { past: 0.28, current: 1, future: 0.6 };
+
+function getOpacity({ startMs, endMs }: TimeSpan, nowMs: number): number {
+  if (endMs <= nowMs) return OPACITIES.past;
+  return startMs <= nowMs ? OPACITIES.current : OPACITIES.future;
+}
+
+interface PriceChartProps {
+  prices: PriceColumns;
+  site: Site;
+  date: IsoDate;
+  nowMs: number;
+}
+
+export function PriceChart({ prices, site, date, nowMs }: PriceChartProps) {
+  const { columns, columnMs, lowest, highest } = prices;
+  const { currency, timeZone } = site;
+  const { t } = useTranslation();
+  const { formatPrice, formatPriceParts, formatTime } = useFormatters();
+  const { startMs } = getDaySpan(date, timeZone);
+
+  // An hour is the left edge of its bar, and an index is the bar's centre.
+  const xLabels = useHourLabels(date, timeZone).map(({ x, text }) => ({
+    x: (x - startMs) / columnMs - 0.5,
+    text,
+  }));
+  const bars = columns.map(({ pricePerKwh: value, ...span }): ChartBar => {
+    if (value === null) return { segments: [], isMissing: true };
+    const opacity = getOpacity(span, nowMs);
+    return { segments: [{ value, color: 'import', opacity }] };
+  });
+
+  function describeBar(index: number): ChartDetail {
+    const value = formatPrice(columns[index]?.pricePerKwh ?? null, currency);
+    return {
+      title: formatTime(startMs + index * columnMs, timeZone),
+      rows: [{ label: t('dashboard.prices.price'), value, color: 'import' }],
+    };
+  }
+
+  return (
+    <>
+      <BarChart
+        summary={t('dashboard.prices.summary', {
+          lowest: formatPrice(lowest.pricePerKwh, currency),
+          highest: formatPrice(highest.pricePerKwh, currency),
+        })}
+        bars={bars}
+        xLabels={xLabels}
+        height={CHART_HEIGHT}
+        describeBar={describeBar}
+        animationKey={date}
+      />
+      <Columns>
+        {(['lowest', 'highest'] as const).map(extreme => (
+          <Figure
+            key={extreme}
+            label={t(`dashboard.prices.${extreme}`, {
+              time: formatTime(prices[extreme].startMs, timeZone),
+            })}
+            size={18}
+            {...formatPriceParts(prices[extreme].pricePerKwh, currency)}
+          />
+        ))}
+      </Columns>
+    </>
+  );
+}
