@@ -7,7 +7,7 @@ import type { TextFieldProps } from './TextField';
 import { TextField } from './TextField';
 
 /** No numeric keypad on iOS has a minus sign. */
-const SIGNED_KEYBOARD_TYPE =
+export const SIGNED_KEYBOARD_TYPE =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 type NumberFieldProps<Values extends FieldValues, Output> = TextFieldProps<

@@ -9,7 +9,7 @@ import { PickerButton } from './PickerButton';
 import type { FieldBinding } from './useStringField';
 import { useStringField } from './useStringField';
 
-const MIN_SEARCHABLE_OPTION_COUNT = 10;
+export const MIN_SEARCHABLE_OPTION_COUNT = 10;
 
 interface SelectFieldProps<
   Values extends FieldValues,

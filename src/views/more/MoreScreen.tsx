@@ -1,3 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/ListGroup';
+import { TabScreen } from '@/components/TabScreen';
+import { useActiveSite } from '@/hooks/useActiveSite';
+
+import { InverterRow } from './InverterRow';
+import { OrientationRow } from './OrientationRow';
+import { SiteDetailsRow } from './SiteDetailsRow';
+import { TariffRow } from './TariffRow';
+
 export function MoreScreen() {
-  return null;
+  const { t } = useTranslation();
+  const site = useActiveSite();
+
+  return (
+    <TabScreen title={t('navigation.more')}>
+      <ListGroup title={t('more.tools')}>
+        <OrientationRow />
+      </ListGroup>
+      <ListGroup title={site.name}>
+        <SiteDetailsRow />
+        <InverterRow />
+        <TariffRow />
+      </ListGroup>
+    </TabScreen>
+  );
 }

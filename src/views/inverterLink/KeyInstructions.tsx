@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BRANDS } from '@/api/brands';
+import { InstructionsDialog } from '@/components/dialogs/InstructionsDialog';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import type { InverterBrand } from '@/domain/entities/inverterLink';
+
+export function KeyInstructions({ brand }: { brand: InverterBrand }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { displayName, portalUrl } = BRANDS[brand];
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="key-outline"
+          title={t('inverterLink.howTo')}
+          value={t('inverterLink.howToDuration', { brand: displayName })}
+          onPress={() => setIsOpen(true)}
+        />
+      </ListGroup>
+      <InstructionsDialog
+        visible={isOpen}
+        title={t('inverterLink.howTo')}
+        steps={Object.values(
+          t(`inverterLink.brands.${brand}.steps`, { returnObjects: true }),
+        )}
+        url={portalUrl}
+        onDismiss={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

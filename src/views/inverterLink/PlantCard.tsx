@@ -1,0 +1,92 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Plant } from '@/api/InverterProvider';
+import { Card } from '@/components/Card';
+import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
+import { SearchDialog } from '@/components/dialogs/SearchDialog';
+import { MIN_SEARCHABLE_OPTION_COUNT } from '@/components/forms/SelectField';
+import { TextField } from '@/components/forms/TextField';
+import { Notice } from '@/components/Notice';
+import { PillButton } from '@/components/PillButton';
+import type { InverterBrand } from '@/domain/entities/inverterLink';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import type { LinkForm } from './useLinkForm';
+import type { PlantList } from './usePlantList';
+
+interface PlantCardProps {
+  form: LinkForm;
+  brand: InverterBrand;
+  plantList: PlantList;
+  disabled: boolean;
+}
+
+export function PlantCard({
+  form,
+  brand,
+  plantList,
+  disabled,
+}: PlantCardProps) {
+  const { t } = useTranslation();
+  const { formatDecimal } = useFormatters();
+  const fieldName = `plantIds.${brand}` as const;
+  const plantId = useWatch({ control: form.control, name: fieldName });
+  const plants = plantList.plantsByBrand[brand];
+  const selectedPlant = plants?.find(({ id }) => id === plantId);
+
+  function toOption({ id, name, capacityKwp }: Plant) {
+    const description =
+      capacityKwp === null ? id : `${formatDecimal(capacityKwp)} kWp · ${id}`;
+    return { value: id, label: name, description };
+  }
+
+  const options = plants?.map(toOption) ?? [];
+  const Dialog =
+    options.length >= MIN_SEARCHABLE_OPTION_COUNT ? SearchDialog : ChoiceDialog;
+
+  return (
+    <Card title={t('inverterLink.plant')}>
+      <PillButton
+        variant="tonal"
+        size="small"
+        icon="magnify"
+        label={t('inverterLink.findPlant')}
+        disabled={disabled}
+        loading={plantList.isLoading}
+        onPress={plantList.loadPlants}
+      />
+      {plants?.length === 0 && (
+        <Notice
+          tone="warning"
+          title={t('inverterLink.noPlants')}
+          body={t('inverterLink.noPlantsAdvice')}
+        />
+      )}
+      <TextField
+        control={form.control}
+        name={fieldName}
+        label={t('inverterLink.plantId')}
+        hint={
+          selectedPlant?.name ?? t(`inverterLink.brands.${brand}.plantIdHint`)
+        }
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardType="number-pad"
+      />
+      <Dialog
+        visible={plantList.openBrand === brand}
+        title={t('inverterLink.choosePlant')}
+        options={options}
+        value={plantId}
+        onSelect={id =>
+          form.setValue(fieldName, id, {
+            shouldDirty: true,
+            shouldValidate: true,
+          })
+        }
+        onDismiss={plantList.closePicker}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import type { Site } from '@/domain/entities/site';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { useTariffLabels } from './useTariffLabels';
+
+export function EarlierTariffs({ site }: { site: Site }) {
+  const { t } = useTranslation();
+  const { formatDate, formatPrice } = useFormatters();
+  const { formatTariff } = useTariffLabels();
+  if (site.earlierTariffs.length === 0) return null;
+
+  return (
+    <ListGroup title={t('tariff.earlierTariffs')} hasIcons={false}>
+      {[...site.earlierTariffs].reverse().map(tariff => (
+        <ListRow
+          key={tariff.lastDate}
+          title={formatTariff(tariff, site.currency)}
+          value={t('tariff.earlierDetails', {
+            date: formatDate(tariff.lastDate, 'short'),
+            price: formatPrice(tariff.feedInTariff, site.currency),
+          })}
+        />
+      ))}
+    </ListGroup>
+  );
+}
