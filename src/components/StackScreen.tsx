@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
+import { useGoBack } from '@/hooks/useGoBack';
 
 import { LabeledIconButton } from './LabeledIconButton';
 import type { ScreenContentProps } from './Screen';
@@ -22,12 +23,7 @@ export function StackScreen({
   ...content
 }: StackScreenProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  function goBack() {
-    // A second tap during the transition must not pop another screen.
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const goBack = useGoBack();
 
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** The returned function does nothing once the user has left the screen. */
+/** A second tap or a late response must not pop another screen. */
 export function useGoBack(): () => void {
   const navigation = useNavigation();
 

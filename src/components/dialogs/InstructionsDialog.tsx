@@ -35,7 +35,7 @@ export function InstructionsDialog({
     <AppDialog
       {...dialog}
       dismissLabel={t('common.close')}
-      action={{ label: t('inverterLink.openWebsite'), onPress: openWebsite }}
+      action={{ label: t('common.openWebsite'), onPress: openWebsite }}
     >
       {steps.map((step, index) => (
         <View key={step} accessible style={styles.step}>

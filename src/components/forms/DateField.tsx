@@ -42,7 +42,7 @@ export function DateField<Values extends FieldValues, Output>({
       <DatePickerDialog
         visible={isOpen}
         title={label}
-        value={value}
+        value={value || (maxDate ?? null)}
         minDate={minDate}
         maxDate={maxDate}
         onSelect={onChangeText}

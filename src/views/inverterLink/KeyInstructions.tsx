@@ -10,7 +10,7 @@ import type { InverterBrand } from '@/domain/entities/inverterLink';
 export function KeyInstructions({ brand }: { brand: InverterBrand }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { displayName, portalUrl } = BRANDS[brand];
+  const { portalUrl } = BRANDS[brand];
 
   return (
     <>
@@ -18,7 +18,7 @@ export function KeyInstructions({ brand }: { brand: InverterBrand }) {
         <ListRow
           icon="key-outline"
           title={t('inverterLink.howTo')}
-          value={t('inverterLink.howToDuration', { brand: displayName })}
+          value={t('inverterLink.howToDuration')}
           onPress={() => setIsOpen(true)}
         />
       </ListGroup>

@@ -39,11 +39,17 @@ export function MeasureButton({ form, location }: MeasureButtonProps) {
     navigation.setParams({ measured: undefined });
   }, [measured, setValue, formatNumberInput, navigation]);
 
+  /** The device location never replaces typed text, even if that is invalid. */
+  function resolveCoordinates() {
+    const { lat, lon } = form.getValues();
+    return lat || lon
+      ? parseCoordinates({ lat, lon })
+      : location.requestCoordinates();
+  }
+
   const measurement = useAsyncAction(async () => {
     // The magnetic declination, and so true north, depends on the coordinates.
-    const coordinates =
-      parseCoordinates(form.getValues()) ??
-      (await location.requestCoordinates());
+    const coordinates = await resolveCoordinates();
     if (!navigation.isFocused()) return;
     if (coordinates) {
       navigation.navigate('Orientation', { coordinates });
