@@ -31,7 +31,7 @@ import { useConnectionTest } from './useConnectionTest';
 import { useLinkForm } from './useLinkForm';
 import { usePlantList } from './usePlantList';
 
-const MIN_BUTTON_WIDTH = 160;
+const MIN_BUTTON_WIDTH = 150;
 
 const BRAND_OPTIONS = INVERTER_BRANDS.map(brand => ({
   value: brand,

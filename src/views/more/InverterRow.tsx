@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { BRANDS } from '@/api/brands';
 import { ListRow } from '@/components/ListRow';
 import { useActiveSite } from '@/hooks/useActiveSite';
-import { BRANDS } from '@/api/brands';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSiteLink } from '@/slices/links';
 import { STATUS_APPEARANCES } from '@/views/inverterLink/LinkStatus';

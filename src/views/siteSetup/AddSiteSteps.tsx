@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -40,7 +41,7 @@ export function AddSiteSteps() {
   const systemForm = useSystemForm();
   const location = useLocationInput(systemForm);
   const tariffForm = useTariffForm();
-  const currency = tariffForm.getValues('currency');
+  const currency = useWatch({ control: tariffForm.control, name: 'currency' });
   const costForm = useCostForm(currency, today);
   const { isDirty } = systemForm.formState;
   const { discardDialog } = useDiscardConfirmation(isDirty && stepIndex === 0);

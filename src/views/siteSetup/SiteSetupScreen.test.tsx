@@ -112,7 +112,7 @@ describe('adding a site', () => {
   it('keeps the form when the disk is full', async () => {
     const { services } = await openSiteSetup();
     await completeSteps();
-    services.storage.failWrite(1);
+    services.storage.failWritesFrom(1);
 
     await pressButton('Save site');
 
