@@ -29,7 +29,3 @@ export function connectPhone(processSample, settings = {}) {
     },
   };
 }
-
-export function scaleVector(vector, factor) {
-  return vector.map(component => component * factor);
-}

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { openApp } from '../support/openApp';
 import {
   advancePhone,
   clickButton,
@@ -34,7 +35,25 @@ test('calibrates, aligns, saves and finds the values on the site', async ({
 
   await page.getByRole('button', { name: 'Site details' }).click();
   await expect(page.getByRole('textbox', { name: /Tilt/ })).toHaveValue('38');
-  await expect(
-    page.getByRole('textbox', { name: /Direction|Azimuth/ }),
-  ).toHaveValue('181');
+  await expect(page.getByRole('textbox', { name: /Direction/ })).toHaveValue(
+    '181',
+  );
+});
+
+test('returns a measurement to the site form', async ({ page }) => {
+  await openApp(page, { fixture: 'empty' });
+  await clickButton(page, 'Add site');
+  await clickButton(page, 'Measure with this phone');
+  await clickButton(page, 'Got it');
+  await clickButton(page, 'Find north');
+  await expect(page.getByText('Turn 17° clockwise')).toBeVisible();
+  await advancePhone(page, 10);
+
+  await startPhoneScript(page, 'lift');
+  await clickButton(page, 'Use these values');
+
+  await expect(page.getByRole('textbox', { name: /Tilt/ })).toHaveValue('28');
+  await expect(page.getByRole('textbox', { name: /Direction/ })).toHaveValue(
+    '163',
+  );
 });

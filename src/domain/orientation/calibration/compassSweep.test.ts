@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { BERLIN_FIELD, connectPhone, scaleVector } from '@test/motion';
+import { BERLIN_FIELD, connectPhone } from '@test/motion';
 
 import { createCompassSweep } from './compassSweep';
 
@@ -55,7 +55,9 @@ it('rejects a field that changes during the sweep', () => {
 });
 
 it('rejects a field 30% under the model', () => {
-  const { verdict } = runSweep('figureEight', field => scaleVector(field, 0.7));
+  const { verdict } = runSweep('figureEight', field =>
+    field.map(componentUt => 0.7 * componentUt),
+  );
 
   expect(verdict.reason).toBe('wrongStrength');
 });

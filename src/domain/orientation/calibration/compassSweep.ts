@@ -8,7 +8,7 @@ import { hasDirection } from '@/domain/orientation/vectors';
 import { fitHardIron } from './fitHardIron';
 import { calculateSphereCoverage } from './sphereCoverage';
 
-export type SweepRejection =
+type SweepRejection =
   'noData' | 'incomplete' | 'planar' | 'distorted' | 'wrongStrength';
 
 export type SweepState =

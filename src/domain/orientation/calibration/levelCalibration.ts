@@ -12,7 +12,7 @@ import {
   isFiniteVector,
 } from '@/domain/orientation/vectors';
 
-export type LevelRejection = 'notTurned' | 'tooSteep' | 'implausible';
+type LevelRejection = 'notTurned' | 'tooSteep' | 'implausible';
 
 export type LevelState =
   | { status: 'waiting' | 'measuring'; readingNumber: 1 | 2 }

@@ -37,10 +37,25 @@ const GATE_SMOOTHING_SECONDS = 0.2;
 const ERROR_SMOOTHING_SECONDS = 0.4;
 const TIME_CONSTANT_SECONDS = { motion: 9, rest: 9, noGyroscope: 0.5 };
 
-/** Detects an east-west disturbance, which changes neither norm nor dip. */
-const MAX_LOCKED_ERROR_DEG = 4;
+const MAX_DEFLECTION_DEG = { motion: 8, rest: 4, noGyroscope: Infinity };
 
 const DRIFT_DEG_PER_SECOND = { motion: 0.16, rest: 0.025, noGyroscope: 0 };
+
+/** Until a rest has revealed the bias, phones drift by 0.16-0.48°/s. */
+const UNKNOWN_BIAS_DRIFT_FACTOR = 2;
+
+/**
+ * Detects an east-west disturbance, which changes neither norm nor dip. In motion
+ * the limit grows with the drift, or a drifting gyroscope would veto the compass.
+ */
+function isDeflected(
+  { northMode, compassErrorDeg, northDriftDeg }: NorthState,
+  motionMode: MotionMode,
+): boolean {
+  const driftAllowanceDeg = motionMode === 'motion' ? 2 * northDriftDeg : 0;
+  const limitDeg = MAX_DEFLECTION_DEG[motionMode] + driftAllowanceDeg;
+  return northMode === 'locked' && Math.abs(compassErrorDeg) > limitDeg;
+}
 
 /** Keeps north as one angle, so that the magnetometer never affects tilt. */
 export function createNorthTracker(referenceField: ReferenceField) {
@@ -56,6 +71,7 @@ export function createNorthTracker(referenceField: ReferenceField) {
   /** True bearing minus bearing in the level frame. */
   let offsetDeg = 0;
   let northGain = createNorthGain();
+  let hasRested = false;
 
   function restartInMode(northMode: NorthMode): void {
     expectedField = referenceField;
@@ -72,11 +88,8 @@ export function createNorthTracker(referenceField: ReferenceField) {
   ): void {
     fieldSmoother.addSample(levelFieldUt, Z_AXIS, intervalSeconds);
     state.fieldQuality = rateField(fieldSmoother.properties, expectedField);
-    const isDeflected =
-      state.northMode === 'locked' &&
-      motionMode !== 'noGyroscope' &&
-      Math.abs(state.compassErrorDeg) > MAX_LOCKED_ERROR_DEG;
-    state.isFieldDisturbed = state.fieldQuality !== 'good' || isDeflected;
+    state.isFieldDisturbed =
+      state.fieldQuality !== 'good' || isDeflected(state, motionMode);
 
     if (state.northMode === 'provisional' && !state.isFieldDisturbed) {
       restartInMode('tracking');
@@ -103,7 +116,10 @@ export function createNorthTracker(referenceField: ReferenceField) {
     intervalSeconds: number,
     motionMode: MotionMode,
   ): void {
-    state.northDriftDeg += DRIFT_DEG_PER_SECOND[motionMode] * intervalSeconds;
+    hasRested ||= motionMode === 'rest';
+    const driftFactor = hasRested ? 1 : UNKNOWN_BIAS_DRIFT_FACTOR;
+    state.northDriftDeg +=
+      driftFactor * DRIFT_DEG_PER_SECOND[motionMode] * intervalSeconds;
     northGain.addDrift(
       speedRadps,
       intervalSeconds,

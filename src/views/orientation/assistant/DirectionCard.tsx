@@ -4,12 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { Quantity } from '@/components/Quantity';
 import { useFigureLabel } from '@/components/useFigureLabel';
 import type { Measurement } from '@/domain/orientation/measurementSession';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
-import { TABULAR_FIGURES } from '@/theme/typography';
+import { createTextStyle, TABULAR_FIGURES } from '@/theme/typography';
 import { CompassDial } from '@/views/orientation/instruments/CompassDial';
 import { DIAL_SIZE } from '@/views/orientation/instruments/CompassRose';
 import { useDirectionFormatter } from '@/views/orientation/useDirectionFormatter';
@@ -73,11 +72,13 @@ export function DirectionCard({ measurement, targetDeg }: DirectionCardProps) {
           isOnTarget={isOnTarget}
         />
         <AppText {...dialTextProps}>{label}</AppText>
-        <Quantity
-          value={formatDegrees(bearingDeg)}
-          size={isCompact ? 36 : 52}
+        <AppText
           color={color}
-        />
+          allowFontScaling={false}
+          style={isCompact ? styles.compactValue : styles.value}
+        >
+          {formatDegrees(bearingDeg)}
+        </AppText>
         <AppText {...dialTextProps}>{caption}</AppText>
       </View>
       <View style={styles.guidance}>
@@ -105,10 +106,12 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: DIAL_SIZE,
     aspectRatio: 1,
-    marginBottom: -SPACING.md,
+    marginBottom: -SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  value: { ...createTextStyle('bold', 62, 70), ...TABULAR_FIGURES },
+  compactValue: { ...createTextStyle('bold', 44, 52), ...TABULAR_FIGURES },
   dialText: { maxWidth: '46%', minHeight: 18 },
   guidance: {
     flexDirection: 'row',

@@ -1,11 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-
-import { Notice } from '@/components/Notice';
 import type { PanelOrientation } from '@/domain/entities/site';
 import type { Measurement } from '@/domain/orientation/measurementSession';
-import type { OrientationNavigation } from '@/views/orientation/routes';
 
+import { CalibrationPrompt } from './CalibrationPrompt';
 import { DirectionCard } from './DirectionCard';
 import { NoDirectionCard } from './NoDirectionCard';
 import { TiltCard } from './TiltCard';
@@ -18,8 +14,6 @@ interface InstrumentsProps {
 }
 
 export function Instruments({ measurement, target }: InstrumentsProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation<OrientationNavigation>();
   const hint = useHint(measurement);
   useFeedback(measurement);
   const { north, pose } = measurement;
@@ -27,17 +21,7 @@ export function Instruments({ measurement, target }: InstrumentsProps) {
 
   return (
     <>
-      {north.status === 'valid' && !north.isAccurate && (
-        <Notice
-          tone="warning"
-          title={t('orientation.accuracy.lowTitle')}
-          body={t('orientation.accuracy.lowBody')}
-          action={{
-            label: t('calibration.compass.title'),
-            onPress: () => navigation.navigate('CompassCalibration'),
-          }}
-        />
-      )}
+      {north.status === 'valid' && !north.isAccurate && <CalibrationPrompt />}
       {directionStatus === 'valid' ? (
         <DirectionCard
           measurement={measurement}

@@ -56,7 +56,11 @@ export function TiltCard({
           </View>
         )}
       </View>
-      <TiltGauge targetDeg={targetDeg} isOnTarget={isOnTarget} />
+      <TiltGauge
+        targetDeg={targetDeg}
+        hasReading={reading !== null}
+        isOnTarget={isOnTarget}
+      />
     </Card>
   );
 }

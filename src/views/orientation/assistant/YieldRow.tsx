@@ -6,6 +6,7 @@ import { useFigureLabel } from '@/components/useFigureLabel';
 import type { Site } from '@/domain/entities/site';
 import type { OrientationYield } from '@/domain/forecast/orientationYield';
 import type { Measurement } from '@/domain/orientation/measurementSession';
+import { isNorthResolved } from '@/domain/orientation/session/readingHold';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
 import { MISSING_VALUE } from '@/translations/numberFormatters';
@@ -18,13 +19,14 @@ interface YieldRowProps {
 
 /** An unmeasured azimuth is the site's; for a flat panel, any azimuth serves. */
 function calculateSharePct({
-  measurement: { reading, pose },
+  measurement: { reading, pose, north },
   orientationYield,
   site,
 }: YieldRowProps): number | null {
   const azimuthDeg =
     reading?.azimuthDeg ?? site?.azimuthDeg ?? (pose === 'flat' ? 90 : null);
-  if (reading === null || azimuthDeg === null) return null;
+  if (reading === null || azimuthDeg === null || !isNorthResolved(north))
+    return null;
   return orientationYield.getShareOfBestPct({
     tiltDeg: reading.tiltDeg,
     azimuthDeg,

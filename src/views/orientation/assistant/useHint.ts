@@ -12,8 +12,9 @@ export function useHint({
   const { t } = useTranslation();
   if (holdStatus !== 'live') return t(`orientation.hint.${holdStatus}`);
   if (!isSteady) return t('orientation.hint.moving');
-  const isShowingHeading = pose === 'flat' && north.status === 'valid';
-  return t(
-    isShowingHeading ? 'orientation.hint.flat' : 'orientation.hint.steady',
-  );
+  if (north.status === 'valid') {
+    if (pose === 'flat') return t('orientation.hint.flat');
+    if (north.source === 'gyroscope') return t('orientation.hint.carried');
+  }
+  return t('orientation.hint.steady');
 }

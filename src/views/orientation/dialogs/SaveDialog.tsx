@@ -6,10 +6,10 @@ import { useSnackbar } from '@/components/SnackbarProvider';
 import type { PanelOrientation, Site } from '@/domain/entities/site';
 import type { OrientationYield } from '@/domain/forecast/orientationYield';
 import type { PanelReading } from '@/domain/orientation/session/observation';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDirectionFormatter } from '@/views/orientation/useDirectionFormatter';
 import { editSite } from '@/workflows/sites/editSite';
 

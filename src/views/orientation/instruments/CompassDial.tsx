@@ -45,7 +45,7 @@ export const CompassDial = memo(function CompassDial({
           animatedProps={deviationArc}
           fill="none"
           stroke={isOnTarget ? colors.success : colors.production}
-          strokeWidth={6}
+          strokeWidth={targetDeg === null ? 0 : 6}
           strokeLinecap="round"
         />
         <Path d={`M0 ${-DIAL_RADIUS - 7}l-9 -14h18z`} fill={colors.onSurface} />

@@ -20,12 +20,14 @@ const TICKS = [0, 15, 30, 45, 60, 75]
 
 interface TiltGaugeProps {
   targetDeg: number;
+  hasReading: boolean;
   isOnTarget: boolean;
 }
 
 /** The panel from the side, over the target band. It follows the sensors without rendering. */
 export const TiltGauge = memo(function TiltGauge({
   targetDeg,
+  hasReading,
   isOnTarget,
 }: TiltGaugeProps) {
   const { colors } = useAppTheme();
@@ -52,7 +54,7 @@ export const TiltGauge = memo(function TiltGauge({
           <AnimatedPath
             animatedProps={panel}
             stroke={isOnTarget ? colors.success : colors.production}
-            strokeWidth={6}
+            strokeWidth={hasReading ? 6 : 0}
           />
         </G>
       </Svg>
