@@ -53,14 +53,22 @@ export function encodePriceDay(points: PricePoint[]): PriceDay {
 }
 
 export function decodePriceDay(zone: string, priceDay: PriceDay): PricePoint[] {
-  return priceDay.flatMap(run =>
-    run.pricesPerMwh.map((pricePerMwh, index) => ({
-      zone,
-      start: toIsoDateTime(getPointStartMs(run, index)),
-      end: toIsoDateTime(getPointStartMs(run, index + 1)),
-      pricePerMwh,
-      currency: run.currency,
-      source: 'entsoe',
-    })),
-  );
+  return priceDay.flatMap(run => {
+    const runStartMs = Date.parse(run.start);
+    let end = toIsoDateTime(runStartMs);
+    return run.pricesPerMwh.map((pricePerMwh, index) => {
+      const start = end;
+      end = toIsoDateTime(
+        runStartMs + (index + 1) * run.resolutionMin * MINUTE_MS,
+      );
+      return {
+        zone,
+        start,
+        end,
+        pricePerMwh,
+        currency: run.currency,
+        source: 'entsoe',
+      };
+    });
+  });
 }

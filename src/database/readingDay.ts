@@ -9,21 +9,54 @@ import { toIsoDateTime } from '@/domain/time/isoDate';
 /** Two days, which covers a date that spans a change of the site's time zone. */
 const MAX_INTERVAL_STEP = 576;
 
-const amountSchema = z.number().nonnegative();
+const ROW_LENGTH = 7;
+
+/** `intervalStep` counts the intervals since the previous row, or since `start`. */
+type ReadingRow = [
+  intervalStep: number,
+  powerW: number,
+  productionWh: number,
+  consumptionWh: number | null,
+  importWh: number | null,
+  exportWh: number | null,
+  isLive: 0 | 1,
+];
+
+function isAmount(value: unknown): value is number {
+  return typeof value === 'number' && value >= 0 && value < Infinity;
+}
+
+function isMeteredAmount(value: unknown): boolean {
+  return value === null || isAmount(value);
+}
+
+function isIntervalStep(value: unknown): boolean {
+  return (
+    isAmount(value) && Number.isInteger(value) && value <= MAX_INTERVAL_STEP
+  );
+}
+
+/** A `z.tuple` schema would double the time that reading a day takes. */
+function isReadingRow(row: unknown): row is ReadingRow {
+  return (
+    Array.isArray(row) &&
+    row.length === ROW_LENGTH &&
+    isIntervalStep(row[0]) &&
+    isAmount(row[1]) &&
+    isAmount(row[2]) &&
+    isMeteredAmount(row[3]) &&
+    isMeteredAmount(row[4]) &&
+    isMeteredAmount(row[5]) &&
+    (row[6] === 0 || row[6] === 1)
+  );
+}
 
 /** One day of readings in the compact form that storage and backups hold. */
 export const readingDaySchema = z.object({
   start: isoDateTimeSchema,
-  rows: z.array(
-    z.tuple([
-      z.int().min(0).max(MAX_INTERVAL_STEP), // intervals since the previous row, or since `start`
-      amountSchema, // powerW
-      amountSchema, // productionWh
-      amountSchema.nullable(), // consumptionWh
-      amountSchema.nullable(), // importWh
-      amountSchema.nullable(), // exportWh
-      z.literal([0, 1]), // source: 1 is live, 0 is backfill
-    ]),
+  rows: z.custom<ReadingRow[]>(
+    rows => Array.isArray(rows) && rows.every(isReadingRow),
+    'Expected reading rows of finite, non-negative numbers',
   ),
 });
 

@@ -1,8 +1,17 @@
 // A date set is a list of ascending ranges that neither overlap nor touch.
 import { sortBy } from 'es-toolkit';
 
-import type { DateRange } from '@/domain/entities/primitives';
-import { addDays, getEarlierDate, getLaterDate } from '@/domain/time/isoDate';
+import type { DateRange, IsoDate } from '@/domain/entities/primitives';
+import {
+  addDays,
+  getEarlierDate,
+  getLaterDate,
+  isDateInRange,
+} from '@/domain/time/isoDate';
+
+export function includesDate(dateSet: DateRange[], date: IsoDate): boolean {
+  return dateSet.some(dateRange => isDateInRange(date, dateRange));
+}
 
 export function addDateRange(
   dateSet: DateRange[],

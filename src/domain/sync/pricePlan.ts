@@ -7,6 +7,8 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { addDays, isDateInRange } from '@/domain/time/isoDate';
 import { getLocalDate, getLocalTimeMs } from '@/domain/time/localTime';
 
+import { includesDate } from './dateRanges';
+
 const DAYS_PER_REQUEST = 14;
 
 /** Prices have been published up to about a week late. */
@@ -56,8 +58,7 @@ export function planPriceStep(
   const getZone = (date: IsoDate) => getTariffOnDate(site, date).priceZone;
 
   function isDue(date: IsoDate): boolean {
-    if (progress.prices.some(loaded => isDateInRange(date, loaded)))
-      return false;
+    if (includesDate(progress.prices, date)) return false;
     const attemptMs = progress.priceAttemptsMs[date];
     const intervalMs =
       date < today ? PAST_RETRY_INTERVAL_MS : CURRENT_RETRY_INTERVAL_MS;

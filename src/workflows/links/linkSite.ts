@@ -2,7 +2,12 @@ import type { Credentials, PlantConnection } from '@/api/InverterProvider';
 import type { LiveReading } from '@/domain/entities/energy';
 import type { InverterLink } from '@/domain/entities/inverterLink';
 import { toIsoDateTime } from '@/domain/time/isoDate';
-import { selectSiteLink, setLink, updateLink } from '@/slices/links';
+import {
+  removeSiteLink,
+  selectSiteLink,
+  setLink,
+  updateLink,
+} from '@/slices/links';
 import { selectSite } from '@/slices/sites';
 import { resetSyncProgress } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
@@ -65,9 +70,15 @@ function activateLink(
     }
 
     const previousLink = selectSiteLink(getState(), siteId);
-    dispatch(storeLiveReading(siteId, reading));
-    dispatch(setLink(link));
-    await dispatch(flushState());
+    try {
+      dispatch(setLink(link));
+      dispatch(storeLiveReading(siteId, reading));
+      await dispatch(flushState());
+    } catch (error) {
+      dispatch(removeSiteLink(siteId));
+      if (previousLink) dispatch(setLink(previousLink));
+      throw error;
+    }
     if (previousLink) await deleteLinkSecrets(credentialStore, previousLink);
   };
 }

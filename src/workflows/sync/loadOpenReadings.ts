@@ -2,6 +2,7 @@ import type { LiveReading, Reading } from '@/domain/entities/energy';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { getFinalDates } from '@/domain/sync/backfillPlan';
+import { includesDate } from '@/domain/sync/dateRanges';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { addDays } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
@@ -38,7 +39,10 @@ export function loadOpenReadings(
   return async (dispatch, getState, { clock, database }) => {
     const liveReading = selectLiveReading(getState(), siteId);
     const nowMs = clock.getNowMs();
-    const lastFetch = selectSyncProgress(getState(), siteId).openReadingsFetch;
+    const { openReadingsFetch: lastFetch, totals } = selectSyncProgress(
+      getState(),
+      siteId,
+    );
     if (!liveReading || !isFetchDue(lastFetch, liveReading, nowMs, isManual))
       return;
 
@@ -49,7 +53,7 @@ export function loadOpenReadings(
       nowMs,
     ).to;
     const openDates = [addDays(liveDate, -1), liveDate].filter(
-      date => date > lastFinalDate,
+      date => date > lastFinalDate && !includesDate(totals, date),
     );
 
     for (const date of openDates) {

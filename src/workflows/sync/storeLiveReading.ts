@@ -1,10 +1,12 @@
+import { parseWithSchema } from '@/api/parseResponse';
 import type { LiveReading } from '@/domain/entities/energy';
 import { liveReadingSchema } from '@/domain/entities/energy';
-import { parseWithSchema } from '@/api/parseResponse';
+import { includesDate } from '@/domain/sync/dateRanges';
 import { addDays } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
 import { setLiveReading } from '@/slices/liveReadings';
 import { selectSite } from '@/slices/sites';
+import { markDatesAbsent, selectSyncProgress } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
 
 import { storeLiveTotal, storeUnreportedDays } from './storeTotals';
@@ -25,9 +27,18 @@ export function storeLiveReading(
         reading: parseWithSchema(liveReadingSchema, reading, 'live reading'),
       }),
     );
+
+    // A stale response or a changed time zone can reopen a final date.
+    const date = getLocalDate(Date.parse(reading.ts), site.timeZone);
+    if (includesDate(selectSyncProgress(getState(), siteId).totals, date)) {
+      const dateRange = { from: date, to: date };
+      dispatch(markDatesAbsent({ siteId, series: 'totals', dateRange }));
+      dispatch(markDatesAbsent({ siteId, series: 'readings', dateRange }));
+    }
+
     storeLiveTotal(database, site, reading);
     storeUnreportedDays(database, site, {
-      from: addDays(getLocalDate(Date.parse(reading.ts), site.timeZone), 1),
+      from: addDays(date, 1),
       to: addDays(getLocalDate(clock.getNowMs(), site.timeZone), -1),
     });
   };

@@ -1,0 +1,208 @@
+import { ProviderError } from '@/api/ProviderError';
+import { HOUR_MS } from '@/domain/time/durations';
+import { selectBackfillProgress } from '@/slices/backfillProgress';
+import { selectLiveReading } from '@/slices/liveReadings';
+import { buildLiveReading, TEST_DATE, TEST_SITE_ID } from '@test/builders';
+import {
+  createSyncStore,
+  deferNextCall,
+  simulateClouds,
+} from '@test/createSyncStore';
+
+import { refreshSite } from './syncSite';
+
+function listRequestedRanges(mock) {
+  return mock.mock.calls.map(([, from, to]) => `${from}/${to}`);
+}
+
+function listRequestedDates(mock) {
+  return mock.mock.calls.map(([, from]) => from);
+}
+
+function failReadingsOfDate(inverter, date, error) {
+  inverter.fetchHistory.mockImplementation((_request, from) =>
+    from === date ? Promise.reject(error) : Promise.resolve([]),
+  );
+}
+
+describe('backfill', () => {
+  it('stores 90 days of totals before it requests readings', async () => {
+    const { runSync, inverter, database } = await createSyncStore({
+      installDate: '2022-05-01',
+    });
+    const call = deferNextCall(inverter.fetchHistory);
+
+    void runSync();
+    await call;
+
+    expect(listRequestedRanges(inverter.fetchDailyTotals)).toEqual([
+      '2026-03-17/2026-06-14',
+    ]);
+    expect(
+      database.readDailyTotals(TEST_SITE_ID, {
+        from: '2026-01-01',
+        to: '2026-06-14',
+      }),
+    ).toHaveLength(90);
+  });
+
+  it('requests the readings of today and 90 days, newest first', async () => {
+    const { runSync, inverter } = await createSyncStore({
+      installDate: '2025-11-20',
+    });
+
+    await runSync();
+
+    const dates = listRequestedDates(inverter.fetchHistory);
+    expect(dates).toHaveLength(91);
+    expect(dates).toEqual([...dates].sort().reverse());
+  });
+
+  it('requests the totals back to the install date', async () => {
+    const { runSync, inverter } = await createSyncStore({
+      installDate: '2025-11-20',
+    });
+
+    await runSync();
+
+    expect(listRequestedRanges(inverter.fetchDailyTotals)).toEqual([
+      '2026-03-17/2026-06-14',
+      '2026-01-01/2026-03-16',
+      '2025-11-20/2025-12-31',
+    ]);
+  });
+
+  it('does not delay a live refresh', async () => {
+    const { store, runSync, inverter } = await createSyncStore();
+    const call = deferNextCall(inverter.fetchDailyTotals);
+    void runSync();
+    await call;
+    inverter.setData({ liveReading: buildLiveReading({ powerW: 123 }) });
+
+    await store.dispatch(refreshSite(TEST_SITE_ID));
+
+    expect(selectLiveReading(store.getState(), TEST_SITE_ID).powerW).toBe(123);
+  });
+
+  it('reports the loaded share', async () => {
+    const { store, runSync, inverter } = await createSyncStore({
+      installDate: '2026-06-06',
+    });
+    failReadingsOfDate(
+      inverter,
+      '2026-06-10',
+      new ProviderError('timeout', 'Injected'),
+    );
+
+    await runSync();
+
+    expect(selectBackfillProgress(store.getState(), TEST_SITE_ID)).toBe(0.5);
+  });
+
+  it('reports no progress once it is complete', async () => {
+    const { store, runSync } = await createSyncStore();
+
+    await runSync();
+
+    expect(selectBackfillProgress(store.getState(), TEST_SITE_ID)).toBeNull();
+  });
+
+  it('resumes at the failed date after a restart', async () => {
+    const { runSync, restartApp, inverter } = await createSyncStore();
+    failReadingsOfDate(
+      inverter,
+      '2026-06-13',
+      new ProviderError('timeout', 'Injected'),
+    );
+    await runSync();
+    inverter.fetchHistory.mockReset().mockResolvedValue([]);
+
+    const restarted = await restartApp();
+    await restarted.runSync();
+
+    expect(listRequestedDates(inverter.fetchHistory)).toEqual([
+      '2026-06-13',
+      '2026-06-12',
+    ]);
+  });
+
+  it('pauses on a quota response while live requests continue', async () => {
+    const { runSync, inverter } = await createSyncStore();
+    failReadingsOfDate(
+      inverter,
+      '2026-06-13',
+      new ProviderError('rate_limited', 'Injected', { retryAfterMs: HOUR_MS }),
+    );
+    await runSync();
+    inverter.fetchHistory.mockClear();
+
+    await runSync();
+
+    expect(inverter.fetchHistory).not.toHaveBeenCalled();
+    expect(inverter.fetchCurrent).toHaveBeenCalledTimes(2);
+  });
+
+  it('skips a date after four invalid responses', async () => {
+    const { runSync, inverter } = await createSyncStore();
+    failReadingsOfDate(
+      inverter,
+      '2026-06-13',
+      new ProviderError('invalid_response', 'Injected'),
+    );
+
+    for (let count = 0; count < 4; count++) await runSync();
+
+    expect(listRequestedDates(inverter.fetchHistory).slice(2)).toEqual([
+      ...Array(4).fill('2026-06-13'),
+      '2026-06-12',
+    ]);
+  });
+});
+
+describe("today's readings", () => {
+  async function createSyncedStore() {
+    const app = await createSyncStore({ installDate: TEST_DATE });
+    simulateClouds(app.services);
+    await app.runSync();
+    app.inverter.fetchHistory.mockClear();
+    return app;
+  }
+
+  it.each([
+    [10, 0],
+    [15, 1],
+  ])(
+    'after %d minutes cost %d requests',
+    async (minuteCount, expectedCount) => {
+      const { runSync, services, inverter } = await createSyncedStore();
+      services.clock.advanceMinutes(minuteCount);
+
+      await runSync();
+
+      expect(inverter.fetchHistory).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
+  it('are requested from the newest stored reading', async () => {
+    const { runSync, services, inverter, readReadings } =
+      await createSyncedStore();
+    const { ts } = readReadings(TEST_DATE).at(-1);
+    services.clock.advanceMinutes(15);
+
+    await runSync();
+
+    expect(inverter.fetchHistory.mock.lastCall[0].since).toBe(ts);
+  });
+
+  it('are not requested again while the inverter reports nothing new', async () => {
+    const { runSync, services, inverter } = await createSyncStore({
+      installDate: TEST_DATE,
+    });
+    await runSync();
+    services.clock.advanceMinutes(60);
+
+    await runSync();
+
+    expect(inverter.fetchHistory).toHaveBeenCalledTimes(1);
+  });
+});
