@@ -1,8 +1,10 @@
+import { noop } from 'es-toolkit';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useFigureLabel } from '@/components/useFigureLabel';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
+import { ACTIVATION_DELAY_MS } from './ChartCursor';
 import type { ChartBar, ChartDetail } from './chartTypes';
 
 interface BarButtonProps extends ChartDetail {
@@ -21,6 +23,9 @@ function BarButton({ title, rows, onPress }: BarButtonProps) {
       role="button"
       aria-label={label}
       onPress={onPress}
+      // A long press shows the tooltip. With a handler, it does not end in `onPress`.
+      onLongPress={noop}
+      delayLongPress={ACTIVATION_DELAY_MS}
       style={({ pressed }) => [styles.column, pressed && pressedBackground]}
     />
   );

@@ -12,7 +12,7 @@ import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 import type { ChartDetail } from './chartTypes';
 
 /** A finger that moves earlier scrolls the screen; one that lifts earlier taps. */
-const ACTIVATION_DELAY_MS = 250;
+export const ACTIVATION_DELAY_MS = 250;
 
 export interface CursorColumns {
   /** The plot is divided into this many columns of equal width. */
@@ -61,7 +61,6 @@ export function ChartCursor({
   }
 
   const gesture = usePanGesture({
-    testID: 'chart-cursor',
     activateAfterLongPress: ACTIVATION_DELAY_MS,
     disableReanimated: true,
     onActivate: selectColumn,
@@ -105,5 +104,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   left: { left: -SPACING.sm },
-  right: { right: -SPACING.xl },
+  right: { right: -SPACING.xl - SPACING.xs },
 });

@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.sm },
   // The tooltip overlaps the value labels.
   plotColumn: { flex: 1, zIndex: 1 },
-  canvas: { flex: 1, margin: -CANVAS_PADDING },
+  // `box-only` keeps touches from the gesture layer of victory-native.
+  canvas: { flex: 1, margin: -CANVAS_PADDING, pointerEvents: 'box-only' },
 });

@@ -1,7 +1,8 @@
-import type { AxisLabel } from './chartTypes';
 import type { IsoDate } from '@/domain/entities/primitives';
 import { getLocalTimeMs } from '@/domain/time/localTime';
 import { useFormatters } from '@/hooks/useFormatters';
+
+import type { AxisLabel } from './chartTypes';
 
 const HOURS = ['00', '06', '12', '18', '24'];
 

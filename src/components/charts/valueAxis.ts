@@ -7,6 +7,9 @@ const APPROXIMATE_TICK_COUNT = 3;
 /** Labels that are closer than this share of the axis would overlap. */
 const MIN_TICK_DISTANCE = 0.12;
 
+/** A value can exceed the top tick by this share of it without adding a tick. */
+const MAX_OVERSHOOT = 0.25;
+
 export interface ValueAxis extends NumberRange {
   ticks: number[];
 }
@@ -28,14 +31,17 @@ export function createValueAxis(values: number[]): ValueAxis {
     .nice(APPROXIMATE_TICK_COUNT)
     .ticks(APPROXIMATE_TICK_COUNT);
 
+  const topTick =
+    roundTicks.find(tick => tick * (1 + MAX_OVERSHOOT) >= highest) ?? highest;
+
   // Only the top extends to a tick, so small negative values take little space.
   // victory-native applies `nice()` to the domain, and the labels must match it.
   const [min = lowest, max = highest] = scaleLinear()
-    .domain([lowest, Math.max(highest, ...roundTicks)])
+    .domain([lowest, Math.max(highest, topTick)])
     .nice()
     .domain();
 
-  const ticks = roundTicks.filter(tick => tick >= min);
+  const ticks = roundTicks.filter(tick => tick >= min && tick <= max);
   const needsNegativeTick =
     ticks[0] === 0 && getRangeFraction(0, { min, max }) >= MIN_TICK_DISTANCE;
   return { min, max, ticks: needsNegativeTick ? [min, ...ticks] : ticks };
