@@ -48,16 +48,14 @@ export function Quantity({
       ]}
     >
       {value.replace(CURRENCY_SPACE_PATTERN, ' ')}
-      {unit !== undefined && (
-        <AppText
-          variant="caption"
-          color={unitColor}
-          maxFontSizeMultiplier={maxFontScale}
-          style={createTextStyle('medium', unitSize, lineHeight)}
-        >
-          {` ${unit}`}
-        </AppText>
-      )}
+      <AppText
+        variant="caption"
+        color={unitColor}
+        maxFontSizeMultiplier={maxFontScale}
+        style={createTextStyle('medium', unitSize, lineHeight)}
+      >
+        {unit !== undefined && ` ${unit}`}
+      </AppText>
     </AppText>
   );
 }

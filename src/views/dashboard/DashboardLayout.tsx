@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { LabeledIconButton } from '@/components/LabeledIconButton';
 import { TabScreen } from '@/components/TabScreen';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsRefreshing } from '@/slices/syncActivity';
 
 import { SiteSwitcherDialog } from './SiteSwitcherDialog';
 import { StaleBadge } from './StaleBadge';
 import type { DashboardProps } from './useDashboard';
 import { useManualRefresh } from './useManualRefresh';
 import { useUpdatedText } from './useUpdatedText';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectIsRefreshing } from '@/slices/syncActivity';
 
 /** The header, the site switcher and pull to refresh. */
 export function DashboardLayout({

@@ -9,7 +9,7 @@ export function DashboardSkeleton() {
 
   return (
     <>
-      <Skeleton height={280} radius={RADII.hero} label={t('common.loading')} />
+      <Skeleton height={296} radius={RADII.hero} label={t('common.loading')} />
       <Columns>
         <Skeleton height={110} />
         <Skeleton height={110} />

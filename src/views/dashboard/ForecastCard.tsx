@@ -19,7 +19,8 @@ export function ForecastCard({ dashboard }: DashboardProps) {
   const { site, date, daySpan, actualCurve, forecastCurve, comparison } =
     dashboard;
   const { t } = useTranslation();
-  const { formatEnergy, formatPower, formatTime } = useFormatters();
+  const { formatDecimal, formatEnergy, formatPower, formatTime } =
+    useFormatters();
   const hourLabels = useHourLabels(date, site.timeZone);
 
   const total = formatEnergy(dashboard.forecastDayKwh);
@@ -77,6 +78,7 @@ export function ForecastCard({ dashboard }: DashboardProps) {
         lines={lines}
         xRange={{ min: daySpan.startMs, max: daySpan.endMs }}
         xLabels={hourLabels}
+        formatYLabel={formatDecimal}
         cursor={{ step: READING_INTERVAL_MS, describePoint }}
       />
       <AppText aria-hidden variant="caption">

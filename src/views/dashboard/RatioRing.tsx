@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  percentage: { ...FONTS.bold, fontSize: 14 },
+  percentage: { ...FONTS.bold, fontSize: 14, letterSpacing: -0.3 },
 });

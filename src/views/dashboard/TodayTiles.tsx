@@ -7,13 +7,17 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import type { DashboardProps } from './useDashboard';
 
-function ProductionTile({ dashboard: { total, comparison } }: DashboardProps) {
+function ProductionTile({ dashboard }: DashboardProps) {
+  const { total, comparison, forecastDayKwh } = dashboard;
   const { t } = useTranslation();
-  const { formatEnergyParts, formatPercent } = useFormatters();
+  const { formatEnergy, formatEnergyParts, formatPercent } = useFormatters();
 
   function getCaption() {
     if (!total) return t('dashboard.today.noReading');
-    if (!comparison) return undefined;
+    if (!comparison) {
+      const energy = formatEnergy(forecastDayKwh);
+      return t('dashboard.today.forecast', { energy });
+    }
 
     const { actualKwh, expectedKwh } = comparison;
     const deviationPct = Math.round((actualKwh / expectedKwh - 1) * 100);

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
 import { Icon } from '@/components/Icon';
 import { RADII, SPACING } from '@/theme/tokens';
+import { FONTS } from '@/theme/typography';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
 /** Five labels share one row, so they scale less than other text. */
@@ -49,6 +50,7 @@ export function TabBarItem({
         color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
         align="center"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={isSelected && FONTS.bold}
       >
         {label}
       </AppText>

@@ -22,11 +22,21 @@ const GRID_LABEL_KEYS = {
   idle: 'dashboard.power.grid',
 } as const;
 
-const BATTERY_STATES = {
-  outbound: { icon: 'battery-charging-high', key: 'dashboard.power.charging' },
-  inbound: { icon: 'battery-medium', key: 'dashboard.power.discharging' },
-  idle: { icon: 'battery-medium', key: undefined },
+const BATTERY_STATE_KEYS = {
+  outbound: 'dashboard.power.charging',
+  inbound: 'dashboard.power.discharging',
+  idle: undefined,
 } as const;
+
+const BATTERY_ICON_LEVELS = [10, 20, 30, 40, 50, 60, 70, 80, 90] as const;
+
+function getBatteryIcon(socPct: number | null, isCharging: boolean): IconName {
+  const level = BATTERY_ICON_LEVELS.find(
+    levelPct => levelPct >= (socPct ?? 100),
+  );
+  if (isCharging) return `battery-charging-${level ?? 100}`;
+  return level ? `battery-${level}` : 'battery';
+}
 
 interface FlowNodeProps {
   flow: PowerFlow;
@@ -51,14 +61,15 @@ function useNodeContent({ flow, batterySocPct }: FlowNodeProps): NodeContent {
       label: t(GRID_LABEL_KEYS[flow.direction]),
     };
 
-  const { icon, key } = BATTERY_STATES[flow.direction];
+  const icon = getBatteryIcon(batterySocPct, flow.direction === 'outbound');
+  const stateKey = BATTERY_STATE_KEYS[flow.direction];
   const label =
     batterySocPct === null
       ? t('dashboard.power.battery')
       : t('dashboard.power.batteryLevel', {
           percent: formatPercent(batterySocPct),
         });
-  return { icon, label, state: key && t(key) };
+  return { icon, label, state: stateKey && t(stateKey) };
 }
 
 export function FlowNode({ flow, batterySocPct }: FlowNodeProps) {
