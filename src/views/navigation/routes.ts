@@ -6,6 +6,7 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Coordinates } from '@/domain/entities/site';
+import type { DateRange } from '@/domain/entities/primitives';
 
 export type TabRoutes = {
   Dashboard: undefined;
@@ -25,6 +26,7 @@ export type StackRoutes = {
     | undefined;
   InverterLink: { siteId: string };
   Tariff: { siteId: string };
+  Reports: { range?: DateRange } | undefined;
   /** With `coordinates`, it measures for the SiteSetup form below it. */
   Orientation: { siteId: string } | { coordinates: Coordinates };
 };
