@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { liveReadingSchema } from '@/domain/entities/energy';
 import { inverterLinkSchema } from '@/domain/entities/inverterLink';
 import { idSchema } from '@/domain/entities/primitives';
+import { scenarioSchema } from '@/domain/entities/scenario';
 import { settingsSchema } from '@/domain/entities/settings';
 
 import { recalculationsStateSchema } from './recalculations';
@@ -18,6 +19,7 @@ export const persistedStateSchema = z
     links: z.array(inverterLinkSchema),
     liveReadings: z.record(idSchema, liveReadingSchema),
     settings: settingsSchema,
+    scenarios: z.array(scenarioSchema),
     orientation: orientationStateSchema,
     syncProgress: syncProgressStateSchema,
     syncFailures: syncFailuresStateSchema,

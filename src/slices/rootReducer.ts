@@ -7,6 +7,7 @@ import { orientationSlice } from './orientation';
 import type { PersistedState } from './persistedState';
 import { recalculationsSlice } from './recalculations';
 import { runtimeSlice } from './runtime';
+import { scenariosSlice } from './scenarios';
 import { settingsSlice } from './settings';
 import { sitesSlice } from './sites';
 import { syncActivitySlice } from './syncActivity';
@@ -18,6 +19,7 @@ const slicesReducer = combineSlices(
   linksSlice,
   liveReadingsSlice,
   settingsSlice,
+  scenariosSlice,
   orientationSlice,
   syncProgressSlice,
   syncFailuresSlice,
