@@ -4,7 +4,7 @@ import type { IsoDate } from '@/domain/entities/primitives';
 /** `blank`: before the install date, in the future, or not loaded yet. */
 export type DayStatus = 'measured' | 'missing' | 'in_progress' | 'blank';
 
-interface HistoryBounds {
+export interface HistoryBounds {
   installDate: IsoDate;
   today: IsoDate;
 }

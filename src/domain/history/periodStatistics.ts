@@ -1,0 +1,37 @@
+import { maxBy, meanBy, minBy } from 'es-toolkit';
+
+import type { HistoryBounds } from '@/domain/energy/dayStatus';
+import { filterMeasuredDays, getDayStatus } from '@/domain/energy/dayStatus';
+import type { DailyTotal } from '@/domain/entities/energy';
+
+/** The average and both records cover measured days only, and are null without one. */
+export interface PeriodStatistics {
+  measuredDayCount: number;
+  missingDayCount: number;
+  averageKwh: number | null;
+  bestDay: DailyTotal | null;
+  worstDay: DailyTotal | null;
+}
+
+function getProductionKwh(total: DailyTotal): number {
+  return total.productionKwh;
+}
+
+export function calculatePeriodStatistics(
+  totals: DailyTotal[],
+  bounds: HistoryBounds,
+): PeriodStatistics {
+  const measuredDays = filterMeasuredDays(totals, bounds);
+  const missingDays = totals.filter(
+    total => getDayStatus(total.date, total, bounds) === 'missing',
+  );
+
+  return {
+    measuredDayCount: measuredDays.length,
+    missingDayCount: missingDays.length,
+    averageKwh:
+      measuredDays.length > 0 ? meanBy(measuredDays, getProductionKwh) : null,
+    bestDay: maxBy(measuredDays, getProductionKwh) ?? null,
+    worstDay: minBy(measuredDays, getProductionKwh) ?? null,
+  };
+}
