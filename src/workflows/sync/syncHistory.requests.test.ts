@@ -7,6 +7,7 @@ import {
   TEST_SITE_ID,
 } from '@test/builders';
 import { createTestStore } from '@test/createTestStore';
+import { closeLoopbackServers } from '@test/servers/loopbackServer';
 import {
   connectToSolisServer,
   SOLIS_REQUEST,
@@ -20,6 +21,8 @@ import { syncRecentHistory } from './syncHistory';
 
 const HISTORY_PATH_PATTERN = /station(Day|Month)|getDevicePoint/;
 const LAST_90_DAYS = { from: '2026-03-17', to: '2026-06-14' };
+
+afterEach(closeLoopbackServers);
 
 it.each([
   { brand: 'solis', connect: connectToSolisServer, account: SOLIS_REQUEST },
