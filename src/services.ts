@@ -93,8 +93,11 @@ export interface AppLifecycle {
 
 export interface ExportFile {
   uri: string;
+  /** Throws when the text cannot be stored, for example on a full disk. */
   appendText(text: string): void;
   close(): void;
+  /** Closes and deletes the file. */
+  discard(): void;
 }
 
 export interface PickedFile {

@@ -58,7 +58,7 @@ export function createMemoryServices({
   secrets = new Map(),
   notifications = new Map(),
 }: MemoryServicesOptions): MemoryServices {
-  const files = createMemoryFiles();
+  const files = createMemoryFiles(switches.storage);
   return {
     clock,
     storage: createMemoryStorage(values, switches.storage),

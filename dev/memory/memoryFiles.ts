@@ -8,6 +8,7 @@ import type {
 } from '@/services';
 
 import { createEmitter } from '../observable';
+import type { Switches } from '../switches';
 
 export interface SharedFile {
   name: string;
@@ -24,7 +25,7 @@ export interface MemoryFiles extends FileService {
 }
 
 /** Its `pickFile` behaves like a cancelled picker. */
-export function createMemoryFiles(): MemoryFiles {
+export function createMemoryFiles(condition: Switches['storage']): MemoryFiles {
   const filesByUri = new Map<string, { name: string; text: string }>();
   const sharedFiles: SharedFile[] = [];
   const shares = createEmitter<SharedFile>();
@@ -37,9 +38,15 @@ export function createMemoryFiles(): MemoryFiles {
       return {
         uri,
         appendText(text) {
+          if (condition.getValue() === 'full') {
+            throw new Error(`No space left for file "${name}"`);
+          }
           file.text += text;
         },
         close: noop,
+        discard() {
+          filesByUri.delete(uri);
+        },
       };
     },
     shareFile(uri, format) {

@@ -37,6 +37,14 @@ it('replaces an earlier export of the same name', async () => {
   expect(await writeExportFile('second').text()).toBe('second');
 });
 
+it('deletes a discarded file', () => {
+  const file = files.createExportFile('report.csv');
+
+  file.discard();
+
+  expect(new File(file.uri).exists).toBe(false);
+});
+
 it('shares a file with its MIME type and UTI', async () => {
   await files.shareFile('file:///report.csv', 'csv');
 

@@ -37,6 +37,10 @@ export const files: FileService = {
       close() {
         handle.close();
       },
+      discard() {
+        handle.close();
+        if (file.exists) file.delete();
+      },
     };
   },
 

@@ -19,6 +19,14 @@ it('prints A4 pages', async () => {
   );
 });
 
+it('ignores the system font scale', async () => {
+  await pdfPrinter.printToFile('<p>June</p>', 'report.pdf');
+
+  expect(printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ textZoom: 100 }),
+  );
+});
+
 it('moves the PDF into the export directory', async () => {
   const uri = await pdfPrinter.printToFile('<p>June</p>', 'report.pdf');
 
