@@ -1,7 +1,8 @@
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { PanGestureConfig } from 'react-native-gesture-handler';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
@@ -52,34 +53,38 @@ export function ChartCursor({
   children,
   ...columns
 }: CursorColumns & { children: ReactNode }) {
-  const [width, setWidth] = useState(1);
-  const [index, setIndex] = useState<number | null>(null);
+  const [width, setWidth] = useState(0);
+  const [touchX, setTouchX] = useState<number | null>(null);
+  const gesture = usePanGesture(
+    useMemo<PanGestureConfig>(
+      () => ({
+        activateAfterLongPress: ACTIVATION_DELAY_MS,
+        disableReanimated: true,
+        onActivate: ({ x }) => setTouchX(x),
+        onUpdate: ({ x }) => setTouchX(x),
+        onFinalize: () => setTouchX(null),
+      }),
+      [],
+    ),
+  );
   const { columnCount } = columns;
+  const getColumnIndex = (x: number) =>
+    clamp(Math.floor((x / width) * columnCount), 0, columnCount - 1);
 
-  function selectColumn({ x }: { x: number }) {
-    setIndex(clamp(Math.floor((x / width) * columnCount), 0, columnCount - 1));
-  }
-
-  const gesture = usePanGesture({
-    activateAfterLongPress: ACTIVATION_DELAY_MS,
-    disableReanimated: true,
-    onActivate: selectColumn,
-    onUpdate: selectColumn,
-    onFinalize: () => {
-      setIndex(null);
-    },
-  });
-
+  // Applying a gesture's config clears `touchAction`, so it is set after layout.
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector
+      gesture={gesture}
+      touchAction={width > 0 ? 'pan-y' : undefined}
+    >
       <View
         onLayout={event => {
           setWidth(event.nativeEvent.layout.width);
         }}
       >
         {children}
-        {index !== null && index >= 0 && index < columnCount && (
-          <ColumnTooltip index={index} {...columns} />
+        {touchX !== null && columnCount > 0 && (
+          <ColumnTooltip index={getColumnIndex(touchX)} {...columns} />
         )}
       </View>
     </GestureDetector>
