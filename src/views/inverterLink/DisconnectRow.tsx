@@ -10,8 +10,8 @@ import { unlinkSite } from '@/workflows/links/unlinkSite';
 
 interface DisconnectRowProps {
   siteId: string;
-  disabled: boolean;
-  onDisconnected: () => void;
+  disabled?: boolean;
+  onDisconnected?: () => void;
 }
 
 export function DisconnectRow({
@@ -26,7 +26,7 @@ export function DisconnectRow({
   const unlinking = useAsyncAction(async () => {
     setIsConfirming(false);
     await dispatch(unlinkSite(siteId));
-    onDisconnected();
+    onDisconnected?.();
   });
 
   return (

@@ -6,6 +6,7 @@ import { useActiveSite } from '@/hooks/useActiveSite';
 
 import { InverterRow } from './InverterRow';
 import { OrientationRow } from './OrientationRow';
+import { SettingsRow } from './SettingsRow';
 import { SiteDetailsRow } from './SiteDetailsRow';
 import { TariffRow } from './TariffRow';
 
@@ -22,6 +23,9 @@ export function MoreScreen() {
         <SiteDetailsRow />
         <InverterRow />
         <TariffRow />
+      </ListGroup>
+      <ListGroup title={t('settings.moreGroup')}>
+        <SettingsRow />
       </ListGroup>
     </TabScreen>
   );

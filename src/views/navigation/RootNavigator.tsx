@@ -3,7 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { navigationThemes } from '@/theme/themes';
 import { useAppTheme } from '@/theme/useAppTheme';
+import { AboutScreen } from '@/views/about/AboutScreen';
+import { LicensesScreen } from '@/views/about/LicensesScreen';
 import { InverterLinkScreen } from '@/views/inverterLink/InverterLinkScreen';
+import { SettingsScreen } from '@/views/settings/SettingsScreen';
+import { SiteScreen } from '@/views/sites/SiteScreen';
+import { SitesScreen } from '@/views/sites/SitesScreen';
 import { SiteSetupScreen } from '@/views/siteSetup/SiteSetupScreen';
 import { TariffScreen } from '@/views/tariff/TariffScreen';
 import { OrientationScreen } from '@/views/orientation/OrientationScreen';
@@ -26,6 +31,11 @@ export function RootNavigator() {
         <Stack.Screen name="InverterLink" component={InverterLinkScreen} />
         <Stack.Screen name="Tariff" component={TariffScreen} />
         <Stack.Screen name="Orientation" component={OrientationScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Sites" component={SitesScreen} />
+        <Stack.Screen name="Site" component={SiteScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -26,6 +26,11 @@ export type StackRoutes = {
     | undefined;
   InverterLink: { siteId: string };
   Tariff: { siteId: string };
+  Settings: undefined;
+  Sites: undefined;
+  Site: { siteId: string };
+  About: undefined;
+  Licenses: undefined;
   Reports: { range?: DateRange } | undefined;
   /** With `coordinates`, it measures for the SiteSetup form below it. */
   Orientation: { siteId: string } | { coordinates: Coordinates };

@@ -1,0 +1,31 @@
+import type { Language } from '@/domain/entities/settings';
+
+/** Each name is in its own language. Hermes has no Intl.DisplayNames. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  bg: 'Български',
+  cs: 'Čeština',
+  da: 'Dansk',
+  de: 'Deutsch',
+  el: 'Ελληνικά',
+  en: 'English',
+  es: 'Español',
+  et: 'Eesti',
+  fi: 'Suomi',
+  fr: 'Français',
+  hr: 'Hrvatski',
+  hu: 'Magyar',
+  it: 'Italiano',
+  lt: 'Lietuvių',
+  lv: 'Latviešu',
+  nb: 'Norsk bokmål',
+  nl: 'Nederlands',
+  pl: 'Polski',
+  pt: 'Português',
+  ro: 'Română',
+  sk: 'Slovenčina',
+  sl: 'Slovenščina',
+  sr: 'Srpski',
+  sv: 'Svenska',
+  tr: 'Türkçe',
+  uk: 'Українська',
+};

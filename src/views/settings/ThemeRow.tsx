@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ChoiceOption } from '@/components/dialogs/ChoiceDialog';
+import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
+import type { Settings } from '@/domain/entities/settings';
+
+import { SettingRow } from './SettingRow';
+import { useSetting } from './useSetting';
+
+export function ThemeRow() {
+  const { t } = useTranslation();
+  const [theme, setTheme] = useSetting('theme');
+  const options: ChoiceOption<Settings['theme']>[] = [
+    {
+      value: 'system',
+      label: t('settings.system'),
+      description: t('settings.theme.systemHint'),
+    },
+    { value: 'light', label: t('settings.theme.light') },
+    { value: 'dark', label: t('settings.theme.dark') },
+  ];
+
+  return (
+    <SettingRow
+      icon="theme-light-dark"
+      title={t('settings.theme.title')}
+      value={options.find(option => option.value === theme)?.label}
+      renderDialog={dialog => (
+        <ChoiceDialog
+          {...dialog}
+          options={options}
+          value={theme}
+          onSelect={setTheme}
+        />
+      )}
+    />
+  );
+}
