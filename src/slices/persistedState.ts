@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { alertRecordSchema } from '@/domain/alerts/alertLog';
+import { alertRuleSchema } from '@/domain/entities/alertRule';
 import { liveReadingSchema } from '@/domain/entities/energy';
 import { inverterLinkSchema } from '@/domain/entities/inverterLink';
 import { idSchema } from '@/domain/entities/primitives';
@@ -19,6 +21,8 @@ export const persistedStateSchema = z
     links: z.array(inverterLinkSchema),
     liveReadings: z.record(idSchema, liveReadingSchema),
     settings: settingsSchema,
+    alertRules: z.array(alertRuleSchema),
+    alertLog: z.array(alertRecordSchema),
     scenarios: z.array(scenarioSchema),
     orientation: orientationStateSchema,
     syncProgress: syncProgressStateSchema,

@@ -1,6 +1,8 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { combineSlices, createAction } from '@reduxjs/toolkit';
 
+import { alertLogSlice } from './alertLog';
+import { alertRulesSlice } from './alertRules';
 import { linksSlice } from './links';
 import { liveReadingsSlice } from './liveReadings';
 import { orientationSlice } from './orientation';
@@ -19,6 +21,8 @@ const slicesReducer = combineSlices(
   linksSlice,
   liveReadingsSlice,
   settingsSlice,
+  alertRulesSlice,
+  alertLogSlice,
   scenariosSlice,
   orientationSlice,
   syncProgressSlice,
