@@ -1,4 +1,5 @@
-import { BackfillCard } from './BackfillCard';
+import { BackfillCard } from '@/views/history/BackfillCard';
+
 import { ConnectInverterCard } from './ConnectInverterCard';
 import { ConnectionNotice } from './ConnectionNotice';
 import { DashboardLayout } from './DashboardLayout';
@@ -31,7 +32,7 @@ export function DashboardScreen() {
       {connection === 'unlinked' && <ConnectInverterCard siteId={site.id} />}
       {hasMeasurements && <TodayTiles dashboard={dashboard} />}
       <FallbackPriceNotice dashboard={dashboard} />
-      <BackfillCard dashboard={dashboard} />
+      <BackfillCard siteId={site.id} />
       {hasMeasurements && <RatiosCard dashboard={dashboard} />}
       <ForecastCard dashboard={dashboard} />
       <PriceCard dashboard={dashboard} />
