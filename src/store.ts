@@ -18,7 +18,7 @@ import { createStateStorage, STATE_KEY } from '@/slices/stateStorage';
 export interface Dependencies extends Services {
   database: Database;
   generations: Generations;
-  /** The tasks of `runSingleFlight`, by key. */
+  /** The running tasks that must not overlap, by key. */
   runningTasks: Map<string, Promise<boolean>>;
   getPersistor(): Persistor;
 }

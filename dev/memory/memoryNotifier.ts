@@ -20,6 +20,8 @@ export function createMemoryNotifier(
 ): MemoryNotifier {
   const delivered: LocalNotification[] = [];
   const taps = createEmitter<string>();
+  /** The site of a tap without a subscriber, such as the one that launches the app. */
+  let launchSiteId: string | null = null;
 
   function deliverDueNotifications() {
     for (const notification of scheduledById.values()) {
@@ -58,12 +60,19 @@ export function createMemoryNotifier(
       return Promise.resolve(permission.getValue());
     },
     configureChannel: asyncNoop,
-    subscribeToTaps: taps.subscribe,
+    subscribeToTaps(listener) {
+      if (launchSiteId !== null) listener(launchSiteId);
+      launchSiteId = null;
+      return taps.subscribe(listener);
+    },
     listScheduled,
     listDelivered() {
       deliverDueNotifications();
       return [...delivered];
     },
-    tapNotification: taps.emit,
+    tapNotification(siteId) {
+      if (taps.getListenerCount() === 0) launchSiteId = siteId;
+      else taps.emit(siteId);
+    },
   };
 }

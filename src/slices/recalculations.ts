@@ -52,10 +52,12 @@ export const recalculationsSlice = createSlice({
       delete state[siteId];
     }),
   selectors: {
+    selectRecalculations: state => state,
     selectRecalculation: (state, siteId: string) => state[siteId] ?? null,
   },
 });
 
 export const { requestRecalculation, finishRecalculation } =
   recalculationsSlice.actions;
-export const { selectRecalculation } = recalculationsSlice.selectors;
+export const { selectRecalculations, selectRecalculation } =
+  recalculationsSlice.selectors;

@@ -17,7 +17,7 @@ export interface SiteSnapshot {
   /** When the inverter measured its newest reading. */
   lastReadingMs: number | null;
   todayTotal: DailyTotal | null;
-  /** The import prices of today and tomorrow, in ascending order. */
+  /** The import prices from yesterday to tomorrow, in ascending order. */
   prices: ImportPrice[];
 }
 

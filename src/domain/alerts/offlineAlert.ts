@@ -24,12 +24,13 @@ export function planOfflineAlert({
   const outage = { startMs: lastReadingMs, endMs: fetchedAtMs };
   if (calculateDaylightMs(outage, site) < MIN_OUTAGE_DAYLIGHT_MS) return [];
 
+  const dueAtMs = lastReadingMs + MIN_OUTAGE_DAYLIGHT_MS;
   return [
     {
       site,
       content: { type: 'offline', lastReadingMs },
-      period: { ...outage, endMs: lastReadingMs + MIN_OUTAGE_DAYLIGHT_MS },
-      dueAtMs: nowMs,
+      period: { startMs: lastReadingMs, endMs: dueAtMs },
+      dueAtMs,
     },
   ];
 }

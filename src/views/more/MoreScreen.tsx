@@ -4,6 +4,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { TabScreen } from '@/components/TabScreen';
 import { useActiveSite } from '@/hooks/useActiveSite';
 
+import { AlertsRow } from './AlertsRow';
 import { InverterRow } from './InverterRow';
 import { OrientationRow } from './OrientationRow';
 import { SettingsRow } from './SettingsRow';
@@ -23,6 +24,7 @@ export function MoreScreen() {
         <SiteDetailsRow />
         <InverterRow />
         <TariffRow />
+        <AlertsRow />
       </ListGroup>
       <ListGroup title={t('settings.moreGroup')}>
         <SettingsRow />

@@ -1,10 +1,12 @@
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSites } from '@/slices/sites';
+import { useNotificationTaps } from '@/views/alerts/useNotificationTaps';
 import { WelcomeScreen } from '@/views/welcome/WelcomeScreen';
 
 import { TabNavigator } from './TabNavigator';
 
 export function HomeScreen() {
+  useNotificationTaps();
   const hasSites = useAppSelector(state => selectSites(state).length > 0);
   return hasSites ? <TabNavigator /> : <WelcomeScreen />;
 }

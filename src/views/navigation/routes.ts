@@ -26,6 +26,7 @@ export type StackRoutes = {
     | undefined;
   InverterLink: { siteId: string };
   Tariff: { siteId: string };
+  Alerts: { siteId: string };
   Settings: undefined;
   Sites: undefined;
   Site: { siteId: string };

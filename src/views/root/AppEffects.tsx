@@ -1,3 +1,5 @@
+import { useNotificationUpdates } from '@/views/alerts/useNotificationUpdates';
+
 import { useAutomaticSync } from './useAutomaticSync';
 import { useStatePersistence } from './useStatePersistence';
 
@@ -5,5 +7,6 @@ import { useStatePersistence } from './useStatePersistence';
 export function AppEffects() {
   useStatePersistence();
   useAutomaticSync();
+  useNotificationUpdates();
   return null;
 }

@@ -30,7 +30,7 @@ export function readSiteSnapshots(
       link: selectSiteLink(state, site.id),
       lastReadingMs: liveReading && Date.parse(liveReading.ts),
       todayTotal: reader.readDailyTotal(site.id, today),
-      prices: [today, addDays(today, 1)].flatMap(date =>
+      prices: [addDays(today, -1), today, addDays(today, 1)].flatMap(date =>
         readDayPrices(reader, site, date),
       ),
     };

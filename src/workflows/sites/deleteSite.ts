@@ -1,6 +1,7 @@
 import { selectSiteLink } from '@/slices/links';
 import { removeSite } from '@/slices/sites';
 import type { AppThunk } from '@/store';
+import { updateNotifications } from '@/workflows/alerts/updateNotifications';
 import { deleteLinkSecrets } from '@/workflows/links/linkSecrets';
 import { flushState } from '@/workflows/storage/flushState';
 
@@ -16,6 +17,7 @@ export function deleteSite(siteId: string): AppThunk<Promise<void>> {
     database.deleteReadings(siteId);
     database.deleteTotals(siteId);
     dispatch(removeSite(siteId));
+    await dispatch(updateNotifications());
     await dispatch(flushState());
     storage.compactStorage();
   };

@@ -3,6 +3,7 @@ import { selectSites } from '@/slices/sites';
 import { selectIsRefreshing } from '@/slices/syncActivity';
 import { selectSyncFailure } from '@/slices/syncFailures';
 import type { AppThunk } from '@/store';
+import { updateNotifications } from '@/workflows/alerts/updateNotifications';
 import { startApp } from '@/workflows/startApp';
 import { flushState } from '@/workflows/storage/flushState';
 
@@ -41,6 +42,8 @@ export function runBackgroundSync(): AppThunk<Promise<boolean>> {
     try {
       if ((await dispatch(startApp())) !== 'ready') return false;
       const isSuccess = await dispatch(syncWithinBudget());
+      // A sync that exceeded the time budget has not reached its own update.
+      await dispatch(updateNotifications());
       await dispatch(flushState());
       return isSuccess;
     } catch (error) {

@@ -4,6 +4,7 @@
 // No stage rejects: failures are in the `syncFailures` slice.
 import { selectSites } from '@/slices/sites';
 import type { AppThunk } from '@/store';
+import { updateNotifications } from '@/workflows/alerts/updateNotifications';
 import {
   syncCurrentPrices,
   syncPastPrices,
@@ -31,7 +32,8 @@ export function syncSeries(
       dispatch(syncRecentHistory(siteId, isManual)),
       dispatch(syncCurrentPrices(siteId, isManual)),
     ]);
-    // Today's total and prices are up to date from here on.
+    // Today's total and prices are up to date, and the backfill can take long.
+    await dispatch(updateNotifications());
 
     await dispatch(recalculateTotals(siteId));
     await dispatch(backfillHistory(siteId, signal));

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
-import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
 import { Quantity } from '@/components/Quantity';
@@ -16,6 +14,7 @@ import { joinQuantity } from '@/translations/numberFormatters';
 import type { DashboardProps } from '@/views/dashboard/useDashboard';
 
 import { Artwork } from './Artwork';
+import { SkyGradient } from './SkyGradient';
 import { NightArc, SunArc } from './SunArc';
 import { calculateSunProgress } from './sunProgress';
 import { SunTimesRow } from './SunTimesRow';
@@ -28,27 +27,6 @@ const SKY_THEME = {
     onSurfaceVariant: SKY_COLORS.onSkyVariant,
   },
 };
-
-function SkyGradient({ colors }: { colors: readonly string[] }) {
-  const gradientId = useId();
-
-  return (
-    <Artwork>
-      {size => (
-        <>
-          <Defs>
-            <LinearGradient id={gradientId} x1={0.3} y1={0} x2={0.6} y2={1}>
-              <Stop offset={0} stopColor={colors[0]} />
-              <Stop offset={0.6} stopColor={colors[1]} />
-              <Stop offset={1} stopColor={colors[2]} />
-            </LinearGradient>
-          </Defs>
-          <Rect {...size} fill={`url(#${gradientId})`} />
-        </>
-      )}
-    </Artwork>
-  );
-}
 
 interface SkyCardProps extends DashboardProps {
   label: string;

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ListGroup } from '@/components/ListGroup';
+import { StackScreen } from '@/components/StackScreen';
+import type { Site } from '@/domain/entities/site';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSite } from '@/slices/sites';
+import { SPACING } from '@/theme/tokens';
+import type { StackProps } from '@/views/navigation/routes';
+
+import { AlertSwitch } from './AlertSwitch';
+import { PermissionNotice } from './PermissionNotice';
+import { PriceLimitRow } from './PriceLimitRow';
+import { ProductionLimitRow } from './ProductionLimitRow';
+import { RequirementNotice } from './RequirementNotice';
+import { selectUnmetRequirement } from './requirements';
+import { SummaryPreview } from './SummaryPreview';
+import { SummaryTimeRow } from './SummaryTimeRow';
+import { useNotificationPermission } from './useNotificationPermission';
+import { useSiteRules } from './useSiteRules';
+
+function SiteAlerts({ site }: { site: Site }) {
+  const { t } = useTranslation();
+  const permission = useNotificationPermission();
+  const { enabledTypes } = useSiteRules(site);
+  const hasWorkingLink = useAppSelector(
+    state => selectUnmetRequirement(state, site, 'daily_summary') === null,
+  );
+
+  return (
+    <StackScreen title={t('alerts.title')} subtitle={site.name}>
+      <PermissionNotice
+        permission={permission}
+        hasEnabledAlerts={enabledTypes.length > 0}
+      />
+      <RequirementNotice site={site} type="daily_summary" />
+      {hasWorkingLink && permission.status !== 'denied' && (
+        <SummaryPreview site={site} />
+      )}
+      <ListGroup title={t('alerts.group.daily')}>
+        <AlertSwitch site={site} type="daily_summary" permission={permission} />
+        <SummaryTimeRow site={site} />
+      </ListGroup>
+      <ListGroup title={t('alerts.group.system')}>
+        <AlertSwitch site={site} type="offline" permission={permission} />
+        <AlertSwitch
+          site={site}
+          type="low_production"
+          permission={permission}
+        />
+        {enabledTypes.includes('low_production') && (
+          <ProductionLimitRow site={site} />
+        )}
+      </ListGroup>
+      <ListGroup title={t('alerts.group.prices')}>
+        <AlertSwitch site={site} type="price_spike" permission={permission} />
+        {enabledTypes.includes('price_spike') && <PriceLimitRow site={site} />}
+      </ListGroup>
+      {enabledTypes.includes('price_spike') && (
+        <RequirementNotice site={site} type="price_spike" />
+      )}
+      <AppText variant="caption" style={styles.footnote}>
+        {t('alerts.timing')}
+      </AppText>
+    </StackScreen>
+  );
+}
+
+export function AlertsScreen({ route }: StackProps<'Alerts'>) {
+  const site = useAppSelector(state => selectSite(state, route.params.siteId));
+  return site && <SiteAlerts key={site.id} site={site} />;
+}
+
+const styles = StyleSheet.create({
+  footnote: { marginHorizontal: SPACING.sm },
+});

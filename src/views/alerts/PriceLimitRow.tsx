@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AppDialog } from '@/components/dialogs/AppDialog';
+import { NumberField } from '@/components/forms/NumberField';
+import { ListRow } from '@/components/ListRow';
+import type { Site } from '@/domain/entities/site';
+import { SITE_RANGES } from '@/domain/entities/site';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppDispatch } from '@/hooks/useStore';
+import { usePriceSchema } from '@/views/tariff/usePriceSchema';
+import { saveAlertRule } from '@/workflows/alerts/saveAlertRule';
+
+import { TodayPriceRange } from './TodayPriceRange';
+import { useSiteRules } from './useSiteRules';
+
+interface PriceLimitDialogProps {
+  site: Site;
+  onDismiss: () => void;
+}
+
+function PriceLimitDialog({ site, onDismiss }: PriceLimitDialogProps) {
+  const { t } = useTranslation();
+  const { formatNumberInput, getCurrencySymbol } = useFormatters();
+  const dispatch = useAppDispatch();
+  const { spikePricePerKwh } = useSiteRules(site);
+  const createPriceSchema = usePriceSchema();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(
+      z.object({ threshold: createPriceSchema(site.currency) }),
+    ),
+    defaultValues: { threshold: formatNumberInput(spikePricePerKwh) },
+  });
+
+  function submitForm() {
+    void handleSubmit(changes => {
+      dispatch(saveAlertRule(site, 'price_spike', changes));
+      onDismiss();
+    })();
+  }
+
+  return (
+    <AppDialog
+      visible
+      dismissOnBackdrop={false}
+      title={t('alerts.priceSpike.title')}
+      action={{ label: t('common.save'), onPress: submitForm }}
+      onDismiss={onDismiss}
+    >
+      <TodayPriceRange site={site} />
+      <NumberField
+        control={control}
+        name="threshold"
+        label={t('alerts.priceSpike.label')}
+        hint={t('alerts.priceSpike.hint')}
+        range={SITE_RANGES.fixedTariff}
+        unit={`${getCurrencySymbol(site.currency)}/kWh`}
+        onSubmitEditing={submitForm}
+      />
+    </AppDialog>
+  );
+}
+
+export function PriceLimitRow({ site }: { site: Site }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const { spikePricePerKwh } = useSiteRules(site);
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <>
+      <ListRow
+        icon="tune-variant"
+        title={t('alerts.priceSpike.title')}
+        value={t('alerts.priceSpike.value', {
+          price: formatPrice(spikePricePerKwh, site.currency),
+        })}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <PriceLimitDialog site={site} onDismiss={() => setIsEditing(false)} />
+      )}
+    </>
+  );
+}

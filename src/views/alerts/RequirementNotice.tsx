@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/Notice';
+import type { AlertType } from '@/domain/alerts/siteRules';
+import type { Site } from '@/domain/entities/site';
+import { useAppSelector } from '@/hooks/useStore';
+
+import { REQUIREMENTS, selectUnmetRequirement } from './requirements';
+
+interface RequirementNoticeProps {
+  site: Site;
+  type: AlertType;
+}
+
+/** Explains why alerts of `type` cannot work yet, and offers the next step. */
+export function RequirementNotice({ site, type }: RequirementNoticeProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requirement = useAppSelector(state =>
+    selectUnmetRequirement(state, site, type),
+  );
+  if (requirement === null) return null;
+
+  const { icon, route } = REQUIREMENTS[requirement];
+  return (
+    <Notice
+      icon={icon}
+      title={t(`alerts.requirement.${requirement}.title`)}
+      body={t(`alerts.requirement.${requirement}.body`)}
+      action={{
+        label: t(`alerts.requirement.${requirement}.action`),
+        onPress: () => navigation.navigate(route, { siteId: site.id }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppMark } from '@/components/AppMark';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { joinLabel } from '@/components/joinLabel';
+import { getTodayFigures } from '@/domain/alerts/dailyAlerts';
+import type { DatabaseReader } from '@/database/createDatabase';
+import type { Site } from '@/domain/entities/site';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppSelector } from '@/hooks/useStore';
+import { useToday } from '@/hooks/useToday';
+import { selectLiveReading } from '@/slices/liveReadings';
+import { SKY_COLORS } from '@/theme/colors';
+import { RADII, SPACING } from '@/theme/tokens';
+import { SkyGradient } from '@/views/dashboard/livePower/SkyGradient';
+import { describeAlert } from '@/workflows/alerts/describeAlert';
+
+import { useSiteRules } from './useSiteRules';
+
+function useSummaryText(site: Site) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const today = useToday(site.timeZone);
+  const liveReading = useAppSelector(state =>
+    selectLiveReading(state, site.id),
+  );
+  const todayTotal = useDatabaseQuery(
+    useCallback(
+      (reader: DatabaseReader) => reader.readDailyTotal(site.id, today),
+      [site.id, today],
+    ),
+  );
+
+  const lastReadingMs = liveReading && Date.parse(liveReading.ts);
+  const figures = getTodayFigures({ site, today, lastReadingMs, todayTotal });
+  return describeAlert({ type: 'daily_summary', figures }, site, {
+    t,
+    formatters,
+  });
+}
+
+/** Today's summary as it would appear on a lock screen. */
+export function SummaryPreview({ site }: { site: Site }) {
+  const { t } = useTranslation();
+  const { formatClockTime } = useFormatters();
+  const { summaryTime } = useSiteRules(site);
+  const { title, body } = useSummaryText(site);
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={joinLabel([t('alerts.preview'), title, body])}
+      style={styles.lockScreen}
+    >
+      <SkyGradient colors={SKY_COLORS.liveGradient} />
+      <AppText variant="caption" align="center" style={styles.caption}>
+        {t('alerts.preview')}
+      </AppText>
+      <AppText variant="display" align="center" style={styles.time}>
+        {formatClockTime(summaryTime)}
+      </AppText>
+      <Card style={styles.notification}>
+        <AppMark size={40} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="caption">{body}</AppText>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lockScreen: {
+    overflow: 'hidden',
+    borderRadius: RADII.hero,
+    backgroundColor: SKY_COLORS.navy,
+  },
+  caption: { marginTop: SPACING.lg, color: SKY_COLORS.onSkyVariant },
+  time: { color: SKY_COLORS.onSky },
+  notification: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    margin: SPACING.md,
+    padding: SPACING.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TimePickerDialog } from '@/components/dialogs/TimePickerDialog';
+import { ListRow } from '@/components/ListRow';
+import type { Site } from '@/domain/entities/site';
+import { getLocalTimeMs } from '@/domain/time/localTime';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useToday } from '@/hooks/useToday';
+import { saveAlertRule } from '@/workflows/alerts/saveAlertRule';
+
+import { useSiteRules } from './useSiteRules';
+
+export function SummaryTimeRow({ site }: { site: Site }) {
+  const { t } = useTranslation();
+  const { formatClockTime } = useFormatters();
+  const dispatch = useAppDispatch();
+  const { summaryTime } = useSiteRules(site);
+  const today = useToday(site.timeZone);
+  const [isEditing, setIsEditing] = useState(false);
+
+  const timeText = formatClockTime(summaryTime);
+  const isPhoneTime =
+    getLocalTimeMs(today, summaryTime, site.timeZone) ===
+    getLocalTimeMs(today, summaryTime, 'system');
+
+  return (
+    <>
+      <ListRow
+        icon="clock-outline"
+        title={t('alerts.summaryTime')}
+        value={
+          isPhoneTime ? timeText : t('alerts.siteTime', { time: timeText })
+        }
+        onPress={() => setIsEditing(true)}
+      />
+      <TimePickerDialog
+        visible={isEditing}
+        title={t('alerts.summaryTime')}
+        value={summaryTime}
+        onSelect={time =>
+          dispatch(saveAlertRule(site, 'daily_summary', { time }))
+        }
+        onDismiss={() => setIsEditing(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { AlertType } from '@/domain/alerts/siteRules';
+import type { Site } from '@/domain/entities/site';
+import { selectSiteLink } from '@/slices/links';
+import type { RootState } from '@/slices/rootReducer';
+import { selectHasPriceToken } from '@/slices/syncActivity';
+import { selectSyncFailure } from '@/slices/syncFailures';
+
+/** What an alert can lack, and the screen that provides it. */
+export const REQUIREMENTS = {
+  link: {
+    icon: 'cloud-outline',
+    route: 'InverterLink',
+    captionKey: 'alerts.needsInverter',
+  },
+  credentials: {
+    icon: 'key-outline',
+    route: 'InverterLink',
+    captionKey: 'alerts.needsInverter',
+  },
+  marketTariff: {
+    icon: 'cash-multiple',
+    route: 'Tariff',
+    captionKey: 'alerts.needsPrices',
+  },
+  priceToken: {
+    icon: 'key-outline',
+    route: 'Tariff',
+    captionKey: 'alerts.needsPrices',
+  },
+} as const;
+
+/** Returns null when alerts of `type` can work for `site`. */
+export function selectUnmetRequirement(
+  state: RootState,
+  site: Site,
+  type: AlertType,
+): keyof typeof REQUIREMENTS | null {
+  if (type === 'price_spike') {
+    if (site.priceZone === null) return 'marketTariff';
+    const needsToken =
+      selectHasPriceToken(state) === false ||
+      selectSyncFailure(state, site.id, 'prices')?.kind === 'auth';
+    return needsToken ? 'priceToken' : null;
+  }
+
+  const link = selectSiteLink(state, site.id);
+  if (link === null) return 'link';
+  const needsCredentials =
+    link.status === 'untested' || link.status === 'auth_failed';
+  return needsCredentials ? 'credentials' : null;
+}
