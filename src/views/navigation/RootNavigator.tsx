@@ -6,6 +6,7 @@ import { useAppTheme } from '@/theme/useAppTheme';
 import { AboutScreen } from '@/views/about/AboutScreen';
 import { LicensesScreen } from '@/views/about/LicensesScreen';
 import { AlertsScreen } from '@/views/alerts/AlertsScreen';
+import { DayScreen } from '@/views/history/DayScreen';
 import { InverterLinkScreen } from '@/views/inverterLink/InverterLinkScreen';
 import { SettingsScreen } from '@/views/settings/SettingsScreen';
 import { SiteScreen } from '@/views/sites/SiteScreen';
@@ -31,6 +32,7 @@ export function RootNavigator() {
         <Stack.Screen name="SiteSetup" component={SiteSetupScreen} />
         <Stack.Screen name="InverterLink" component={InverterLinkScreen} />
         <Stack.Screen name="Tariff" component={TariffScreen} />
+        <Stack.Screen name="Day" component={DayScreen} />
         <Stack.Screen name="Alerts" component={AlertsScreen} />
         <Stack.Screen name="Orientation" component={OrientationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -10,6 +10,8 @@ import { TabBarItem } from './TabBarItem';
 
 const TAB_ITEMS = {
   Dashboard: { labelKey: 'navigation.dashboard', icon: 'solar-power-variant' },
+  History: { labelKey: 'navigation.history', icon: 'chart-bar' },
+  Calendar: { labelKey: 'navigation.calendar', icon: 'calendar-month-outline' },
   More: { labelKey: 'navigation.more', icon: 'dots-horizontal' },
 } as const;
 

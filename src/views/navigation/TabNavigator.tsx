@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { CalendarScreen } from '@/views/calendar/CalendarScreen';
 import { DashboardScreen } from '@/views/dashboard/DashboardScreen';
+import { HistoryScreen } from '@/views/history/HistoryScreen';
 import { MoreScreen } from '@/views/more/MoreScreen';
 
 import { ActiveSiteGate } from './ActiveSiteGate';
@@ -20,6 +22,8 @@ export function TabNavigator() {
       tabBar={props => <TabBar {...props} />}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

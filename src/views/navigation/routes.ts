@@ -6,10 +6,12 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Coordinates } from '@/domain/entities/site';
-import type { DateRange } from '@/domain/entities/primitives';
+import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 
 export type TabRoutes = {
   Dashboard: undefined;
+  History: undefined;
+  Calendar: undefined;
   More: undefined;
 };
 
@@ -26,6 +28,7 @@ export type StackRoutes = {
     | undefined;
   InverterLink: { siteId: string };
   Tariff: { siteId: string };
+  Day: { date: IsoDate };
   Alerts: { siteId: string };
   Settings: undefined;
   Sites: undefined;

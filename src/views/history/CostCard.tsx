@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
+import { Figure } from '@/components/Figure';
+import { useActiveSite } from '@/hooks/useActiveSite';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import type { HistoryData } from './historyData';
+
+export function CostCard({ history }: { history: HistoryData }) {
+  const { period, totals, meanPricePerKwh, fallbackDayCount } = history;
+  const { t } = useTranslation();
+  const { currency, assumedSelfConsumptionPct } = useActiveSite();
+  const { formatMoney, formatPercent, formatPriceParts } = useFormatters();
+  const usesFallback = fallbackDayCount > 0;
+  const estimateNote = t('dashboard.today.estimated', {
+    percent: formatPercent(assumedSelfConsumptionPct),
+  });
+
+  return (
+    <Card
+      title={t('history.costs.title')}
+      accessory={
+        usesFallback && (
+          <Badge icon="cash-clock" label={t('history.costs.fallback')} />
+        )
+      }
+    >
+      <Columns>
+        <Figure
+          label={t('history.costs.saved')}
+          value={formatMoney(totals.savings, currency)}
+          color={totals.savings >= 0 ? 'success' : 'onSurface'}
+          caption={totals.hasEstimatedSavings ? estimateNote : undefined}
+        />
+        <Figure
+          label={t('history.costs.gridCost')}
+          value={formatMoney(totals.gridCost, currency)}
+        />
+      </Columns>
+      <Divider bold />
+      <Columns>
+        <Figure
+          label={t('history.costs.feedIn')}
+          size={18}
+          value={formatMoney(totals.feedInIncome, currency)}
+        />
+        <Figure
+          label={t('history.costs.meanPrice')}
+          size={18}
+          {...formatPriceParts(meanPricePerKwh, currency)}
+        />
+      </Columns>
+      <AppText variant="caption">{t('history.costs.basis')}</AppText>
+      {usesFallback && (
+        <AppText variant="caption">
+          {period.unit === 'day'
+            ? t('history.costs.fallbackDay')
+            : t('history.costs.fallbackDays', { count: fallbackDayCount })}
+        </AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
+import { Figure } from '@/components/Figure';
+import type { PeriodTotals } from '@/domain/energy/periodTotals';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { ColorName } from '@/theme/colors';
+import { SPACING } from '@/theme/tokens';
+
+import { ProportionBar } from './ProportionBar';
+
+const BAR_HEIGHT = 6;
+
+interface RatioTileProps {
+  label: string;
+  ratioPct: number | null;
+  remainderColor: ColorName;
+}
+
+function RatioTile({ label, ratioPct, remainderColor }: RatioTileProps) {
+  const { formatPercentParts } = useFormatters();
+
+  return (
+    <Card style={styles.tile}>
+      <Figure label={label} {...formatPercentParts(ratioPct)} />
+      {ratioPct !== null && (
+        <ProportionBar
+          height={BAR_HEIGHT}
+          parts={[
+            { value: ratioPct, color: 'selfSupplied' },
+            { value: 100 - ratioPct, color: remainderColor },
+          ]}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function RatioTiles({ totals }: { totals: PeriodTotals }) {
+  const { t } = useTranslation();
+
+  return (
+    <Columns>
+      <RatioTile
+        label={t('dashboard.ratios.selfConsumption')}
+        ratioPct={totals.selfConsumptionPct}
+        remainderColor="export"
+      />
+      <RatioTile
+        label={t('dashboard.ratios.selfSufficiency')}
+        ratioPct={totals.selfSufficiencyPct}
+        remainderColor="import"
+      />
+    </Columns>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm },
+});

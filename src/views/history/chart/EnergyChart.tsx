@@ -1,0 +1,142 @@
+import { maxBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { BarChart } from '@/components/charts/BarChart';
+import type {
+  AxisLabel,
+  ChartBar,
+  ChartDetail,
+} from '@/components/charts/chartTypes';
+import type { EnergyBreakdown } from '@/domain/history/energyBreakdown';
+import type { EnergyBucket } from '@/domain/history/energyBuckets';
+import type { Period } from '@/domain/history/period';
+import { useFormatters } from '@/hooks/useFormatters';
+import { SPACING } from '@/theme/tokens';
+import { usePeriodTitle } from '@/views/history/usePeriodTitle';
+
+const CHART_HEIGHT = 188;
+
+const BAR_UNITS = {
+  day: 'hour',
+  week: 'day',
+  month: 'day',
+  year: 'month',
+} as const;
+
+const TOOLTIP_ROWS = [
+  { field: 'productionKwh', labelKey: 'history.produced', color: 'production' },
+  {
+    field: 'selfSuppliedKwh',
+    labelKey: 'history.selfUsed',
+    color: 'selfSupplied',
+  },
+  {
+    field: 'exportKwh',
+    labelKey: 'dashboard.ratios.exported',
+    color: 'export',
+  },
+  {
+    field: 'importKwh',
+    labelKey: 'dashboard.ratios.imported',
+    color: 'import',
+  },
+] as const;
+
+interface EnergyColumn extends EnergyBucket {
+  title: string;
+  onPress?: () => void;
+}
+
+interface EnergyChartProps {
+  period: Period;
+  columns: EnergyColumn[];
+  xLabels: AxisLabel[];
+}
+
+/** Stacks self-supplied energy and export above zero, and import below it. */
+export function EnergyChart({ period, columns, xLabels }: EnergyChartProps) {
+  const { t } = useTranslation();
+  const { convertEnergy, energyUnit, formatAxisNumber, formatEnergy } =
+    useFormatters();
+  const periodTitle = usePeriodTitle(period);
+  const peakColumn = maxBy(
+    columns,
+    ({ energy }) => energy?.productionKwh ?? -1,
+  );
+
+  function listSegments(energy: EnergyBreakdown): ChartBar['segments'] {
+    return [
+      {
+        value: convertEnergy(energy.selfSuppliedKwh ?? 0),
+        color: 'selfSupplied',
+      },
+      { value: convertEnergy(energy.exportKwh ?? 0), color: 'export' },
+      { value: convertEnergy(energy.unmeteredKwh), color: 'production' },
+      { value: -convertEnergy(energy.importKwh ?? 0), color: 'import' },
+    ];
+  }
+
+  function describeBar(index: number): ChartDetail {
+    const column = columns[index];
+    const rows = TOOLTIP_ROWS.flatMap(({ field, labelKey, color }) => {
+      const energyKwh = column?.energy?.[field] ?? null;
+      return energyKwh === null
+        ? []
+        : { label: t(labelKey), value: formatEnergy(energyKwh), color };
+    });
+    return { title: column?.title ?? '', rows };
+  }
+
+  return (
+    <View style={styles.chart}>
+      <View aria-hidden style={styles.captionRow}>
+        <AppText
+          variant="axisLabel"
+          color="onSurfaceVariant"
+          style={styles.hint}
+        >
+          {t(
+            period.unit === 'day'
+              ? 'history.chart.holdHint'
+              : 'history.chart.tapHint',
+          )}
+        </AppText>
+        <AppText variant="axisLabel" color="onSurfaceVariant">
+          {t(`history.chart.unitPer.${BAR_UNITS[period.unit]}`, {
+            unit: energyUnit,
+          })}
+        </AppText>
+      </View>
+      <BarChart
+        summary={t('history.chart.summary', {
+          period: periodTitle,
+          peak: peakColumn?.title,
+          energy: formatEnergy(peakColumn?.energy?.productionKwh ?? null),
+        })}
+        bars={columns.map(({ energy, isMissing, onPress }) => ({
+          segments: energy ? listSegments(energy) : [],
+          isMissing,
+          onPress,
+        }))}
+        describeBar={describeBar}
+        xLabels={xLabels}
+        formatYLabel={value => formatAxisNumber(Math.abs(value))}
+        height={CHART_HEIGHT}
+        animationKey={periodTitle}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACING.xs },
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  hint: { flexGrow: 1 },
+});

@@ -1,0 +1,35 @@
+import { useHourLabels } from '@/components/charts/useHourLabels';
+import type { HourBucket } from '@/domain/history/energyBuckets';
+import type { Period } from '@/domain/history/period';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
+import { getDaySpan } from '@/domain/time/localTime';
+import { useActiveSite } from '@/hooks/useActiveSite';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { EnergyChart } from './EnergyChart';
+
+interface HourChartProps {
+  period: Period;
+  buckets: HourBucket[];
+}
+
+export function HourChart({ period, buckets }: HourChartProps) {
+  const { timeZone } = useActiveSite();
+  const { formatTime } = useFormatters();
+  const dayStartMs = getDaySpan(period.date, timeZone).startMs;
+
+  // A bar is centred on its index, so its hour starts half a column earlier.
+  const xLabels = useHourLabels(period.date, timeZone).map(({ x, text }) => ({
+    x: (x - dayStartMs) / HOUR_MS - 0.5,
+    text,
+  }));
+
+  // With an exclusive end, the hour before DST ends would read "02:00 – 02:00".
+  const columns = buckets.map(bucket => {
+    const lastMinuteMs = bucket.startMs + HOUR_MS - MINUTE_MS;
+    const title = `${formatTime(bucket.startMs, timeZone)} – ${formatTime(lastMinuteMs, timeZone)}`;
+    return { ...bucket, title };
+  });
+
+  return <EnergyChart period={period} columns={columns} xLabels={xLabels} />;
+}

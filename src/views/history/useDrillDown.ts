@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import type { IsoDate } from '@/domain/entities/primitives';
+import type { PeriodUnit } from '@/domain/history/period';
+
+import type { PeriodSelection } from './usePeriod';
+
+interface DrillDownLevel extends PeriodSelection {
+  parent?: DrillDownLevel;
+}
+
+/** The selected period, and the periods that back returns to. */
+export function useDrillDown() {
+  const [level, setLevel] = useState<DrillDownLevel>({
+    unit: 'month',
+    date: null,
+  });
+  const { parent } = level;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!parent || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          setLevel(parent);
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [parent]),
+  );
+
+  return {
+    selection: level,
+    selectUnit: (unit: PeriodUnit) => setLevel({ unit, date: level.date }),
+    selectDate: (date: IsoDate) => setLevel({ ...level, date }),
+    drillDown: (date: IsoDate) =>
+      setLevel({
+        unit: level.unit === 'year' ? 'month' : 'day',
+        date,
+        parent: level,
+      }),
+    goBack: parent && (() => setLevel(parent)),
+  };
+}
