@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 
-import type { IsoDate } from '@/domain/entities/primitives';
+import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { Site, Tariff } from '@/domain/entities/site';
 import { tariffSchema } from '@/domain/entities/site';
 import { addDays } from '@/domain/time/isoDate';
@@ -14,6 +14,22 @@ export function getTariffOnDate(history: TariffHistory, date: IsoDate): Tariff {
     ({ lastDate }) => date <= lastDate,
   );
   return pick<Tariff, keyof Tariff>(earlierTariff ?? history, TARIFF_FIELDS);
+}
+
+/** Splits `dateRange` at each tariff change. */
+export function listTariffPeriods(
+  history: TariffHistory,
+  { from, to }: DateRange,
+): { dateRange: DateRange; tariff: Tariff }[] {
+  const lastDates = history.earlierTariffs
+    .map(({ lastDate }) => lastDate)
+    .filter(lastDate => lastDate >= from && lastDate < to);
+  const firstDates = [from, ...lastDates.map(date => addDays(date, 1))];
+
+  return firstDates.map((firstDate, index) => ({
+    dateRange: { from: firstDate, to: lastDates[index] ?? to },
+    tariff: getTariffOnDate(history, firstDate),
+  }));
 }
 
 /**

@@ -7,7 +7,9 @@ import { useActiveSite } from '@/hooks/useActiveSite';
 import { AlertsRow } from './AlertsRow';
 import { InverterRow } from './InverterRow';
 import { OrientationRow } from './OrientationRow';
+import { ReportsRow } from './ReportsRow';
 import { SettingsRow } from './SettingsRow';
+import { SimulatorRow } from './SimulatorRow';
 import { SiteDetailsRow } from './SiteDetailsRow';
 import { TariffRow } from './TariffRow';
 
@@ -19,6 +21,8 @@ export function MoreScreen() {
     <TabScreen title={t('navigation.more')}>
       <ListGroup title={t('more.tools')}>
         <OrientationRow />
+        <SimulatorRow />
+        <ReportsRow />
       </ListGroup>
       <ListGroup title={site.name}>
         <SiteDetailsRow />

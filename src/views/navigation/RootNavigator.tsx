@@ -11,6 +11,8 @@ import { InverterLinkScreen } from '@/views/inverterLink/InverterLinkScreen';
 import { SettingsScreen } from '@/views/settings/SettingsScreen';
 import { SiteScreen } from '@/views/sites/SiteScreen';
 import { SitesScreen } from '@/views/sites/SitesScreen';
+import { SimulatorScreen } from '@/views/simulator/SimulatorScreen';
+import { ReportsScreen } from '@/views/reports/ReportsScreen';
 import { SiteSetupScreen } from '@/views/siteSetup/SiteSetupScreen';
 import { TariffScreen } from '@/views/tariff/TariffScreen';
 import { OrientationScreen } from '@/views/orientation/OrientationScreen';
@@ -31,6 +33,7 @@ export function RootNavigator() {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="SiteSetup" component={SiteSetupScreen} />
         <Stack.Screen name="InverterLink" component={InverterLinkScreen} />
+        <Stack.Screen name="Simulator" component={SimulatorScreen} />
         <Stack.Screen name="Tariff" component={TariffScreen} />
         <Stack.Screen name="Day" component={DayScreen} />
         <Stack.Screen name="Alerts" component={AlertsScreen} />
@@ -40,6 +43,7 @@ export function RootNavigator() {
         <Stack.Screen name="Site" component={SiteScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="Reports" component={ReportsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

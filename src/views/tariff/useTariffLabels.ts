@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Tariff } from '@/domain/entities/site';
 import type { PriceZone } from '@/domain/tariff/priceZones';
-import { findPriceZone } from '@/domain/tariff/priceZones';
 import { useFormatters } from '@/hooks/useFormatters';
+import { formatTariff } from '@/translations/formatTariff';
 
 export function useTariffLabels() {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
+  const formatters = useFormatters();
   const countryNames: Record<string, string> = t('tariff.countries', {
     returnObjects: true,
   });
@@ -16,16 +16,9 @@ export function useTariffLabels() {
     return countryCodes.map(code => countryNames[code] ?? code).join(', ');
   }
 
-  function formatTariff(
-    { priceZone, fixedTariff }: Tariff,
-    currency: string,
-  ): string {
-    return priceZone === null
-      ? t('tariff.fixedSummary', { price: formatPrice(fixedTariff, currency) })
-      : t('tariff.marketSummary', {
-          zone: findPriceZone(priceZone)?.marketCode ?? priceZone,
-        });
-  }
-
-  return { formatZoneCountries, formatTariff };
+  return {
+    formatZoneCountries,
+    formatTariff: (tariff: Tariff, currency: string) =>
+      formatTariff(tariff, currency, { t, formatters }),
+  };
 }

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { DatePickerDialog } from '@/components/dialogs/DatePickerDialog';
+import { FieldRow } from '@/components/forms/FieldRow';
+import { PickerButton } from '@/components/forms/PickerButton';
+import type { DateRange, IsoDate } from '@/domain/entities/primitives';
+import { getEarlierDate, getLaterDate } from '@/domain/time/isoDate';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import type { PresetChipsProps } from './PresetChips';
+import { PresetChips } from './PresetChips';
+
+const BOUNDS = ['from', 'to'] as const;
+
+interface PeriodCardProps extends PresetChipsProps {
+  range: DateRange;
+  /** The dates that can be picked. */
+  history: DateRange;
+}
+
+export function PeriodCard({
+  range,
+  history,
+  selection,
+  onSelect,
+}: PeriodCardProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
+
+  /** Moves the other bound along, so the range is never inverted. */
+  function selectDate(date: IsoDate) {
+    onSelect(
+      editedBound === 'from'
+        ? { from: date, to: getLaterDate(date, range.to) }
+        : { from: getEarlierDate(date, range.from), to: date },
+    );
+  }
+
+  return (
+    <Card title={t('reports.period')}>
+      <PresetChips selection={selection} onSelect={onSelect} />
+      <FieldRow>
+        {BOUNDS.map(bound => (
+          <PickerButton
+            key={bound}
+            label={t(`reports.${bound}`)}
+            value={formatDate(range[bound], 'short')}
+            onPress={() => {
+              setEditedBound(bound);
+            }}
+          />
+        ))}
+      </FieldRow>
+      {editedBound && (
+        <DatePickerDialog
+          visible
+          title={t(`reports.${editedBound}`)}
+          value={getLaterDate(range[editedBound], history.from)}
+          minDate={history.from}
+          maxDate={history.to}
+          onSelect={selectDate}
+          onDismiss={() => {
+            setEditedBound(null);
+          }}
+        />
+      )}
+    </Card>
+  );
+}

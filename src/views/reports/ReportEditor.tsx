@@ -1,0 +1,87 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { StackScreen } from '@/components/StackScreen';
+import type { DatabaseReader } from '@/database/createDatabase';
+import type { DateRange } from '@/domain/entities/primitives';
+import { useActiveSite } from '@/hooks/useActiveSite';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSite } from '@/slices/sites';
+import { BackfillCard } from '@/views/history/BackfillCard';
+import { NoHistoryState } from '@/views/history/NoHistoryState';
+import { useHistoryRange } from '@/views/history/useHistoryRange';
+
+import { ExportActions } from './ExportActions';
+import { PeriodCard } from './PeriodCard';
+import type { RangeSelection } from './rangePresets';
+import { resolveRange } from './rangePresets';
+import { loadRangeSummary } from './rangeSummary';
+import { SitePicker } from './SitePicker';
+import { SummaryCard } from './SummaryCard';
+
+/** Choosing another site here leaves the active site unchanged. */
+export function ReportEditor({ initialRange }: { initialRange?: DateRange }) {
+  const { t } = useTranslation();
+  const activeSite = useActiveSite();
+  const [siteId, setSiteId] = useState(activeSite.id);
+  const [selection, setSelection] = useState<RangeSelection>(
+    initialRange ?? 'thisMonth',
+  );
+  const site = useAppSelector(state => selectSite(state, siteId)) ?? activeSite;
+  const history = useHistoryRange(site);
+  const range = useMemo(
+    () => history && resolveRange(selection, history),
+    [selection, history],
+  );
+  const summary = useDatabaseQuery(
+    useCallback(
+      (reader: DatabaseReader) =>
+        history && range && loadRangeSummary(reader, site, range, history.to),
+      [site, range, history],
+    ),
+  );
+
+  return (
+    <StackScreen
+      title={t('reports.title')}
+      footer={
+        range &&
+        summary && (
+          <ExportActions
+            // A new selection cancels the running export and clears its error.
+            key={`${site.id} ${JSON.stringify(selection)}`}
+            site={site}
+            range={range}
+            hasReadings={summary.firstReadingDate !== null}
+          />
+        )
+      }
+    >
+      <SitePicker site={site} onSelectSite={setSiteId} />
+      {history && range ? (
+        <>
+          <BackfillCard siteId={site.id} />
+          <PeriodCard
+            range={range}
+            history={history}
+            selection={selection}
+            onSelect={setSelection}
+          />
+          {summary ? (
+            <SummaryCard summary={summary} currency={site.currency} />
+          ) : (
+            <EmptyState
+              illustration="document"
+              title={t('reports.emptyTitle')}
+              message={t('reports.emptyMessage')}
+            />
+          )}
+        </>
+      ) : (
+        <NoHistoryState siteId={site.id} illustration="document" />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
+import { Figure } from '@/components/Figure';
+import { useFormatters } from '@/hooks/useFormatters';
+import { getSavingsLabelKey } from '@/workflows/reports/getSavingsLabelKey';
+
+import { FormatRow } from './FormatRow';
+import type { RangeSummary } from './rangeSummary';
+
+interface SummaryCardProps {
+  summary: RangeSummary;
+  currency: string;
+}
+
+/** What the selected range holds, and what each format would contain. */
+export function SummaryCard({ summary, currency }: SummaryCardProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatEnergyParts, formatMoney } = useFormatters();
+  const { totals, missingDayCount, firstReadingDate, hasEarlierTotals } =
+    summary;
+
+  function getCsvWarning(): string | undefined {
+    if (firstReadingDate === null) return t('reports.csv.unavailable');
+    if (!hasEarlierTotals) return undefined;
+    return t('reports.csv.partial', {
+      date: formatDate(firstReadingDate, 'short'),
+    });
+  }
+
+  return (
+    <Card>
+      <Columns>
+        <Figure
+          label={t('reports.figures.produced')}
+          size={28}
+          {...formatEnergyParts(totals.productionKwh)}
+        />
+        <Figure
+          label={t(getSavingsLabelKey(totals))}
+          size={28}
+          color="success"
+          value={formatMoney(totals.savings, currency)}
+        />
+      </Columns>
+      {missingDayCount > 0 && (
+        <View style={styles.badgeRow}>
+          <Badge
+            tone="warning"
+            icon="calendar-remove-outline"
+            label={t('history.missing.title', { count: missingDayCount })}
+          />
+        </View>
+      )}
+      <Divider bold />
+      <FormatRow format="pdf" />
+      <FormatRow format="csv" warning={getCsvWarning()} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  badgeRow: { flexDirection: 'row' },
+});

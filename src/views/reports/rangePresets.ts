@@ -1,0 +1,57 @@
+import type { DateRange } from '@/domain/entities/primitives';
+import { clampDateRange, getYearRange } from '@/domain/history/period';
+import {
+  addDays,
+  addMonths,
+  getMonth,
+  getMonthRange,
+  getYear,
+} from '@/domain/time/isoDate';
+
+export const PRESET_NAMES = [
+  'last7Days',
+  'thisMonth',
+  'lastMonth',
+  'thisYear',
+  'lastYear',
+  'allTime',
+] as const;
+
+type PresetName = (typeof PRESET_NAMES)[number];
+
+/** A preset follows the current date and the selected site. */
+export type RangeSelection = PresetName | DateRange;
+
+function getPresetRange(name: PresetName, history: DateRange): DateRange {
+  const today = history.to;
+  switch (name) {
+    case 'last7Days':
+      return { from: addDays(today, -6), to: today };
+    case 'thisMonth':
+      return getMonthRange(getMonth(today));
+    case 'lastMonth':
+      return getMonthRange(addMonths(getMonth(today), -1));
+    case 'thisYear':
+      return getYearRange(getYear(today));
+    case 'lastYear':
+      return getYearRange(getYear(today) - 1);
+    case 'allTime':
+      return history;
+  }
+}
+
+/**
+ * Limits the selection to `history`, which runs from the first stored day to
+ * today. A selection entirely outside it keeps its dates.
+ */
+export function resolveRange(
+  selection: RangeSelection,
+  history: DateRange,
+): DateRange {
+  const range =
+    typeof selection === 'string'
+      ? getPresetRange(selection, history)
+      : selection;
+  const hasOverlap = range.to >= history.from && range.from <= history.to;
+  return hasOverlap ? clampDateRange(range, history) : range;
+}

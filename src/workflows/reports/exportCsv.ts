@@ -1,0 +1,35 @@
+import { listDates } from '@/domain/time/isoDate';
+import type { AppThunk } from '@/store';
+import { processInBatches } from '@/workflows/processInBatches';
+import { writeExportFile } from '@/workflows/writeExportFile';
+
+import { createReportFileName } from './createReportFileName';
+import { CSV_HEADER, formatCsvRows } from './csv/csvFormat';
+import type { ReportRequest } from './ReportRequest';
+
+const DAYS_PER_BATCH = 5;
+
+/** Resolves with the file's URI. Holds one day of readings in memory at a time. */
+export function exportCsv({
+  site,
+  range,
+  onProgress,
+  signal,
+}: ReportRequest): AppThunk<Promise<string>> {
+  return (_dispatch, _getState, { database, files }) => {
+    const fileName = createReportFileName(site.name, range, 'csv');
+
+    return writeExportFile(files, fileName, async file => {
+      file.appendText(CSV_HEADER);
+      await processInBatches(
+        listDates(range),
+        date => {
+          const readings = database.readReadings(site.id, date);
+          if (readings.length > 0)
+            file.appendText(formatCsvRows(site, readings));
+        },
+        { batchSize: DAYS_PER_BATCH, onProgress, signal },
+      );
+    });
+  };
+}
