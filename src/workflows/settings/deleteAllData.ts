@@ -1,5 +1,6 @@
 import { logError } from '@/log';
 import type { AppThunk } from '@/store';
+import { updateNotifications } from '@/workflows/alerts/updateNotifications';
 import { replaceAllData } from '@/workflows/storage/replaceAllData';
 
 /** The database is first: replacing it discards the writes of a running sync. */
@@ -23,7 +24,10 @@ function deleteDatabase(): AppThunk<Promise<void>> {
 }
 
 function cancelAllNotifications(): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { notifier }) => {
+  return async (dispatch, _getState, { notifier }) => {
+    // Waits for a running update, which could still schedule a notification.
+    await dispatch(updateNotifications());
+    // Notifications remain when the rules could not be deleted.
     const ids = await notifier.listScheduledIds();
     await Promise.all(ids.map(id => notifier.cancelNotification(id)));
   };

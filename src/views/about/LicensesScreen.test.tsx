@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillFields, pressButton } from '@test/formActions';
+import { renderWithProviders } from '@test/renderWithProviders';
+
+import { LicensesScreen } from './LicensesScreen';
+
+it('shows the license text of a search result', async () => {
+  await renderWithProviders(<LicensesScreen />);
+
+  await fillFields({ Search: ' Luxon ' });
+  await pressButton('luxon, MIT');
+
+  expect(
+    screen.getByText(/JS Foundation.*Permission is hereby granted/),
+  ).toBeOnTheScreen();
+});
+
+it('shows a message when no package matches', async () => {
+  await renderWithProviders(<LicensesScreen />);
+
+  await fillFields({ Search: 'no-such-package' });
+
+  expect(screen.getByText('Nothing matches. Try another word.')).toBeVisible();
+});
