@@ -1,0 +1,79 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect } from '@playwright/test';
+
+import { openApp } from '../support/openApp';
+import { test } from '../support/test';
+
+async function openTab(page: Page, name: string) {
+  await openApp(page, { fixture: 'no-battery' });
+  await page.getByRole('tab', { name }).tap();
+}
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function getPeriodButton(page: Page) {
+  return getButton(page, /Select date$/);
+}
+
+test('History drills down from a year to a day and returns', async ({
+  page,
+}) => {
+  await openTab(page, 'History');
+  await page.getByRole('radio', { name: 'Year' }).tap();
+
+  await getButton(page, /^April 2026, Produced/).tap();
+  await getButton(page, /^5 April, Produced/).tap();
+  await expect(getPeriodButton(page)).toContainText('5 April 2026');
+
+  await getButton(page, 'Back').tap();
+  await expect(getPeriodButton(page)).toContainText(/^April 2026/);
+  await getButton(page, 'Back').tap();
+  await expect(getPeriodButton(page)).toContainText(/^2026/);
+});
+
+test('press and drag shows the values of a bar without opening it', async ({
+  page,
+}) => {
+  await openTab(page, 'History');
+
+  await getButton(page, /^7 May,/).hover();
+  await page.mouse.down();
+  await expect(page.getByText('7 May', { exact: true })).toBeVisible();
+  await getButton(page, /^18 May,/).hover({ force: true });
+  await expect(page.getByText('18 May', { exact: true })).toBeVisible();
+  await page.mouse.up();
+
+  await expect(page.getByText('18 May', { exact: true })).toBeHidden();
+  await expect(getPeriodButton(page)).toContainText(/^May 2026/);
+});
+
+test('a Calendar day opens its chart, and back returns to its month', async ({
+  page,
+}) => {
+  await openTab(page, 'Calendar');
+  await getButton(page, 'Previous month').tap();
+
+  await getButton(page, /^5 April,/).tap();
+  await expect(
+    page.getByRole('img', { name: /^Energy chart for 5 April 2026/ }),
+  ).toBeVisible();
+
+  await getButton(page, 'Back').tap();
+  await expect(getPeriodButton(page)).toContainText(/^April 2026/);
+});
+
+for (const tabName of ['History', 'Calendar']) {
+  test(`${tabName} has no accessibility violations`, async ({ page }) => {
+    await openTab(page, tabName);
+    await expect(page.getByText('Daily average')).toBeVisible();
+
+    const { violations } = await new AxeBuilder({ page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      .analyze();
+
+    expect(violations).toEqual([]);
+  });
+}
