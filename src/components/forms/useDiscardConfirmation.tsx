@@ -1,16 +1,14 @@
 import type { NavigationAction } from '@react-navigation/native';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
 
 /**
  * Asks before the user leaves a form with unsaved changes. Render
  * `discardDialog`, and call `allowLeaving` before navigating away after a save.
  */
 export function useDiscardConfirmation(isDirty: boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
@@ -32,13 +30,8 @@ export function useDiscardConfirmation(isDirty: boolean) {
   }
 
   const discardDialog = (
-    <ConfirmDialog
-      destructive
+    <DiscardDialog
       visible={blockedAction !== null}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      dismissLabel={t('common.discard.cancel')}
       onConfirm={discardChanges}
       onDismiss={() => {
         setBlockedAction(null);

@@ -39,6 +39,8 @@ export interface SiteForecast {
   getDayKwh: (date: IsoDate) => number;
   /** The part of `getDayKwh(date)` that is expected before `untilMs`. */
   getDayKwhUntil: (date: IsoDate, untilMs: number) => number;
+  /** The daily mean of a calendar month; January is 1. */
+  getMeanDayKwh: (monthNumber: number) => number;
   /** Equals the sum of its days, including 29 February. */
   getMonthKwh: (month: IsoMonth) => number;
   getYearKwh: (year: number) => number;
@@ -124,6 +126,7 @@ export function createSiteForecast(
     getDayKwh,
     getDayKwhUntil: (date, untilMs) =>
       integratePowerKwh(getPowerCurve(date), untilMs),
+    getMeanDayKwh,
     getMonthKwh,
     getYearKwh: year =>
       getRangeKwh({ from: `${year}-01-01`, to: `${year}-12-31` }),

@@ -7,6 +7,7 @@ import { AboutScreen } from '@/views/about/AboutScreen';
 import { LicensesScreen } from '@/views/about/LicensesScreen';
 import { AlertsScreen } from '@/views/alerts/AlertsScreen';
 import { DayScreen } from '@/views/history/DayScreen';
+import { BackupScreen } from '@/views/backup/BackupScreen';
 import { InverterLinkScreen } from '@/views/inverterLink/InverterLinkScreen';
 import { SettingsScreen } from '@/views/settings/SettingsScreen';
 import { SiteScreen } from '@/views/sites/SiteScreen';
@@ -39,6 +40,7 @@ export function RootNavigator() {
         <Stack.Screen name="Alerts" component={AlertsScreen} />
         <Stack.Screen name="Orientation" component={OrientationScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Sites" component={SitesScreen} />
         <Stack.Screen name="Site" component={SiteScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

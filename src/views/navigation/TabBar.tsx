@@ -12,6 +12,7 @@ const TAB_ITEMS = {
   Dashboard: { labelKey: 'navigation.dashboard', icon: 'solar-power-variant' },
   History: { labelKey: 'navigation.history', icon: 'chart-bar' },
   Calendar: { labelKey: 'navigation.calendar', icon: 'calendar-month-outline' },
+  Insights: { labelKey: 'navigation.insights', icon: 'chart-timeline-variant' },
   More: { labelKey: 'navigation.more', icon: 'dots-horizontal' },
 } as const;
 

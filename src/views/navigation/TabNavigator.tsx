@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CalendarScreen } from '@/views/calendar/CalendarScreen';
 import { DashboardScreen } from '@/views/dashboard/DashboardScreen';
 import { HistoryScreen } from '@/views/history/HistoryScreen';
+import { InsightsScreen } from '@/views/insights/InsightsScreen';
 import { MoreScreen } from '@/views/more/MoreScreen';
 
 import { ActiveSiteGate } from './ActiveSiteGate';
@@ -24,6 +25,7 @@ export function TabNavigator() {
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

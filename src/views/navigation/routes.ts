@@ -12,6 +12,7 @@ export type TabRoutes = {
   Dashboard: undefined;
   History: undefined;
   Calendar: undefined;
+  Insights: undefined;
   More: undefined;
 };
 
@@ -27,10 +28,12 @@ export type StackRoutes = {
       }
     | undefined;
   InverterLink: { siteId: string };
+  Simulator: undefined;
   Tariff: { siteId: string };
   Day: { date: IsoDate };
   Alerts: { siteId: string };
   Settings: undefined;
+  Backup: undefined;
   Sites: undefined;
   Site: { siteId: string };
   About: undefined;

@@ -1,0 +1,59 @@
+import { sumBy } from 'es-toolkit';
+
+import type { DailyTotal } from '@/domain/entities/energy';
+import type { Site } from '@/domain/entities/site';
+
+import { splitProduction } from './expectedEnergy';
+import { MIN_SAMPLE_DAY_COUNT } from './recentYear';
+
+/** In the site's currency per kWh. */
+export interface ExpectedPrices {
+  /** The mean import price at the times when the site supplies itself. */
+  selfSupplyPrice: number;
+  /** The mean import price at the times when the site imports. */
+  importPrice: number;
+  feedInTariff: number;
+  priceBasis: DailyTotal['priceBasis'];
+}
+
+function listCurrentMarketDays(site: Site, days: DailyTotal[]): DailyTotal[] {
+  return days.filter(
+    ({ date, priceBasis }) =>
+      priceBasis === 'market' &&
+      site.earlierTariffs.every(({ lastDate }) => date > lastDate),
+  );
+}
+
+/** The prices of the current tariff, for projections. */
+export function estimatePrices(
+  site: Site,
+  measuredDays: DailyTotal[],
+): ExpectedPrices {
+  const { fixedTariff, feedInTariff } = site;
+  const fixedPrices = {
+    selfSupplyPrice: fixedTariff,
+    importPrice: fixedTariff,
+    feedInTariff,
+  };
+  if (site.priceZone === null) return { ...fixedPrices, priceBasis: 'fixed' };
+
+  const days = listCurrentMarketDays(site, measuredDays);
+  if (days.length < MIN_SAMPLE_DAY_COUNT)
+    return { ...fixedPrices, priceBasis: 'fallback' };
+
+  const selfSuppliedKwh = sumBy(
+    days,
+    day => splitProduction(day, site).selfSuppliedKwh,
+  );
+  const avoidedCost = sumBy(days, day => day.savings - day.feedInIncome);
+  const importKwh = sumBy(days, day => day.importKwh ?? 0);
+  const gridCost = sumBy(days, day => day.gridCost ?? 0);
+
+  return {
+    selfSupplyPrice:
+      selfSuppliedKwh > 0 ? avoidedCost / selfSuppliedKwh : fixedTariff,
+    importPrice: importKwh > 0 ? gridCost / importKwh : fixedTariff,
+    feedInTariff,
+    priceBasis: 'market',
+  };
+}

@@ -1,0 +1,46 @@
+import { groupBy, sumBy } from 'es-toolkit';
+
+import type { HistoryBounds } from '@/domain/energy/dayStatus';
+import { getDayStatus } from '@/domain/energy/dayStatus';
+import type { DailyTotal } from '@/domain/entities/energy';
+import type { IsoMonth } from '@/domain/entities/primitives';
+import type { SiteForecast } from '@/domain/forecast/siteForecast';
+import { getMonth, getYear, listMonths } from '@/domain/time/isoDate';
+
+export interface YearMonth {
+  month: IsoMonth;
+  forecastKwh: number;
+  /** Null when no day of the month is stored. */
+  productionKwh: number | null;
+  /** Every stored day of the month is missing. */
+  isMissing: boolean;
+}
+
+/** January to December of the current year. */
+export function listYearMonths(
+  totals: DailyTotal[],
+  forecast: Pick<SiteForecast, 'getMonthKwh'>,
+  bounds: HistoryBounds,
+): YearMonth[] {
+  const year = getYear(bounds.today);
+  const daysByMonth = groupBy(
+    totals.filter(({ date }) => date >= bounds.installDate),
+    ({ date }) => getMonth(date),
+  );
+
+  return listMonths({ from: `${year}-01-01`, to: `${year}-12-31` }).map(
+    month => {
+      const days = daysByMonth[month];
+
+      return {
+        month,
+        forecastKwh: forecast.getMonthKwh(month),
+        productionKwh: days ? sumBy(days, day => day.productionKwh) : null,
+        isMissing:
+          days?.every(
+            day => getDayStatus(day.date, day, bounds) === 'missing',
+          ) ?? false,
+      };
+    },
+  );
+}

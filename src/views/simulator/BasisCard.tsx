@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
+import { Figure } from '@/components/Figure';
+import type { Baseline } from '@/domain/simulator/baseline';
+import { useFormatters } from '@/hooks/useFormatters';
+
+interface BasisCardProps {
+  baseline: Baseline;
+  currency: string;
+}
+
+export function BasisCard({ baseline, currency }: BasisCardProps) {
+  const { t } = useTranslation();
+  const {
+    formatEnergyParts,
+    formatPercentParts,
+    formatPrice,
+    formatPriceParts,
+  } = useFormatters();
+  const { meteredDayCount, priceBasis } = baseline;
+  const meterCaption =
+    meteredDayCount === 0
+      ? t('simulator.basis.assumed')
+      : t('simulator.basis.measured', { count: meteredDayCount });
+
+  return (
+    <Card title={t('simulator.basis.title')}>
+      <Columns>
+        <Figure
+          size={18}
+          label={t('simulator.basis.selfConsumption')}
+          caption={meterCaption}
+          {...formatPercentParts(baseline.selfConsumptionPct)}
+        />
+        <Figure
+          size={18}
+          label={t('simulator.basis.export')}
+          caption={meterCaption}
+          {...formatEnergyParts(baseline.yearlyExportKwh)}
+        />
+      </Columns>
+      <Columns>
+        <Figure
+          size={18}
+          label={t('simulator.basis.importPrice')}
+          {...formatPriceParts(baseline.importPrice, currency)}
+        />
+        <Figure
+          size={18}
+          label={t('simulator.basis.feedInTariff')}
+          {...formatPriceParts(baseline.feedInTariff, currency)}
+        />
+      </Columns>
+      <Figure
+        size={18}
+        label={t('simulator.basis.yield')}
+        {...formatEnergyParts(baseline.yearlyKwhPerKwp)}
+      />
+      <Divider bold />
+      {priceBasis !== 'fixed' && (
+        <AppText variant="caption">
+          {t(`simulator.basis.${priceBasis}`, {
+            price: formatPrice(baseline.selfSupplyPrice, currency),
+          })}
+        </AppText>
+      )}
+      <AppText variant="caption">{t('simulator.basis.bestCase')}</AppText>
+      <AppText variant="caption">
+        {t(`simulator.basis.${baseline.gridDays ? 'history' : 'noHistory'}`)}
+      </AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppSlider } from '@/components/forms/AppSlider';
+import { FieldRow } from '@/components/forms/FieldRow';
+import { NumberField } from '@/components/forms/NumberField';
+import { Notice } from '@/components/Notice';
+import { SCENARIO_RANGES } from '@/domain/entities/scenario';
+import type { Site } from '@/domain/entities/site';
+import type { Upgrade } from '@/domain/simulator/simulateUpgrade';
+import { useFormatters } from '@/hooks/useFormatters';
+import { SPACING } from '@/theme/tokens';
+
+import { getSliderScales } from './sliderScales';
+import type { UpgradeForm } from './useUpgradeForm';
+
+const EQUIPMENT_FIELDS = {
+  panels: { capacityField: 'addKwp', costField: 'panelCost', unit: 'kWp' },
+  battery: {
+    capacityField: 'batteryKwh',
+    costField: 'batteryCost',
+    unit: 'kWh',
+  },
+} as const;
+
+interface EquipmentFieldsProps {
+  equipment: keyof typeof EQUIPMENT_FIELDS;
+  site: Site;
+  form: UpgradeForm;
+  upgrade: Upgrade;
+}
+
+/** The capacity, as a field and a slider, and the cost of the panels or the battery. */
+export function EquipmentFields({
+  equipment,
+  site,
+  form,
+  upgrade,
+}: EquipmentFieldsProps) {
+  const { t } = useTranslation();
+  const { formatDecimal, formatMoney, formatNumberInput, getCurrencySymbol } =
+    useFormatters();
+  const { capacityField, costField, unit } = EQUIPMENT_FIELDS[equipment];
+  const { max, step } = getSliderScales(site.capacityKwp)[capacityField];
+  const capacity = upgrade[capacityField];
+  const cost = upgrade[costField];
+  const capacityLabel = t(`simulator.fields.${equipment}.capacity`);
+  const isCostOmitted =
+    capacity > 0 && cost === 0 && upgrade.panelCost + upgrade.batteryCost > 0;
+
+  function setField(name: keyof Upgrade, text: string) {
+    form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <View style={styles.group}>
+      <FieldRow>
+        <NumberField
+          control={form.control}
+          name={capacityField}
+          label={capacityLabel}
+          range={SCENARIO_RANGES[capacityField]}
+          unit={unit}
+          selectTextOnFocus
+        />
+        <NumberField
+          control={form.control}
+          name={costField}
+          label={t(`simulator.fields.${equipment}.cost`)}
+          hint={isCostOmitted ? t('simulator.fields.omittedCost') : undefined}
+          range={SCENARIO_RANGES[costField]}
+          unit={getCurrencySymbol(site.currency)}
+        />
+      </FieldRow>
+      <AppSlider
+        label={capacityLabel}
+        value={capacity}
+        quantity={{ value: formatDecimal(capacity), unit }}
+        range={{ min: 0, max }}
+        step={step}
+        onChange={value => {
+          setField(capacityField, formatNumberInput(value));
+        }}
+      />
+      {capacity === 0 && cost > 0 && (
+        <Notice
+          tone="warning"
+          title={t(`simulator.fields.${equipment}.unusedCost`, {
+            amount: formatMoney(cost, site.currency, 0),
+          })}
+          action={{
+            label: t(`simulator.fields.${equipment}.clearCost`),
+            onPress: () => {
+              setField(costField, '');
+            },
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.xs },
+});

@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
+import { Figure } from '@/components/Figure';
+import { LegendItem } from '@/components/LegendItem';
+import type {
+  Simulation,
+  UpgradeEstimate,
+} from '@/domain/simulator/simulateUpgrade';
+import { useFormatters } from '@/hooks/useFormatters';
+import { SPACING } from '@/theme/tokens';
+
+import { CashFlowChart } from './CashFlowChart';
+import { usePaybackText } from './usePaybackText';
+
+interface EstimateProps {
+  method: keyof Simulation;
+  estimate: UpgradeEstimate;
+}
+
+function PaybackFigure({ method, estimate: { paybackYears } }: EstimateProps) {
+  const { t } = useTranslation();
+  const formatPayback = usePaybackText();
+
+  return (
+    <View style={styles.payback}>
+      <Figure
+        label={t(`simulator.payback.${method}`)}
+        value={formatPayback(paybackYears)}
+        size={paybackYears ? 28 : 22}
+        color={paybackYears === 0 ? 'onSurfaceVariant' : 'onSurface'}
+      />
+    </View>
+  );
+}
+
+function SavingsBreakdown({
+  method,
+  estimate,
+  currency,
+}: EstimateProps & { currency: string }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+
+  return (
+    <View style={styles.breakdown}>
+      <Figure
+        label={t(`simulator.savings.${method}`)}
+        value={formatMoney(estimate.yearlySavings, currency, 0)}
+        unit={t('simulator.perYear')}
+        color="success"
+      />
+      <LegendItem
+        color="production"
+        label={t('simulator.panels')}
+        value={formatMoney(estimate.panelSavings, currency, 0)}
+      />
+      <LegendItem
+        color="battery"
+        label={t('simulator.battery')}
+        value={formatMoney(estimate.batterySavings, currency, 0)}
+      />
+    </View>
+  );
+}
+
+interface ResultCardProps {
+  simulation: Simulation;
+  currency: string;
+}
+
+export function ResultCard({
+  simulation: { history, bestCase },
+  currency,
+}: ResultCardProps) {
+  return (
+    <Card>
+      <Columns>
+        {history && <PaybackFigure method="history" estimate={history} />}
+        <PaybackFigure method="bestCase" estimate={bestCase} />
+      </Columns>
+      <CashFlowChart estimate={history ?? bestCase} currency={currency} />
+      <Divider bold />
+      <Columns>
+        {history && (
+          <SavingsBreakdown
+            method="history"
+            estimate={history}
+            currency={currency}
+          />
+        )}
+        <SavingsBreakdown
+          method="bestCase"
+          estimate={bestCase}
+          currency={currency}
+        />
+      </Columns>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The height of the larger size, so the sliders below do not move.
+  payback: { minHeight: 54 },
+  breakdown: { gap: SPACING.xxs, paddingRight: SPACING.md },
+});

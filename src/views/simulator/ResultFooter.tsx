@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { PillButton } from '@/components/PillButton';
+import type { Simulation } from '@/domain/simulator/simulateUpgrade';
+import { useFormatters } from '@/hooks/useFormatters';
+import { SPACING } from '@/theme/tokens';
+
+import { usePaybackText } from './usePaybackText';
+
+interface ResultFooterProps {
+  simulation: Simulation;
+  currency: string;
+  isValid: boolean;
+  onSave: () => void;
+}
+
+/** Repeats the main result, which scrolling or the keyboard can hide. */
+export function ResultFooter({
+  simulation,
+  currency,
+  isValid,
+  onSave,
+}: ResultFooterProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const formatPayback = usePaybackText();
+  const { paybackYears, yearlySavings } =
+    simulation.history ?? simulation.bestCase;
+
+  return (
+    <View style={styles.row}>
+      <View accessible aria-live="polite" style={styles.result}>
+        {isValid ? (
+          <>
+            <AppText variant="cardTitle">{formatPayback(paybackYears)}</AppText>
+            <AppText variant="caption">
+              {t(
+                `simulator.summary.${simulation.history ? 'history' : 'bestCase'}`,
+                {
+                  amount: formatMoney(yearlySavings, currency, 0),
+                },
+              )}
+            </AppText>
+          </>
+        ) : (
+          <AppText variant="captionStrong" color="error">
+            {t('simulator.invalid')}
+          </AppText>
+        )}
+      </View>
+      <PillButton
+        label={t('simulator.scenarios.save')}
+        onPress={onSave}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  result: { flex: 1, paddingLeft: SPACING.xs },
+  button: { maxWidth: '55%' },
+});

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual, round } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { FieldSchemas } from '@/components/forms/fieldSchemas';
+import { useFieldSchemas } from '@/components/forms/useFieldSchemas';
+import { SCENARIO_RANGES } from '@/domain/entities/scenario';
+import type { Site } from '@/domain/entities/site';
+import type { Upgrade } from '@/domain/simulator/simulateUpgrade';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { getSliderScales } from './sliderScales';
+
+const DEFAULT_PRICE_CHANGE_PCT = 2;
+
+export type UpgradeForm = ReturnType<typeof useUpgradeForm>['form'];
+
+/** The costs start empty, because they depend on the country and the installer. */
+function createInitialUpgrade(site: Site): Upgrade {
+  const scales = getSliderScales(site.capacityKwp);
+
+  return {
+    addKwp: round(scales.addKwp.max * 0.3, 1),
+    batteryKwh: scales.batteryKwh.max * 0.5,
+    panelCost: 0,
+    batteryCost: 0,
+    priceChangePct: DEFAULT_PRICE_CHANGE_PCT,
+  };
+}
+
+function createUpgradeSchema(
+  { createNumberSchema, createCostSchema }: FieldSchemas,
+  currency: string,
+) {
+  const zeroIfEmpty = z.string().transform(text => text.trim() || '0');
+  const { addKwp, batteryKwh, panelCost, batteryCost, priceChangePct } =
+    SCENARIO_RANGES;
+
+  return z.object({
+    addKwp: zeroIfEmpty.pipe(createNumberSchema(addKwp, 'kWp')),
+    batteryKwh: zeroIfEmpty.pipe(createNumberSchema(batteryKwh, 'kWh')),
+    panelCost: zeroIfEmpty.pipe(createCostSchema(panelCost, currency)),
+    batteryCost: zeroIfEmpty.pipe(createCostSchema(batteryCost, currency)),
+    priceChangePct: zeroIfEmpty.pipe(createNumberSchema(priceChangePct, '%')),
+  });
+}
+
+/** `upgrade` is the last valid input, so the results do not flicker during typing. */
+export function useUpgradeForm(site: Site) {
+  const fieldSchemas = useFieldSchemas();
+  const { formatNumberInput, formatCostInput } = useFormatters();
+  const schema = useMemo(
+    () => createUpgradeSchema(fieldSchemas, site.currency),
+    [fieldSchemas, site.currency],
+  );
+  const [upgrade, setUpgrade] = useState(() => createInitialUpgrade(site));
+
+  function formatFields(values: Upgrade) {
+    const formatCost = (cost: number) =>
+      cost === 0 ? '' : formatCostInput(cost);
+
+    return {
+      addKwp: formatNumberInput(values.addKwp),
+      batteryKwh: formatNumberInput(values.batteryKwh),
+      panelCost: formatCost(values.panelCost),
+      batteryCost: formatCost(values.batteryCost),
+      priceChangePct: formatNumberInput(values.priceChangePct),
+    };
+  }
+
+  const form = useForm({
+    resolver: zodResolver(schema),
+    mode: 'onTouched',
+    defaultValues: formatFields(upgrade),
+  });
+  const parsed = schema.safeParse(useWatch({ control: form.control }));
+  if (parsed.success && !isEqual(parsed.data, upgrade)) setUpgrade(parsed.data);
+
+  function resetFields(values: Upgrade) {
+    form.reset(formatFields(values));
+  }
+
+  return { form, upgrade, isValid: parsed.success, resetFields };
+}
