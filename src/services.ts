@@ -27,7 +27,7 @@ export type StorageOpenResult = 'ready' | 'locked' | 'key_lost';
 /** Its key-value methods throw until `openStorage` has resolved with `ready`. */
 export interface EncryptedStorage extends KeyValueStorage {
   openStorage(): Promise<StorageOpenResult>;
-  /** Deletes the data and its key. The next `openStorage` starts empty. */
+  /** Deletes the data and its key, also when the key is unreadable. The next `openStorage` starts empty. */
   eraseStorage(): Promise<void>;
   /** Rewrites the file without the deleted values. */
   compactStorage(): void;
@@ -104,6 +104,8 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readText(): Promise<string>;
+  /** Deletes the app's copy of the file. The original stays. */
+  discard(): void;
 }
 
 export type ExportFormat = 'csv' | 'json' | 'pdf';

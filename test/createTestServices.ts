@@ -111,6 +111,7 @@ function createTestFiles(files: MemoryFiles) {
         name,
         sizeBytes,
         readText: jest.fn(() => Promise.resolve(text)),
+        discard: jest.fn(),
       };
       pickFile.mockResolvedValue(file);
       return file;

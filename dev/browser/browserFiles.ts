@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { PickedFile } from '@/services';
 
 import type { SharedFile } from '../memory/memoryFiles';
@@ -24,6 +26,7 @@ export function pickBrowserFile(): Promise<PickedFile | null> {
               name: file.name,
               sizeBytes: file.size,
               readText: () => file.text(),
+              discard: noop,
             }
           : null,
       );

@@ -2,6 +2,7 @@ import type { KeyValueStorage, Unsubscribe } from '@/services';
 
 import { createPriceReader, createPriceWriter } from './prices';
 import { createReadingReader, createReadingWriter } from './readings';
+import { createSnapshots } from './snapshots';
 import type { ReadableStorage } from './storedJson';
 import { createTotalReader, createTotalWriter } from './totals';
 
@@ -19,6 +20,7 @@ export type Database = ReturnType<typeof createDatabase>;
 
 /** The time series, which are too large for Redux. All calls are synchronous. */
 export function createDatabase(storage: KeyValueStorage) {
+  const snapshots = createSnapshots(storage);
   const listeners = new Set<() => void>();
   const revisionByKey = new Map<string, number>();
   let revision = 0;
@@ -74,13 +76,21 @@ export function createDatabase(storage: KeyValueStorage) {
     };
   }
 
+  /** Until `close` is called, `reader` returns the data as it is now. */
+  function openSnapshot() {
+    const snapshot = snapshots.openSnapshot();
+    return { reader: createDatabaseReader(snapshot), close: snapshot.close };
+  }
+
   const observedStorage: KeyValueStorage = {
     ...storage,
     writeValue(key, value) {
+      snapshots.preserveValue(key);
       storage.writeValue(key, value);
       recordChange(key);
     },
     deleteValue(key) {
+      snapshots.preserveValue(key);
       storage.deleteValue(key);
       recordChange(key);
     },
@@ -91,6 +101,7 @@ export function createDatabase(storage: KeyValueStorage) {
     ...createReadingWriter(observedStorage),
     ...createTotalWriter(observedStorage),
     ...createPriceWriter(observedStorage),
+    openSnapshot,
     memoizeQuery,
     invalidateQueries,
     subscribeToChanges,

@@ -6,6 +6,8 @@ import { createPrefixedStorage } from './prefixedStorage';
 
 const FORMAT_VERSION = 1;
 const MANIFEST_KEY = 'manifest';
+/** Exists while inactive keys can exist, so a normal start scans no keys. */
+const REPLACEMENT_KEY = 'replacement';
 const GENERATION_KEY_PATTERN = /^g\d+\//;
 
 const manifestSchema = z.object({
@@ -57,6 +59,13 @@ export function createGenerations(storage: KeyValueStorage) {
           GENERATION_KEY_PATTERN.test(key) && !key.startsWith(activePrefix),
       )
       .forEach(key => storage.deleteValue(key));
+    storage.deleteValue(REPLACEMENT_KEY);
+  }
+
+  /** Call it before the first write to `nextStorage`. */
+  function beginReplacement(): void {
+    deleteInactiveGenerations();
+    storage.writeValue(REPLACEMENT_KEY, 'true');
   }
 
   return {
@@ -69,7 +78,10 @@ export function createGenerations(storage: KeyValueStorage) {
     getActiveGeneration: () => activeGeneration,
     activateFirstGeneration: () => activateGeneration(1),
     activateNextGeneration: () => activateGeneration(activeGeneration + 1),
+    hasUnfinishedReplacement: () =>
+      storage.readValue(REPLACEMENT_KEY) !== undefined,
     loadManifest,
+    beginReplacement,
     deleteInactiveGenerations,
   };
 }

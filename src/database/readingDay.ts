@@ -54,10 +54,16 @@ function isReadingRow(row: unknown): row is ReadingRow {
 /** One day of readings in the compact form that storage and backups hold. */
 export const readingDaySchema = z.object({
   start: isoDateTimeSchema,
-  rows: z.custom<ReadingRow[]>(
-    rows => Array.isArray(rows) && rows.every(isReadingRow),
-    'Expected reading rows of finite, non-negative numbers',
-  ),
+  rows: z.custom<ReadingRow[]>(Array.isArray).superRefine((rows, context) => {
+    const index = rows.findIndex(row => !isReadingRow(row));
+    if (index === -1) return;
+    context.addIssue({
+      code: 'custom',
+      path: [index],
+      input: rows[index],
+      message: 'Expected a reading row of finite, non-negative numbers',
+    });
+  }),
 });
 
 export type ReadingDay = z.infer<typeof readingDaySchema>;

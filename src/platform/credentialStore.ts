@@ -11,6 +11,11 @@ const INDEX_SEPARATOR = ',';
 
 const getItemKey = (key: string) => `secret.${key}`;
 
+/** For an index that cannot be decrypted, which would fail every later write. */
+export function deleteSecretIndex(keychain: Keychain): Promise<void> {
+  return keychain.deleteItem(INDEX_ITEM);
+}
+
 /**
  * A key is indexed before its secret is written and until it is deleted, so an
  * interrupted operation leaves no secret that `deleteAllSecrets` would miss.

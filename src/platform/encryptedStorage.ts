@@ -13,6 +13,7 @@ import type {
   StorageOpenResult,
 } from '@/services';
 
+import { deleteSecretIndex } from './credentialStore';
 import type { Keychain } from './keychain';
 
 const ENCRYPTION_KEY_ITEM = 'encryptionKey';
@@ -117,7 +118,11 @@ export function createEncryptedStorage({
       deleteMMKV(dataFileId);
     }
     sentinelFile.remove(SENTINEL_KEY);
+    // Android deletes an item without the keystore, even if reading it throws.
     await keychain.deleteItem(ENCRYPTION_KEY_ITEM);
+    await credentialStore
+      .deleteAllSecrets()
+      .catch(() => deleteSecretIndex(keychain));
   }
 
   return {

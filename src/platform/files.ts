@@ -62,6 +62,9 @@ export const files: FileService = {
       name: asset.name,
       sizeBytes: file.size,
       readText: () => file.text(),
+      discard() {
+        if (file.exists) file.delete();
+      },
     };
   },
 

@@ -6,6 +6,7 @@ import type { StorageStatus } from '@/slices/runtime';
 import { selectStorageStatus, setStorageStatus } from '@/slices/runtime';
 import { readPersistedState } from '@/slices/stateStorage';
 import type { AppThunk, Dependencies } from '@/store';
+import { finishReplacement } from '@/workflows/storage/finishReplacement';
 
 /** Runs before redux-persist, which overwrites a state that it cannot read. */
 function inspectStoredData(generations: Generations) {
@@ -60,7 +61,10 @@ export function startApp(): AppThunk<Promise<StorageStatus>> {
     if (selectStorageStatus(getState()) === 'ready') return 'ready';
 
     const status = await openData(dependencies);
-    if (status === 'ready') await rehydrateState(dependencies.getPersistor());
+    if (status === 'ready') {
+      await dispatch(finishReplacement());
+      await rehydrateState(dependencies.getPersistor());
+    }
     dispatch(setStorageStatus(status));
     return status;
   };

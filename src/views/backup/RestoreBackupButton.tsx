@@ -1,16 +1,18 @@
-import { noop } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/PillButton';
 
+import { useStartRestore } from './RestoreProvider';
+
 export function RestoreBackupButton() {
   const { t } = useTranslation();
+  const startRestore = useStartRestore();
 
   return (
     <PillButton
       variant="tonal"
       label={t('welcome.restoreBackup')}
-      onPress={noop}
+      onPress={startRestore}
     />
   );
 }

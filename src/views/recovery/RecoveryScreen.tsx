@@ -9,8 +9,12 @@ import { useSnackbar } from '@/components/SnackbarProvider';
 import { useAppDispatch } from '@/hooks/useStore';
 import { logError } from '@/log';
 import type { StorageStatus } from '@/slices/runtime';
+import { RestoreBackupButton } from '@/views/backup/RestoreBackupButton';
 import { startApp } from '@/workflows/startApp';
-import { eraseUnreadableData } from '@/workflows/storage/eraseUnreadableData';
+import {
+  eraseUnreadableData,
+  isErasable,
+} from '@/workflows/storage/eraseUnreadableData';
 
 interface RecoveryScreenProps {
   status: Exclude<StorageStatus, 'opening' | 'ready'>;
@@ -21,13 +25,16 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
   const dispatch = useAppDispatch();
   const { showSnackbar } = useSnackbar();
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+  const [hasRetryFailed, setHasRetryFailed] = useState(false);
 
-  // In the other states the data is intact, so erasing it is not offered.
-  const isUnreadable = status === 'key_lost' || status === 'corrupt';
+  // A lock is normally temporary, so it takes a failed retry to offer erasing.
+  const cause = status === 'locked' && hasRetryFailed ? 'still_locked' : status;
+  const canErase = isErasable(status) && cause !== 'locked';
 
   async function retryStart() {
-    if ((await dispatch(startApp())) !== 'ready')
-      showSnackbar(t('recovery.retryFailed'));
+    if ((await dispatch(startApp())) === 'ready') return;
+    setHasRetryFailed(true);
+    if (cause !== 'locked') showSnackbar(t('recovery.retryFailed'));
   }
 
   function eraseData() {
@@ -46,9 +53,10 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
             label={t('common.retry')}
             onPress={() => void retryStart()}
           />
-          {isUnreadable && (
+          {canErase && <RestoreBackupButton />}
+          {canErase && (
             <PillButton
-              variant="tonal"
+              variant="text"
               label={t('recovery.startAgain')}
               onPress={() => setIsConfirmingErase(true)}
             />
@@ -58,8 +66,8 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
     >
       <EmptyState
         illustration="lock"
-        title={t(`recovery.${status}.title`)}
-        message={t(`recovery.${status}.message`)}
+        title={t(`recovery.${cause}.title`)}
+        message={t(`recovery.${cause}.message`)}
       />
       <ConfirmDialog
         visible={isConfirmingErase}

@@ -10,6 +10,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { SnackbarProvider } from '@/components/SnackbarProvider';
 import { ServicesContext } from '@/hooks/useServices';
 import type { AppStore, Dependencies } from '@/store';
+import { RestoreProvider } from '@/views/backup/RestoreProvider';
 
 import { LocalizationProvider } from './LocalizationProvider';
 import { ThemeProvider } from './ThemeProvider';
@@ -32,7 +33,9 @@ export function AppProviders({
             <StoreProvider store={store}>
               <LocalizationProvider>
                 <ThemeProvider>
-                  <SnackbarProvider>{children}</SnackbarProvider>
+                  <SnackbarProvider>
+                    <RestoreProvider>{children}</RestoreProvider>
+                  </SnackbarProvider>
                 </ThemeProvider>
               </LocalizationProvider>
             </StoreProvider>

@@ -12,6 +12,7 @@ import { selectSite } from '@/slices/sites';
 import { resetSyncProgress } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
 import { flushState } from '@/workflows/storage/flushState';
+import { deleteObsoleteSecrets } from '@/workflows/storage/obsoleteSecrets';
 import { describeFailure } from '@/workflows/sync/failures';
 import { storeLiveReading } from '@/workflows/sync/storeLiveReading';
 import { syncSeries } from '@/workflows/sync/syncSite';
@@ -119,6 +120,7 @@ export function linkSite({
       hasMeter: reading.hasMeter,
     };
     try {
+      await dispatch(deleteObsoleteSecrets());
       await writeLinkSecrets(credentialStore, link, account);
       const isSiteCurrent =
         generations.getActiveGeneration() === generation &&

@@ -4,6 +4,7 @@ import { selectSites } from '@/slices/sites';
 import { setHasPriceToken } from '@/slices/syncActivity';
 import { clearSyncFailure } from '@/slices/syncFailures';
 import type { AppThunk } from '@/store';
+import { deleteObsoleteSecrets } from '@/workflows/storage/obsoleteSecrets';
 
 import { PRICE_TOKEN_KEY } from './readPriceToken';
 import { syncAllPrices } from './syncPrices';
@@ -31,6 +32,7 @@ export function testPriceToken(
 /** The prices of every site load afterwards. */
 export function savePriceToken(token: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { credentialStore }) => {
+    await dispatch(deleteObsoleteSecrets());
     await credentialStore.writeSecret(PRICE_TOKEN_KEY, token.trim());
     dispatch(setHasPriceToken(true));
     for (const { id: siteId } of selectSites(getState())) {

@@ -1,12 +1,31 @@
 import type { StorageStatus } from '@/slices/runtime';
 import type { AppThunk } from '@/store';
+import { PRICE_TOKEN_KEY } from '@/workflows/prices/readPriceToken';
 import { startApp } from '@/workflows/startApp';
 
-/** Deletes a storage that cannot be opened, and starts as a fresh install. */
-export function eraseUnreadableData(): AppThunk<Promise<StorageStatus>> {
+/**
+ * A broken Android keystore stays `locked`. In the other states the data opens
+ * after an update or with more free space.
+ */
+export function isErasable(status: StorageStatus): boolean {
+  return status === 'key_lost' || status === 'corrupt' || status === 'locked';
+}
+
+/**
+ * Deletes the storage if a last attempt cannot open it, and starts as a fresh
+ * install. Rejects unless the storage is open afterwards.
+ */
+export function eraseUnreadableData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage, credentialStore }) => {
-    await credentialStore.deleteAllSecrets();
-    await storage.eraseStorage();
-    return dispatch(startApp());
+    if (isErasable(await dispatch(startApp()))) {
+      await storage.eraseStorage();
+      await credentialStore.deleteAllSecrets();
+      // An undecryptable index hides its secrets. Only this key is used again.
+      await credentialStore.deleteSecret(PRICE_TOKEN_KEY);
+    }
+
+    const status = await dispatch(startApp());
+    if (status !== 'ready')
+      throw new Error(`The storage status is "${status}"`);
   };
 }

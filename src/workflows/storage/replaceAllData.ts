@@ -1,24 +1,17 @@
 import type { Database } from '@/database/createDatabase';
 import { createDatabase } from '@/database/createDatabase';
-import { logError } from '@/log';
 import type { PersistedState } from '@/slices/persistedState';
 import { replaceState } from '@/slices/rootReducer';
 import { writePersistedState } from '@/slices/stateStorage';
-import type { AppThunk, Dependencies } from '@/store';
+import type { AppThunk } from '@/store';
 
-/** A failure leaves only unused keys, which the next replacement deletes. */
-function releaseUnusedSpace({ generations, storage }: Dependencies): void {
-  try {
-    generations.deleteInactiveGenerations();
-    storage.compactStorage();
-  } catch (error) {
-    logError('Deleting the inactive generations failed', error);
-  }
-}
+import { finishReplacement } from './finishReplacement';
+import { markSecretsObsolete } from './obsoleteSecrets';
 
 /**
  * Replaces the state and the time series atomically: after a failure or a kill
  * at any write, the app opens with all of the old data or all of the new.
+ * The secrets are deleted with the old data.
  */
 export function replaceAllData(
   state: PersistedState,
@@ -31,15 +24,16 @@ export function replaceAllData(
     persistor.pause();
     try {
       await persistor.flush();
-      generations.deleteInactiveGenerations();
+      generations.beginReplacement();
       await writeTimeSeries?.(createDatabase(generations.nextStorage));
       writePersistedState(generations.nextStorage, state);
+      markSecretsObsolete(generations.nextStorage);
       generations.activateNextGeneration();
       dispatch(replaceState(state));
       database.invalidateQueries();
     } finally {
       persistor.persist();
-      releaseUnusedSpace(dependencies);
+      await dispatch(finishReplacement());
     }
   };
 }

@@ -1,0 +1,66 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Illustration } from '@/components/Illustration';
+import { Notice } from '@/components/Notice';
+import { StackScreen } from '@/components/StackScreen';
+import type { DatabaseReader } from '@/database/createDatabase';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSites } from '@/slices/sites';
+import { SPACING } from '@/theme/tokens';
+
+import { BackupActions } from './BackupActions';
+import { BackupContents } from './BackupContents';
+import { summarizeStoredSite } from './backupSummary';
+
+export function BackupScreen() {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const sites = useAppSelector(selectSites);
+  const scenarioCount = useAppSelector(state => state.scenarios.length);
+  const siteSummaries = useDatabaseQuery(
+    useCallback(
+      (reader: DatabaseReader) =>
+        sites.map(site => summarizeStoredSite(reader, site, clock.getNowMs())),
+      [clock, sites],
+    ),
+  );
+
+  return (
+    <StackScreen title={t('backup.title')} footer={<BackupActions />}>
+      <View style={styles.introduction}>
+        <Illustration name="document" />
+        <AppText role="heading" variant="title" align="center">
+          {t('backup.headline')}
+        </AppText>
+        <AppText color="onSurfaceVariant" align="center">
+          {t('backup.intro')}
+        </AppText>
+      </View>
+      <Notice
+        tone="warning"
+        icon="lock-open-variant-outline"
+        title={t('backup.unencryptedTitle')}
+        body={t('backup.unencryptedBody')}
+      />
+      <BackupContents
+        title={t('backup.contents.title')}
+        sites={siteSummaries}
+        scenarioCount={scenarioCount}
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+});

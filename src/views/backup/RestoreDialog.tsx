@@ -1,0 +1,92 @@
+import { noop } from 'es-toolkit';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { AppDialog } from '@/components/dialogs/AppDialog';
+import { useAnnouncement } from '@/components/useAnnouncement';
+
+import { ProblemDetails } from './ProblemDetails';
+import { RestorePreview } from './RestorePreview';
+import { TaskProgress } from './TaskProgress';
+import type { RestoreFlow, RestoreStep } from './useRestoreFlow';
+
+type StepProps = Pick<
+  ComponentProps<typeof AppDialog>,
+  'title' | 'action' | 'dismissLabel' | 'children'
+>;
+
+/** All steps share one modal, so it stays open from one to the next. */
+export function RestoreDialog({
+  step,
+  chooseFile,
+  confirmRestore,
+  cancelRestore,
+}: RestoreFlow & { step: RestoreStep }) {
+  const { t } = useTranslation();
+
+  function getProgressProps(title: string, progress: number): StepProps {
+    return {
+      title,
+      dismissLabel: t('common.cancel'),
+      children: <TaskProgress label={title} progress={progress} />,
+    };
+  }
+
+  function getStepProps(): StepProps {
+    switch (step.name) {
+      case 'checking':
+        return getProgressProps(t('backup.restore.checking'), step.progress);
+      case 'rejected':
+        return {
+          title: t('backup.restore.rejectedTitle'),
+          dismissLabel: t('common.close'),
+          action: {
+            label: t('backup.restore.chooseAnother'),
+            onPress: chooseFile,
+          },
+          children: <ProblemDetails problem={step.problem} />,
+        };
+      case 'confirming':
+        return {
+          title: t('backup.restore.confirmTitle'),
+          action: {
+            label: t('backup.restore.confirm'),
+            onPress: () => confirmRestore(step.backup),
+          },
+          children: <RestorePreview backup={step.backup} />,
+        };
+      case 'restoring':
+        return {
+          ...getProgressProps(t('backup.restore.progress'), step.progress),
+          // The button stays, so the second tap of a double tap cannot hit Cancel.
+          action: {
+            label: t('backup.restore.confirm'),
+            loading: true,
+            onPress: noop,
+          },
+        };
+      case 'failed':
+        return {
+          title: t('backup.restore.failedTitle'),
+          action: {
+            label: t('common.retry'),
+            onPress: () => confirmRestore(step.backup),
+          },
+          children: <AppText role="alert">{t('common.saveFailed')}</AppText>,
+        };
+    }
+  }
+
+  const stepProps = getStepProps();
+  useAnnouncement(stepProps.title);
+
+  return (
+    <AppDialog
+      visible
+      dismissOnBackdrop={false}
+      onDismiss={cancelRestore}
+      {...stepProps}
+    />
+  );
+}

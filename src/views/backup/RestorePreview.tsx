@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Notice } from '@/components/Notice';
+import { getLocalDate } from '@/domain/time/localTime';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectStorageStatus } from '@/slices/runtime';
+import { selectSites } from '@/slices/sites';
+import { SPACING } from '@/theme/tokens';
+import type { Backup } from '@/workflows/backup/backupFormat';
+
+import { BackupContents } from './BackupContents';
+import { summarizeBackupSites } from './backupSummary';
+
+export function RestorePreview({ backup }: { backup: Backup }) {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+  const replacesData = useAppSelector(
+    state =>
+      selectStorageStatus(state) !== 'ready' || selectSites(state).length > 0,
+  );
+  const { exportedAt, entities } = backup;
+  const timeZone = entities.sites[0]?.timeZone ?? 'UTC';
+
+  return (
+    <>
+      <AppText color="onSurfaceVariant">
+        {t('backup.restore.createdAt', {
+          date: formatDate(getLocalDate(Date.parse(exportedAt), timeZone)),
+          time: formatTime(exportedAt, timeZone),
+        })}
+      </AppText>
+      {replacesData ? (
+        <Notice
+          tone="warning"
+          title={t('backup.restore.replaceTitle')}
+          body={t('backup.restore.keysBody')}
+        />
+      ) : (
+        <Notice
+          icon="key-outline"
+          title={t('backup.restore.keysTitle')}
+          body={t('backup.restore.keysBody')}
+        />
+      )}
+      <View style={styles.contents}>
+        <BackupContents
+          sites={summarizeBackupSites(backup)}
+          scenarioCount={entities.scenarios.length}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Cancels the rows' own padding, so they align with the dialog's title.
+  contents: { marginHorizontal: -SPACING.lg },
+});
