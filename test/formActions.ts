@@ -18,3 +18,11 @@ export async function fillFields(textByLabel: Record<string, string>) {
     await fireEvent.changeText(await screen.findByLabelText(label), text);
   }
 }
+
+export async function setSwitch(name: string, isChecked: boolean) {
+  await fireEvent(
+    await screen.findByRole('switch', { name }),
+    'valueChange',
+    isChecked,
+  );
+}

@@ -116,6 +116,7 @@ export function SwitchRow({
         disabled={disabled}
         value={checked}
         onValueChange={onChange}
+        style={disabled && styles.disabledSwitch}
       />
     </View>
   );
@@ -145,4 +146,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   text: { flex: 1 },
+  disabledSwitch: { opacity: 0.5 },
 });

@@ -12,8 +12,8 @@ import type { StackProps } from '@/views/navigation/routes';
 
 import { AlertSwitch } from './AlertSwitch';
 import { PermissionNotice } from './PermissionNotice';
-import { PriceLimitRow } from './PriceLimitRow';
-import { ProductionLimitRow } from './ProductionLimitRow';
+import { PriceThresholdRow } from './PriceThresholdRow';
+import { ProductionThresholdRow } from './ProductionThresholdRow';
 import { RequirementNotice } from './RequirementNotice';
 import { selectUnmetRequirement } from './requirements';
 import { SummaryPreview } from './SummaryPreview';
@@ -51,12 +51,14 @@ function SiteAlerts({ site }: { site: Site }) {
           permission={permission}
         />
         {enabledTypes.includes('low_production') && (
-          <ProductionLimitRow site={site} />
+          <ProductionThresholdRow site={site} />
         )}
       </ListGroup>
       <ListGroup title={t('alerts.group.prices')}>
         <AlertSwitch site={site} type="price_spike" permission={permission} />
-        {enabledTypes.includes('price_spike') && <PriceLimitRow site={site} />}
+        {enabledTypes.includes('price_spike') && (
+          <PriceThresholdRow site={site} />
+        )}
       </ListGroup>
       {enabledTypes.includes('price_spike') && (
         <RequirementNotice site={site} type="price_spike" />

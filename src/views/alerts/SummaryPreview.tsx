@@ -16,6 +16,7 @@ import { useToday } from '@/hooks/useToday';
 import { selectLiveReading } from '@/slices/liveReadings';
 import { SKY_COLORS } from '@/theme/colors';
 import { RADII, SPACING } from '@/theme/tokens';
+import { useAppTheme } from '@/theme/useAppTheme';
 import { SkyGradient } from '@/views/dashboard/livePower/SkyGradient';
 import { describeAlert } from '@/workflows/alerts/describeAlert';
 
@@ -46,6 +47,7 @@ function useSummaryText(site: Site) {
 /** Today's summary as it would appear on a lock screen. */
 export function SummaryPreview({ site }: { site: Site }) {
   const { t } = useTranslation();
+  const theme = useAppTheme();
   const { formatClockTime } = useFormatters();
   const { summaryTime } = useSiteRules(site);
   const { title, body } = useSummaryText(site);
@@ -64,7 +66,10 @@ export function SummaryPreview({ site }: { site: Site }) {
       <AppText variant="display" align="center" style={styles.time}>
         {formatClockTime(summaryTime)}
       </AppText>
-      <Card style={styles.notification}>
+      <Card
+        color={theme.dark ? 'surfaceVariant' : 'surface'}
+        style={styles.notification}
+      >
         <AppMark size={40} />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>

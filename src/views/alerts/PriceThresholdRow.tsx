@@ -17,12 +17,12 @@ import { saveAlertRule } from '@/workflows/alerts/saveAlertRule';
 import { TodayPriceRange } from './TodayPriceRange';
 import { useSiteRules } from './useSiteRules';
 
-interface PriceLimitDialogProps {
+interface PriceThresholdDialogProps {
   site: Site;
   onDismiss: () => void;
 }
 
-function PriceLimitDialog({ site, onDismiss }: PriceLimitDialogProps) {
+function PriceThresholdDialog({ site, onDismiss }: PriceThresholdDialogProps) {
   const { t } = useTranslation();
   const { formatNumberInput, getCurrencySymbol } = useFormatters();
   const dispatch = useAppDispatch();
@@ -64,7 +64,7 @@ function PriceLimitDialog({ site, onDismiss }: PriceLimitDialogProps) {
   );
 }
 
-export function PriceLimitRow({ site }: { site: Site }) {
+export function PriceThresholdRow({ site }: { site: Site }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { spikePricePerKwh } = useSiteRules(site);
@@ -81,7 +81,10 @@ export function PriceLimitRow({ site }: { site: Site }) {
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (
-        <PriceLimitDialog site={site} onDismiss={() => setIsEditing(false)} />
+        <PriceThresholdDialog
+          site={site}
+          onDismiss={() => setIsEditing(false)}
+        />
       )}
     </>
   );

@@ -19,15 +19,15 @@ const THRESHOLD_STEP_PCT = 5;
 /** Weather alone triggers this threshold on about one day in eight. */
 const FREQUENT_ALERT_PCT = 30;
 
-interface ProductionLimitDialogProps {
+interface ProductionThresholdDialogProps {
   site: Site;
   onDismiss: () => void;
 }
 
-function ProductionLimitDialog({
+function ProductionThresholdDialog({
   site,
   onDismiss,
-}: ProductionLimitDialogProps) {
+}: ProductionThresholdDialogProps) {
   const { t } = useTranslation();
   const { formatEnergy, formatPercent, formatPercentParts } = useFormatters();
   const dispatch = useAppDispatch();
@@ -83,7 +83,7 @@ function ProductionLimitDialog({
   );
 }
 
-export function ProductionLimitRow({ site }: { site: Site }) {
+export function ProductionThresholdRow({ site }: { site: Site }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { lowProductionPct } = useSiteRules(site);
@@ -100,7 +100,7 @@ export function ProductionLimitRow({ site }: { site: Site }) {
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (
-        <ProductionLimitDialog
+        <ProductionThresholdDialog
           site={site}
           onDismiss={() => setIsEditing(false)}
         />

@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+
+import { openApp } from './openApp';
+import { openMoreRow } from './setupActions';
+
+export async function openAlerts(
+  page: Page,
+  parameters: Record<string, string>,
+) {
+  await openApp(page, parameters);
+  await openMoreRow(page, /^Alerts/);
+}
+
+export async function enableAlerts(page: Page, names: string[]) {
+  for (const name of names) await page.getByRole('switch', { name }).check();
+}
