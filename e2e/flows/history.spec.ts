@@ -26,7 +26,7 @@ test('History drills down from a year to a day and returns', async ({
 
   await getButton(page, /^April 2026, Produced/).tap();
   await getButton(page, /^5 April, Produced/).tap();
-  await expect(getPeriodButton(page)).toContainText('5 April 2026');
+  await expect(getPeriodButton(page)).toContainText('5 Apr 2026');
 
   await getButton(page, 'Back').tap();
   await expect(getPeriodButton(page)).toContainText(/^April 2026/);
@@ -58,7 +58,7 @@ test('a Calendar day opens its chart, and back returns to its month', async ({
 
   await getButton(page, /^5 April,/).tap();
   await expect(
-    page.getByRole('img', { name: /^Energy chart for 5 April 2026/ }),
+    page.getByRole('img', { name: /^Energy chart for Sun,? 5 Apr 2026/ }),
   ).toBeVisible();
 
   await getButton(page, 'Back').tap();

@@ -34,6 +34,9 @@ test('history: every period', async ({ page }) => {
   await saveScreenshot(page, 'history-week');
   await clickControl(page, 'button', /^27 May,/);
   await saveFullScreenshot(page, 'history-day');
+  await clickControl(page, 'button', /Select date/);
+  await saveScreenshot(page, 'history-date-picker');
+  await clickControl(page, 'button', 'Done');
 
   await clickControl(page, 'radio', 'Year');
   await clickControl(page, 'button', 'Previous year');

@@ -8,7 +8,7 @@ import { Swatch } from './Swatch';
 import { useFigureLabel } from './useFigureLabel';
 
 interface LegendItemProps {
-  color: ColorName;
+  color?: ColorName;
   label: string;
   /** Formatted text with its unit, shown at the end of the row. */
   value?: string;
@@ -19,7 +19,7 @@ export function LegendItem({ color, label, value }: LegendItemProps) {
 
   return (
     <View accessible role="group" aria-label={figureLabel} style={styles.row}>
-      <Swatch color={color} />
+      {color && <Swatch color={color} />}
       <AppText variant="caption" style={styles.label}>
         {label}
       </AppText>

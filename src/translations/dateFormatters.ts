@@ -76,6 +76,16 @@ export function createDateFormatters(
     return formatUtc(date, { day: 'numeric', month: width, year: 'numeric' });
   }
 
+  /** "Sun, 5 Apr 2026" */
+  function formatWeekdayDate(date: IsoDate): string {
+    return formatUtc(date, {
+      weekday: 'short',
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+    });
+  }
+
   /** "April 2026". Also accepts an `IsoDate`. */
   function formatMonthYear(month: IsoMonth, width: NameWidth = 'long'): string {
     return formatUtc(month, { month: width, year: 'numeric' });
@@ -108,6 +118,7 @@ export function createDateFormatters(
     formatDay,
     formatDayMonth,
     formatDate,
+    formatWeekdayDate,
     formatMonthYear,
     formatMonthName,
     formatWeekday,

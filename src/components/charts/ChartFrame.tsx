@@ -40,6 +40,7 @@ export function ChartFrame({
   lines,
   extraValues = [],
   height = DEFAULT_HEIGHT,
+  approximateTickCount,
   formatYLabel,
   renderBars,
   cursor,
@@ -48,7 +49,10 @@ export function ChartFrame({
   const { colors } = useAppTheme();
   const { formatAxisNumber } = useFormatters();
   const lineValues = lines.flatMap(line => line.points.map(({ y }) => y ?? 0));
-  const axis = createValueAxis([...lineValues, ...extraValues]);
+  const axis = createValueAxis(
+    [...lineValues, ...extraValues],
+    approximateTickCount,
+  );
   const heightStyle = { height };
 
   // Each series has its own x values, so `data` only defines the scales.

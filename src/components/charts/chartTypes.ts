@@ -38,7 +38,7 @@ export interface AxisLabel {
 /** The formatted values at one position, for the tooltip and screen readers. */
 export interface ChartDetail {
   title: string;
-  rows: { label: string; value?: string; color: ColorName }[];
+  rows: { label: string; value?: string; color?: ColorName }[];
 }
 
 export interface ChartProps {
@@ -47,6 +47,8 @@ export interface ChartProps {
   xLabels: AxisLabel[];
   /** The height of the plot, without the labels. */
   height?: number;
+  /** Of the value axis. Raise it for a tall plot. */
+  approximateTickCount?: number;
   /** Defaults to `formatAxisNumber`. */
   formatYLabel?: (value: number) => string;
 }

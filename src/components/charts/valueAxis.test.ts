@@ -11,6 +11,10 @@ it('rounds the top up to a tick', () => {
   });
 });
 
+it('fits the values more closely with a higher tick count', () => {
+  expect(createValueAxis([-9, 67], 5).ticks).toEqual([-10, 0, 20, 40, 60]);
+});
+
 it('adds no tick for a value slightly above one', () => {
   expect(createValueAxis([0.418]).ticks).toEqual([0, 0.2, 0.4]);
 });

@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 
 import type { NumberRange } from '@/domain/entities/primitives';
 
-const APPROXIMATE_TICK_COUNT = 3;
+const DEFAULT_TICK_COUNT = 3;
 
 /** Labels that are closer than this share of the axis would overlap. */
 const MIN_TICK_DISTANCE = 0.12;
@@ -20,7 +20,10 @@ export function getRangeFraction(value: number, { min, max }: NumberRange) {
 }
 
 /** Includes zero and every finite value. Spans 0 to 1 when all values are zero. */
-export function createValueAxis(values: number[]): ValueAxis {
+export function createValueAxis(
+  values: number[],
+  approximateTickCount = DEFAULT_TICK_COUNT,
+): ValueAxis {
   const finiteValues = values.filter(Number.isFinite);
   const lowest = Math.min(0, ...finiteValues);
   const highest = Math.max(0, ...finiteValues);
@@ -28,8 +31,8 @@ export function createValueAxis(values: number[]): ValueAxis {
 
   const roundTicks = scaleLinear()
     .domain([lowest, highest])
-    .nice(APPROXIMATE_TICK_COUNT)
-    .ticks(APPROXIMATE_TICK_COUNT);
+    .nice(approximateTickCount)
+    .ticks(approximateTickCount);
 
   const topTick =
     roundTicks.find(tick => tick * (1 + MAX_OVERSHOOT) >= highest) ?? highest;

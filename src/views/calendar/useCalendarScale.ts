@@ -13,7 +13,7 @@ import { getCellFormat } from './cellFormat';
 export const GRID_INSET = 10;
 
 /** The part of a column's width that is gap and padding. */
-const CELL_INSETS = 8;
+const CELL_INSETS = 9;
 
 const VALUE_FONT_SIZE = 16;
 const CHARACTER_WIDTH_EM = 0.58;
@@ -36,7 +36,10 @@ export function useCalendarScale(maxKwh: number) {
     textWidth / (formatValue(maxKwh).length * CHARACTER_WIDTH_EM);
 
   return {
-    getColors: scaleQuantize([0, maxKwh], calendarScale),
+    getColors: scaleQuantize<{ fill: string; text: string }>(
+      [0, maxKwh],
+      calendarScale,
+    ),
     formatValue,
     fontSize: Math.min(VALUE_FONT_SIZE * fontScale, maxFontSize),
     maxLabel: joinQuantity({ value: formatDecimal(maxKwh / kwhPerUnit), unit }),

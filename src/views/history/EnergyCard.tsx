@@ -14,7 +14,12 @@ import { DateChart } from './chart/DateChart';
 import { HourChart } from './chart/HourChart';
 import type { HistoryData } from './historyData';
 
-const MIN_LEGEND_COLUMN_WIDTH = 76;
+/** With a longer value, a unit would wrap on a 320-point screen. */
+const MAX_SHORT_VALUE_LENGTH = 5;
+
+/** A legend figure needs this width per character of its value, plus its unit. */
+const LEGEND_CHARACTER_WIDTH = 11;
+const LEGEND_UNIT_WIDTH = 32;
 
 interface EnergyCardProps {
   history: HistoryData;
@@ -31,7 +36,12 @@ function PeriodChart({ history, onOpenBar }: EnergyCardProps) {
   return <HourChart period={period} buckets={hourBuckets} />;
 }
 
-function EnergyLegend({ energy }: { energy: EnergyBreakdown }) {
+interface EnergyLegendProps {
+  energy: EnergyBreakdown;
+  valueLength: number;
+}
+
+function EnergyLegend({ energy, valueLength }: EnergyLegendProps) {
   const { t } = useTranslation();
   const { formatEnergyParts } = useFormatters();
   if (energy.selfSuppliedKwh === null && energy.importKwh === null) {
@@ -39,7 +49,9 @@ function EnergyLegend({ energy }: { energy: EnergyBreakdown }) {
   }
 
   return (
-    <Columns minColumnWidth={MIN_LEGEND_COLUMN_WIDTH}>
+    <Columns
+      minColumnWidth={valueLength * LEGEND_CHARACTER_WIDTH + LEGEND_UNIT_WIDTH}
+    >
       <Figure
         label={t('history.selfUsed')}
         swatchColor="selfSupplied"
@@ -66,24 +78,23 @@ export function EnergyCard({ history, onOpenBar }: EnergyCardProps) {
   const { energy } = history;
   const { t } = useTranslation();
   const { formatEnergyParts } = useFormatters();
+  const production = formatEnergyParts(energy.productionKwh);
+  const consumption = formatEnergyParts(energy.consumptionKwh);
+  const valueLength = Math.max(
+    production.value.length,
+    consumption.value.length,
+  );
+  const size = valueLength > MAX_SHORT_VALUE_LENGTH ? 22 : 28;
 
   return (
     <Card>
       <Columns>
-        <Figure
-          label={t('history.produced')}
-          size={28}
-          {...formatEnergyParts(energy.productionKwh)}
-        />
-        <Figure
-          label={t('history.consumed')}
-          size={28}
-          {...formatEnergyParts(energy.consumptionKwh)}
-        />
+        <Figure label={t('history.produced')} size={size} {...production} />
+        <Figure label={t('history.consumed')} size={size} {...consumption} />
       </Columns>
       <PeriodChart history={history} onOpenBar={onOpenBar} />
       <Divider bold />
-      <EnergyLegend energy={energy} />
+      <EnergyLegend energy={energy} valueLength={valueLength} />
     </Card>
   );
 }

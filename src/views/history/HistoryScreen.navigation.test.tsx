@@ -36,7 +36,7 @@ describe('drill-down', () => {
   it('leads from a year through a month to a day', async () => {
     await openDayFromYear();
 
-    expect(getPeriodButton()).toHaveAccessibleName(/^20 May 2026/);
+    expect(getPeriodButton()).toHaveAccessibleName(/20 May 2026/);
     expect(screen.getByRole('radio', { name: 'Day' })).toBeChecked();
   });
 
@@ -47,7 +47,7 @@ describe('drill-down', () => {
 
     await pressButton(/^14 June, Produced/);
 
-    expect(getPeriodButton()).toHaveAccessibleName(/^14 June 2026/);
+    expect(getPeriodButton()).toHaveAccessibleName(/^Sun,? 14 Jun 2026/);
   });
 
   it('returns to the year with the back button', async () => {
@@ -87,6 +87,16 @@ describe('stepper', () => {
     expect(
       screen.getByRole('button', { name: 'Previous year' }),
     ).toBeDisabled();
+  });
+
+  it('shows today when the current month changes to a day', async () => {
+    await renderHistory();
+    await pressButton('Previous month');
+    await pressButton('Next month');
+
+    await selectOption('Day');
+
+    expect(getPeriodButton()).toHaveAccessibleName(/15 Jun 2026/);
   });
 
   it('opens the month that is chosen in the picker', async () => {

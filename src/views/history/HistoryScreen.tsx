@@ -18,7 +18,7 @@ import { usePeriod } from './usePeriod';
 export function HistoryScreen() {
   const { t } = useTranslation();
   const site = useActiveSite();
-  const { selection, selectUnit, selectDate, drillDown, goBack } =
+  const { selection, resetSelection, selectDate, drillDown, goBack } =
     useDrillDown();
   const periodProps = usePeriod(selection);
   const title = t('navigation.history');
@@ -31,6 +31,8 @@ export function HistoryScreen() {
     );
   }
 
+  const { period, historyRange } = periodProps;
+  const isCurrentPeriod = period.range.to >= historyRange.to;
   const header = (
     <ScreenHeader
       title={title}
@@ -56,7 +58,9 @@ export function HistoryScreen() {
           label: t(`history.units.${unit}`),
         }))}
         value={selection.unit}
-        onChange={selectUnit}
+        onChange={unit =>
+          resetSelection({ unit, date: isCurrentPeriod ? null : period.date })
+        }
       />
       <PeriodStepper {...periodProps} onSelectDate={selectDate} />
       <PeriodDetails {...periodProps} onOpenBar={drillDown} />

@@ -11,7 +11,7 @@ export function MissingDaysNotice({ dayCount }: { dayCount: number }) {
       tone="warning"
       icon="calendar-remove-outline"
       title={t('history.missing.title', { count: dayCount })}
-      body={t('history.missing.body')}
+      body={t('history.missing.body', { count: dayCount })}
     />
   );
 }

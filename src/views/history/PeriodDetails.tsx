@@ -63,7 +63,7 @@ export function PeriodDetails({
           tone="warning"
           icon="calendar-remove-outline"
           title={t('history.missing.dayTitle')}
-          body={t('history.missing.dayBody')}
+          body={t('history.missing.body', { count: 1 })}
         />
       )}
       <EnergyCard history={history} onOpenBar={onOpenBar} />

@@ -3,7 +3,6 @@ import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import type { IsoDate } from '@/domain/entities/primitives';
-import type { PeriodUnit } from '@/domain/history/period';
 
 import type { PeriodSelection } from './usePeriod';
 
@@ -35,7 +34,7 @@ export function useDrillDown() {
 
   return {
     selection: level,
-    selectUnit: (unit: PeriodUnit) => setLevel({ unit, date: level.date }),
+    resetSelection: (selection: PeriodSelection) => setLevel(selection),
     selectDate: (date: IsoDate) => setLevel({ ...level, date }),
     drillDown: (date: IsoDate) =>
       setLevel({

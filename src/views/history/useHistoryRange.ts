@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { DatabaseReader } from '@/database/createDatabase';
 import type { DateRange } from '@/domain/entities/primitives';
@@ -8,12 +8,14 @@ import { useToday } from '@/hooks/useToday';
 
 import { loadHistoryRange } from './historyRange';
 
+/** The result keeps its identity until one of its dates changes. */
 export function useHistoryRange(site: Site): DateRange | null {
   const today = useToday(site.timeZone);
-  return useDatabaseQuery(
+  const from = useDatabaseQuery(
     useCallback(
-      (reader: DatabaseReader) => loadHistoryRange(reader, site, today),
+      (reader: DatabaseReader) => loadHistoryRange(reader, site, today)?.from,
       [site, today],
     ),
   );
+  return useMemo(() => (from ? { from, to: today } : null), [from, today]);
 }

@@ -3,11 +3,12 @@ import { getYear } from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';
 
 export function usePeriodTitle({ unit, date, range }: Period): string {
-  const { formatDate, formatDateRange, formatMonthYear } = useFormatters();
+  const { formatDateRange, formatMonthYear, formatWeekdayDate } =
+    useFormatters();
 
   switch (unit) {
     case 'day':
-      return formatDate(date);
+      return formatWeekdayDate(date);
     case 'week':
       return formatDateRange(range);
     case 'month':

@@ -17,6 +17,7 @@ import { SPACING } from '@/theme/tokens';
 import { usePeriodTitle } from '@/views/history/usePeriodTitle';
 
 const CHART_HEIGHT = 188;
+const TICK_COUNT = 5;
 
 const BAR_UNITS = {
   day: 'hour',
@@ -25,8 +26,10 @@ const BAR_UNITS = {
   year: 'month',
 } as const;
 
+/** Production and consumption span several segments, so they have no colour. */
 const TOOLTIP_ROWS = [
-  { field: 'productionKwh', labelKey: 'history.produced', color: 'production' },
+  { field: 'productionKwh', labelKey: 'history.produced', color: undefined },
+  { field: 'consumptionKwh', labelKey: 'history.consumed', color: undefined },
   {
     field: 'selfSuppliedKwh',
     labelKey: 'history.selfUsed',
@@ -124,6 +127,7 @@ export function EnergyChart({ period, columns, xLabels }: EnergyChartProps) {
         xLabels={xLabels}
         formatYLabel={value => formatAxisNumber(Math.abs(value))}
         height={CHART_HEIGHT}
+        approximateTickCount={TICK_COUNT}
         animationKey={periodTitle}
       />
     </View>
