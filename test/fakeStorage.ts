@@ -38,6 +38,10 @@ export function createFakeStorage(
     setOpenResult(result: StorageOpenResult) {
       storageSwitch.setValue(result);
     },
+    /** Also fails the export files that share `storageSwitch`. */
+    fillDisk() {
+      storageSwitch.setValue('full');
+    },
     failWrite(writeNumber: number) {
       const first = writeCount + writeNumber;
       failingWrites = { first, last: first };

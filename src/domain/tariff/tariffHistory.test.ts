@@ -1,6 +1,10 @@
 import { buildSite, TEST_DATE } from '@test/builders';
 
-import { applyTariffChange, getTariffOnDate } from './tariffHistory';
+import {
+  applyTariffChange,
+  getTariffOnDate,
+  listTariffPeriods,
+} from './tariffHistory';
 
 const DATES = ['2024-12-31', '2025-01-01', '2025-12-31', '2026-01-01'];
 
@@ -29,4 +33,29 @@ it.each([
   expect(DATES.map(date => getTariffOnDate(changed, date).fixedTariff)).toEqual(
     expected,
   );
+});
+
+describe('listTariffPeriods', () => {
+  const history = changePrice(buildSite(), 0.4, '2025-01-01');
+
+  it('splits a range at a tariff change', () => {
+    expect(
+      listTariffPeriods(history, { from: '2024-12-31', to: '2025-01-31' }),
+    ).toMatchObject([
+      {
+        dateRange: { from: '2024-12-31', to: '2024-12-31' },
+        tariff: { fixedTariff: 0.3 },
+      },
+      {
+        dateRange: { from: '2025-01-01', to: '2025-01-31' },
+        tariff: { fixedTariff: 0.4 },
+      },
+    ]);
+  });
+
+  it('returns one period for a range that ends on the last day of a tariff', () => {
+    expect(
+      listTariffPeriods(history, { from: '2024-12-01', to: '2024-12-31' }),
+    ).toMatchObject([{ tariff: { fixedTariff: 0.3 } }]);
+  });
 });

@@ -2,7 +2,6 @@ import type { ScaleLinear } from 'd3-scale';
 import { scaleLinear } from 'd3-scale';
 import { sumBy } from 'es-toolkit';
 
-import type { ColorName } from '@/theme/colors';
 import { lightColors as colors } from '@/theme/colors';
 
 import type { Markup } from './markup';
@@ -23,7 +22,7 @@ export const FORECAST_STROKE = markup`fill="none" stroke="${colors.primary}" str
 
 export interface Segment {
   value: number;
-  color: ColorName;
+  color: string;
 }
 
 interface Bar {
@@ -73,7 +72,7 @@ function renderBar(bar: Bar, width: number, scaleY: Scale): Markup {
     ({ start, end, color }) => {
       const top = scaleY(Math.max(start, end));
       const height = scaleY(Math.min(start, end)) - top;
-      return markup`<rect y="${top}" width="${width}" height="${height}" fill="${colors[color]}"/>`;
+      return markup`<rect y="${top}" width="${width}" height="${height}" rx="1.2" fill="${color}"/>`;
     },
   );
   return markup`${bar.isMissing && renderHatching(width, scaleY(0))}${rectangles}`;

@@ -1,7 +1,6 @@
 import type { EnergyBreakdown } from '@/domain/history/energyBreakdown';
 import { getMonthNumber, getYear } from '@/domain/time/isoDate';
-import type { ColorName } from '@/theme/colors';
-import { lightColors } from '@/theme/colors';
+import { calendarScales, lightColors as colors } from '@/theme/colors';
 import type { Localization } from '@/translations/localization';
 import type { Report } from '@/workflows/reports/loadReport';
 
@@ -9,6 +8,9 @@ import type { Segment } from './barChart';
 import { FORECAST_STROKE, renderBarChart, renderHatching } from './barChart';
 import type { Content, Markup } from './markup';
 import { markup } from './markup';
+
+/** Lighter than the production token, so the forecast line stands out on it. */
+const PRODUCTION_FILL = calendarScales.light[3].fill;
 
 const MAX_LABEL_COUNT = 8;
 /** Above this number of months, the x axis names only the years. */
@@ -48,10 +50,10 @@ function renderLegendItem(label: string, symbol: Markup): Markup {
   return markup`<span><svg width="11" height="10">${symbol}</svg>${label}</span>`;
 }
 
-function renderSwatchItem(label: string, color: ColorName): Markup {
+function renderSwatchItem(label: string, color: string): Markup {
   return renderLegendItem(
     label,
-    markup`<rect width="10" height="10" rx="3" fill="${lightColors[color]}"/>`,
+    markup`<rect width="10" height="10" rx="3" fill="${color}"/>`,
   );
 }
 
@@ -92,15 +94,15 @@ function renderChartSection(
 }
 
 function listProductionSegments({ productionKwh }: EnergyBreakdown): Segment[] {
-  return [{ value: productionKwh, color: 'production' }];
+  return [{ value: productionKwh, color: PRODUCTION_FILL }];
 }
 
 function listBalanceSegments(energy: EnergyBreakdown): Segment[] {
   return [
-    { value: energy.selfSuppliedKwh ?? 0, color: 'selfSupplied' },
-    { value: energy.exportKwh ?? 0, color: 'export' },
-    { value: energy.unmeteredKwh, color: 'production' },
-    { value: -(energy.importKwh ?? 0), color: 'import' },
+    { value: energy.selfSuppliedKwh ?? 0, color: colors.selfSupplied },
+    { value: energy.exportKwh ?? 0, color: colors.export },
+    { value: energy.unmeteredKwh, color: PRODUCTION_FILL },
+    { value: -(energy.importKwh ?? 0), color: colors.import },
   ];
 }
 
@@ -117,7 +119,7 @@ export function renderCharts(
       title: t('reports.document.production'),
       height: isMetered ? 170 : 320,
       legend: [
-        renderSwatchItem(t('reports.figures.produced'), 'production'),
+        renderSwatchItem(t('reports.figures.produced'), PRODUCTION_FILL),
         renderLegendItem(
           t('reports.figures.forecast'),
           markup`<path d="M0 5H11" ${FORECAST_STROKE}/>`,
@@ -131,9 +133,12 @@ export function renderCharts(
         title: t('reports.document.balance'),
         height: 190,
         legend: [
-          renderSwatchItem(t('reports.figures.selfSupplied'), 'selfSupplied'),
-          renderSwatchItem(t('reports.figures.exported'), 'export'),
-          renderSwatchItem(t('reports.figures.imported'), 'import'),
+          renderSwatchItem(
+            t('reports.figures.selfSupplied'),
+            colors.selfSupplied,
+          ),
+          renderSwatchItem(t('reports.figures.exported'), colors.export),
+          renderSwatchItem(t('reports.figures.imported'), colors.import),
         ],
         listSegmentsKwh: listBalanceSegments,
       }),

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, round } from 'es-toolkit';
 
 import { getCompassPoint } from '@/translations/compassPoint';
 import type { Localization } from '@/translations/localization';
@@ -9,6 +9,8 @@ import { renderFigure, renderQuantity, renderSection } from './elements';
 import type { Content, Markup } from './markup';
 import { markup } from './markup';
 import { renderPriceBasis } from './priceBasis';
+
+const MAX_AMOUNT_WITH_DECIMALS = 100_000;
 
 const EXPLAINED_FIGURES = [
   'forecast',
@@ -21,17 +23,18 @@ function renderMoney(
   { site, totals }: Report,
   { t, formatters }: Localization,
 ): Markup {
+  const digitCount = totals.savings < MAX_AMOUNT_WITH_DECIMALS ? 2 : 0;
   const formatAmount = (amount: number | null) =>
-    formatters.formatMoney(amount, site.currency);
+    formatters.formatMoney(amount, site.currency, digitCount);
+  // Rounding first makes the printed parts add up to the printed savings.
+  const avoidedCost =
+    round(totals.savings, digitCount) - round(totals.feedInIncome, digitCount);
   const figures = [
     renderFigure(
       t(getSavingsLabelKey(totals)),
       markup`<span class="saved">${formatAmount(totals.savings)}</span>`,
     ),
-    renderFigure(
-      t('reports.figures.avoidedCost'),
-      formatAmount(totals.savings - totals.feedInIncome),
-    ),
+    renderFigure(t('reports.figures.avoidedCost'), formatAmount(avoidedCost)),
     renderFigure(
       t('reports.figures.feedInIncome'),
       formatAmount(totals.feedInIncome),

@@ -35,7 +35,10 @@ function renderImportPrice(
     ),
     price: formatters.formatPrice(tariff.fixedTariff, currency),
   });
-  return markup`${summary}<br><small>${terms}</small>`;
+  const exchangeRate =
+    tariff.exchangeRate !== 1 &&
+    ` · ${t('tariff.exchangeRate')} ${formatters.formatDecimal(tariff.exchangeRate)}`;
+  return markup`${summary}${exchangeRate}<br><small>${terms}</small>`;
 }
 
 function renderPriceNotes(

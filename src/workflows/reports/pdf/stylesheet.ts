@@ -45,11 +45,14 @@ section > * + * { margin-top: 10px }
 .subtitle { margin-top: 4px; font-size: 15px; color: ${colors.onSurfaceVariant} }
 
 .figures { display: grid; grid-template-columns: repeat(4, minmax(0, 1fr)); grid-gap: 12px 16px }
+.figures div { align-self: end }
 .figures dd { font-size: 18px; font-weight: 700 }
 .figures dd + dd { font-size: 11.5px; font-weight: 400 }
+.details div:last-child { grid-column: span 2 }
 .details dd { font-size: 13px; font-weight: 600 }
 .card { padding: 14px 20px; border-radius: 14px; background: ${colors.background} }
 .hero { grid-template-columns: repeat(3, auto); padding: 18px 20px; color: ${SKY_COLORS.onSky}; background: ${SKY_COLORS.navy} }
+.hero div { align-self: start }
 .hero dd { font-size: 30px; line-height: 1.25 }
 .hero div:first-child dt + dd { color: ${SKY_COLORS.sun} }
 .hero dt, .hero small, .hero dd + dd { color: ${SKY_COLORS.onSkyVariant} }
@@ -69,9 +72,10 @@ section > * + * { margin-top: 10px }
 .legend svg { display: inline-block; margin-right: 5px; vertical-align: -1px }
 
 table { width: 100%; border-collapse: collapse; font-size: 10.5px }
-th, td { height: 22px; padding: 3px 5px; border-bottom: 1px solid ${colors.surfaceVariant}; text-align: right }
-th { font-size: 10px; font-weight: 600; vertical-align: bottom; border-color: ${colors.outline} }
-th { -webkit-hyphens: auto; hyphens: auto; word-break: break-word }
+th, td { height: 23px; padding: 3px 5px; border-bottom: 1px solid ${colors.surfaceVariant}; text-align: right }
+th { width: 23%; font-size: 9.5px; font-weight: 600; vertical-align: bottom; border-color: ${colors.outline} }
+th + th { width: 11% }
+.tariffs th { width: auto }
 td { white-space: nowrap }
 th:first-child, td:first-child, .tariffs th, .tariffs td { text-align: left }
 .tariffs td { padding: 5px; white-space: normal; vertical-align: top }

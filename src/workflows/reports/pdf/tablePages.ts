@@ -14,11 +14,11 @@ import {
 import type { Content } from './markup';
 import { markup } from './markup';
 
-const MAX_ROWS_PER_PAGE = 34;
+/** A month of days and the total. */
+const MAX_ROWS_PER_PAGE = 32;
 
 const METER_COLUMNS = [
   ['consumed', 'consumptionKwh'],
-  ['selfSupplied', 'selfSuppliedKwh'],
   ['exported', 'exportKwh'],
   ['imported', 'importKwh'],
 ] as const;
@@ -107,11 +107,27 @@ function formatRowRemark(
   return isInProgress ? t('reports.document.inProgress') : null;
 }
 
+/** Explains a total that cannot be derived from the other rows. */
+function renderTotalNote(
+  { table, totalRow }: Report,
+  { t }: Localization,
+): Content {
+  if (table.resolution === 'hour')
+    return renderNote(t('reports.document.notes.dailyCounters'));
+  const hasExcludedDays = totalRow.isInProgress || totalRow.missingDayCount > 0;
+  return (
+    hasExcludedDays && renderNote(t('reports.document.notes.excludedDays'))
+  );
+}
+
 /** Each page has its own table, because WebKit does not repeat a `<thead>`. */
 export function renderTablePages(
   report: Report,
   localization: Localization,
 ): Content[] {
+  // A single row would only repeat the figures of the first page.
+  if (report.table.rows.length === 1) return [];
+
   const { t, formatters } = localization;
   const columns = listColumns(report, localization);
   const formatValues = (row: ReportRow) =>
@@ -143,9 +159,7 @@ export function renderTablePages(
     ),
   );
 
-  const note =
-    report.table.resolution === 'hour' &&
-    renderNote(t('reports.document.notes.dailyCounters'));
+  const note = renderTotalNote(report, localization);
 
   // Pages of equal length never leave the total alone on the last one.
   const pageCount = Math.ceil(rows.length / MAX_ROWS_PER_PAGE);

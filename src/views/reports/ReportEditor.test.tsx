@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { selectActiveSite } from '@/slices/sites';
+import { buildDailyTotal, buildSite, TEST_SITE_ID } from '@test/builders';
+import { findFigure } from '@test/findFigure';
+import { pressButton, selectOption } from '@test/formActions';
+import { renderReports } from '@test/renderReports';
+
+it('summarizes the current month at first', async () => {
+  await renderReports();
+
+  expect(await findFigure('Produced, 20.0 kWh')).toBeOnTheScreen();
+});
+
+it('summarizes the selected preset', async () => {
+  await renderReports();
+
+  await selectOption('All time');
+
+  expect(await findFigure('Produced, 55.0 kWh')).toBeOnTheScreen();
+});
+
+it('starts with the range that it was opened with', async () => {
+  await renderReports({ range: { from: '2026-05-20', to: '2026-05-24' } });
+
+  expect(
+    screen.getByRole('button', { name: 'To, 24 May 2026' }),
+  ).toBeOnTheScreen();
+});
+
+it('moves the end along when the picked start is after it', async () => {
+  await renderReports();
+  await selectOption('Last year');
+
+  await pressButton(/^From,/);
+  await pressButton('Done');
+
+  expect(
+    screen.getByRole('button', { name: 'To, 20 May 2026' }),
+  ).toBeOnTheScreen();
+});
+
+it('counts the missing days', async () => {
+  await renderReports({ dailyTotals: [buildDailyTotal({ missing: true })] });
+
+  expect(screen.getByText('1 day has no data')).toBeOnTheScreen();
+});
+
+it('offers no export for an empty range', async () => {
+  await renderReports({ range: { from: '2026-06-01', to: '2026-06-07' } });
+
+  expect(screen.getByText('No data for these dates')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Share/ })).toBeNull();
+});
+
+it('explains why a range without readings has no CSV', async () => {
+  await renderReports();
+
+  await selectOption('Last month');
+
+  expect(screen.getByText(/daily totals but no readings/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Share CSV' })).toBeDisabled();
+});
+
+it('names the first day with readings when earlier days have only totals', async () => {
+  await renderReports();
+
+  await selectOption('All time');
+
+  expect(screen.getByText(/^Readings start on 14 Jun 2026/)).toBeOnTheScreen();
+});
+
+it('shows another site without making it the active one', async () => {
+  const { store } = await renderReports({
+    sites: [buildSite(), buildSite({ id: 'site-2', name: 'Barn' })],
+  });
+
+  await pressButton('Site, Home roof');
+  await selectOption('Barn');
+
+  expect(screen.getByText('No history yet')).toBeOnTheScreen();
+  expect(selectActiveSite(store.getState()).id).toBe(TEST_SITE_ID);
+});

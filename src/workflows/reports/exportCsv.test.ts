@@ -1,0 +1,78 @@
+import { buildReading, buildSite } from '@test/builders';
+import { createTestStore } from '@test/createTestStore';
+
+import { exportCsv } from './exportCsv';
+
+const site = buildSite();
+const range = { from: '2026-06-01', to: '2026-06-10' };
+
+async function setUpExport(timestamps = ['2026-06-01T10:00:00.000Z']) {
+  const { store, services } = await createTestStore({
+    sites: [site],
+    readings: timestamps.map(ts => buildReading({ ts })),
+  });
+
+  async function exportLines(options = {}) {
+    const uri = await store.dispatch(exportCsv({ site, range, ...options }));
+    await services.files.shareFile(uri, 'csv');
+    return services.files.sharedFiles[0].text.trimEnd().split('\r\n');
+  }
+
+  return { services, exportLines };
+}
+
+it('starts with a byte order mark and a header that names the units', async () => {
+  const { exportLines } = await setUpExport();
+
+  const [header] = await exportLines();
+
+  expect(header).toBe(
+    '\uFEFFsite,timestamp,power_w,production_wh,consumption_wh,import_wh,export_wh,source',
+  );
+});
+
+it("bounds the range by the site's midnight", async () => {
+  const { exportLines } = await setUpExport([
+    '2026-05-31T21:55:00.000Z',
+    '2026-05-31T22:00:00.000Z',
+    '2026-06-10T21:55:00.000Z',
+    '2026-06-10T22:00:00.000Z',
+  ]);
+
+  const [, ...rows] = await exportLines();
+
+  expect(rows.map(row => row.split(',')[1])).toEqual([
+    '2026-06-01T00:00:00+02:00',
+    '2026-06-10T23:55:00+02:00',
+  ]);
+});
+
+it('reports its progress after each batch', async () => {
+  const { exportLines } = await setUpExport();
+  const onProgress = jest.fn();
+
+  await exportLines({ onProgress });
+
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+});
+
+it('leaves no file when it is aborted', async () => {
+  const { services, exportLines } = await setUpExport();
+  const controller = new AbortController();
+
+  const result = exportLines({
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
+
+  await expect(result).rejects.toThrow('aborted');
+  expect(services.files.listExportFileNames()).toEqual([]);
+});
+
+it('leaves no file when the disk is full', async () => {
+  const { services, exportLines } = await setUpExport();
+  services.storage.fillDisk();
+
+  await expect(exportLines()).rejects.toThrow('No space left');
+  expect(services.files.listExportFileNames()).toEqual([]);
+});
