@@ -23,6 +23,13 @@ function isFiniteNumber(value: number | null): value is number {
   return Number.isFinite(value);
 }
 
+/** A 0.1 kWp system produces less than 0.1 kWh in an hour. */
+function countKwhDigits(energyKwh: number): number {
+  const magnitudeKwh = Math.abs(energyKwh);
+  if (magnitudeKwh > 0 && magnitudeKwh < 1) return 2;
+  return magnitudeKwh < 100 ? 1 : 0;
+}
+
 /** Keeps three significant digits in MWh, down to a resolution of 0.1 kWh. */
 function countMwhDigits(energyKwh: number): number {
   const magnitudeKwh = Math.abs(energyKwh);
@@ -121,9 +128,8 @@ export function createNumberFormatters(
 
   function formatEnergyParts(energyKwh: number | null): QuantityParts {
     if (!isFiniteNumber(energyKwh)) return MISSING_PARTS;
-    const kwhDigitCount = Math.abs(energyKwh) < 100 ? 1 : 0;
     const digitCount =
-      units === 'MWh' ? countMwhDigits(energyKwh) : kwhDigitCount;
+      units === 'MWh' ? countMwhDigits(energyKwh) : countKwhDigits(energyKwh);
     const value = formatNumber(convertEnergy(energyKwh), digitCount);
     return { value, unit: units };
   }

@@ -9,6 +9,7 @@ import type { IsoDate } from '@/domain/entities/primitives';
 import type { EnergyBreakdown } from '@/domain/history/energyBreakdown';
 import { useFormatters } from '@/hooks/useFormatters';
 
+import { BatteryNote } from './BatteryNote';
 import { DailyTotalBar } from './chart/DailyTotalBar';
 import { DateChart } from './chart/DateChart';
 import { HourChart } from './chart/HourChart';
@@ -95,6 +96,9 @@ export function EnergyCard({ history, onOpenBar }: EnergyCardProps) {
       <PeriodChart history={history} onOpenBar={onOpenBar} />
       <Divider bold />
       <EnergyLegend energy={energy} valueLength={valueLength} />
+      {history.period.unit === 'day' && energy.selfSuppliedKwh !== null && (
+        <BatteryNote />
+      )}
     </Card>
   );
 }

@@ -97,9 +97,19 @@ describe('day', () => {
 
     expect(
       screen.getByRole('img', {
-        name: /Highest production: 13:00 – 13:59, 0.5 kWh/,
+        name: /Highest production: 13:00 – 13:59, 0.50 kWh/,
       }),
     ).toBeOnTheScreen();
+  });
+
+  it('explains when battery energy counts as self-used', async () => {
+    await renderHistory({
+      liveReading: buildLiveReading({ batteryPowerW: 0 }),
+    });
+
+    await selectOption('Day');
+
+    expect(screen.getByText(/^Battery energy counts/)).toBeOnTheScreen();
   });
 
   it('shows the totals but no hourly chart without readings', async () => {
