@@ -36,8 +36,9 @@ test('moves the summary to the selected time', async ({ page }) => {
   await enableAlerts(page, ['Daily summary']);
 
   await pressButton(page, /^Summary time/);
-  await page.getByRole('textbox').first().fill('18');
-  await page.getByRole('textbox').last().fill('30');
+  // The dial handles the pointer events of its labels, hence `force`.
+  for (const label of ['18', '30'])
+    await page.getByText(label, { exact: true }).last().click({ force: true });
   await pressButton(page, 'Done');
 
   await expect

@@ -1,6 +1,8 @@
 import { setAlertRule } from '@/slices/alertRules';
 import { createStore } from '@/store';
+import { restoreBackup } from '@/workflows/backup/restoreBackup';
 import { runBackgroundSync } from '@/workflows/sync/runBackgroundSync';
+import { exportBackupText, readBackupText } from '@test/backups';
 import {
   buildAlertRule,
   buildLiveReading,
@@ -24,6 +26,19 @@ describe('a delivered summary', () => {
     setSiteTime('21:00');
 
     expect(notifier.listDelivered()).toHaveLength(1);
+  });
+
+  it('is not repeated after the restore of a backup with a later time', async () => {
+    const app = await createAlertStore({ time: '21:00' });
+    const backup = await readBackupText(await exportBackupText(app));
+    app.store.dispatch(setAlertRule(buildAlertRule({ time: '20:00' })));
+    await app.runUpdate();
+
+    app.setSiteTime('20:30');
+    await app.store.dispatch(restoreBackup(backup));
+    app.setSiteTime('21:00');
+
+    expect(app.notifier.listDelivered()).toHaveLength(1);
   });
 
   it('is not repeated after the clock is set back', async () => {
