@@ -1,41 +1,56 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
+import { ExportProgress } from '@/components/ExportProgress';
+import { Notice } from '@/components/Notice';
 import { PillButton } from '@/components/PillButton';
+import { useFileExport } from '@/hooks/useFileExport';
+import { useAppDispatch } from '@/hooks/useStore';
+import { createBackup } from '@/workflows/backup/createBackup';
 
-import { CreationNotice } from './CreationNotice';
+import { BackupFailureNotice } from './BackupFailureNotice';
 import { RestoreBackupButton } from './RestoreBackupButton';
-import { TaskProgress } from './TaskProgress';
-import { useBackupCreation } from './useBackupCreation';
 
-/** Shows progress in place, because iOS closes a share sheet together with a dialog below it. */
 export function BackupActions() {
   const { t } = useTranslation();
-  const { progress, problem, startBackup, cancelBackup } = useBackupCreation();
+  const dispatch = useAppDispatch();
+  const { state, progressPct, startExport, cancelExport } = useFileExport();
+  const [hasSkippedRecords, setHasSkippedRecords] = useState(false);
+  const isRunning = state.status === 'running';
 
-  if (progress !== null) {
-    return (
-      <>
-        <Card title={t('backup.create.progress')}>
-          <TaskProgress
-            label={t('backup.create.progress')}
-            progress={progress}
-          />
-        </Card>
-        <PillButton
-          variant="tonal"
-          label={t('common.cancel')}
-          onPress={cancelBackup}
-        />
-      </>
-    );
+  function startBackup() {
+    startExport('json', async options => {
+      const { uri, skippedRecordCount } = await dispatch(createBackup(options));
+      setHasSkippedRecords(skippedRecordCount > 0);
+      return uri;
+    });
   }
 
   return (
     <>
-      {problem && <CreationNotice problem={problem} />}
-      <PillButton label={t('backup.create.button')} onPress={startBackup} />
-      <RestoreBackupButton />
+      {progressPct !== null && (
+        <ExportProgress
+          label={t('backup.create.progress')}
+          progressPct={progressPct}
+          onCancel={cancelExport}
+        />
+      )}
+      {state.status === 'failed' && (
+        <BackupFailureNotice step={state.step} error={state.error} />
+      )}
+      {state.status === 'idle' && hasSkippedRecords && (
+        <Notice
+          tone="warning"
+          title={t('backup.create.skippedTitle')}
+          body={t('backup.create.skippedBody')}
+        />
+      )}
+      <PillButton
+        label={t('backup.create.button')}
+        loading={isRunning}
+        onPress={startBackup}
+      />
+      <RestoreBackupButton disabled={isRunning} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { PillButton } from '@/components/PillButton';
 
 import { useStartRestore } from './RestoreProvider';
 
-export function RestoreBackupButton() {
+export function RestoreBackupButton({ disabled }: { disabled?: boolean }) {
   const { t } = useTranslation();
   const startRestore = useStartRestore();
 
@@ -12,6 +12,7 @@ export function RestoreBackupButton() {
     <PillButton
       variant="tonal"
       label={t('welcome.restoreBackup')}
+      disabled={disabled}
       onPress={startRestore}
     />
   );

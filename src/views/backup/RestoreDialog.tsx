@@ -5,6 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectStorageStatus } from '@/slices/runtime';
+import { selectSites } from '@/slices/sites';
 
 import { ProblemDetails } from './ProblemDetails';
 import { RestorePreview } from './RestorePreview';
@@ -24,6 +27,10 @@ export function RestoreDialog({
   cancelRestore,
 }: RestoreFlow & { step: RestoreStep }) {
   const { t } = useTranslation();
+  const replacesData = useAppSelector(
+    state =>
+      selectStorageStatus(state) !== 'ready' || selectSites(state).length > 0,
+  );
 
   function getProgressProps(title: string, progress: number): StepProps {
     return {
@@ -52,9 +59,12 @@ export function RestoreDialog({
           title: t('backup.restore.confirmTitle'),
           action: {
             label: t('backup.restore.confirm'),
+            destructive: replacesData,
             onPress: () => confirmRestore(step.backup),
           },
-          children: <RestorePreview backup={step.backup} />,
+          children: (
+            <RestorePreview backup={step.backup} replacesData={replacesData} />
+          ),
         };
       case 'restoring':
         return {

@@ -5,22 +5,21 @@ import { AppText } from '@/components/AppText';
 import { Notice } from '@/components/Notice';
 import { getLocalDate } from '@/domain/time/localTime';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectStorageStatus } from '@/slices/runtime';
-import { selectSites } from '@/slices/sites';
 import { SPACING } from '@/theme/tokens';
 import type { Backup } from '@/workflows/backup/backupFormat';
 
 import { BackupContents } from './BackupContents';
 import { summarizeBackupSites } from './backupSummary';
 
-export function RestorePreview({ backup }: { backup: Backup }) {
+interface RestorePreviewProps {
+  backup: Backup;
+  /** False on a fresh install. */
+  replacesData: boolean;
+}
+
+export function RestorePreview({ backup, replacesData }: RestorePreviewProps) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const replacesData = useAppSelector(
-    state =>
-      selectStorageStatus(state) !== 'ready' || selectSites(state).length > 0,
-  );
   const { exportedAt, entities } = backup;
   const timeZone = entities.sites[0]?.timeZone ?? 'UTC';
 

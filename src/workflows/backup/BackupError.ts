@@ -40,19 +40,26 @@ export function createFieldError(
   });
 }
 
+function getProperty(value: unknown, key: PropertyKey): unknown {
+  return typeof value === 'object' && value !== null
+    ? Reflect.get(value, key)
+    : undefined;
+}
+
 /** Throws a `BackupError` for the first issue. `path` locates `input` in the file. */
 export function parseField<Value>(
   schema: z.ZodType<Value>,
   input: unknown,
   path: FieldPath,
 ): Value {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
 
-  const [issue] = result.error.issues;
+  const issuePath = result.error.issues[0]?.path ?? [];
+  const value = issuePath.reduce(getProperty, input);
   throw createFieldError(
-    issue?.input === undefined ? 'missing_value' : 'invalid_value',
-    [...path, ...(issue?.path ?? [])],
-    issue?.input,
+    value === undefined ? 'missing_value' : 'invalid_value',
+    [...path, ...issuePath],
+    value,
   );
 }

@@ -4,6 +4,7 @@ import { logError } from '@/log';
 import { selectActiveSite, selectSites } from '@/slices/sites';
 import type { ExportFile } from '@/services';
 import type { AppThunk } from '@/store';
+import { yieldToUi } from '@/workflows/processInBatches';
 import { recalculateTotals } from '@/workflows/totals/recalculateTotals';
 import { writeExportFile } from '@/workflows/writeExportFile';
 
@@ -20,7 +21,6 @@ import { processRecords } from './processRecords';
 
 export interface CreatedBackup {
   uri: string;
-  fileName: string;
   /** The number of corrupt database values, which the file omits. */
   skippedRecordCount: number;
 }
@@ -89,6 +89,7 @@ export function createBackup(
 ): AppThunk<Promise<CreatedBackup>> {
   return async (dispatch, getState, { clock, files }) => {
     await dispatch(finishRecalculations());
+    await yieldToUi(options.signal);
 
     const timeZone = selectActiveSite(getState())?.timeZone ?? 'UTC';
     const fileName = `${APP_ID}-backup-${getLocalDate(clock.getNowMs(), timeZone)}.json`;
@@ -96,6 +97,6 @@ export function createBackup(
     const uri = await writeExportFile(files, fileName, async file => {
       skippedRecordCount = await dispatch(writeBackup(file, options));
     });
-    return { uri, fileName, skippedRecordCount };
+    return { uri, skippedRecordCount };
   };
 }
