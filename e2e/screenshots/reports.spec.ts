@@ -25,14 +25,14 @@ test('reports: choosing a site and a period', async ({ page }) => {
 });
 
 test('reports: exporting', async ({ page }) => {
-  await page.clock.install();
+  await page.clock.install({ time: '2026-05-18T12:00:00Z' });
   await openReports(page, { fixture: 'no-meter' });
   await page.getByRole('radio', { name: 'All time' }).click();
 
   // Each batch waits for a timer, so paused timers hold the export in progress.
-  await page.clock.pauseAt(Date.now() + 10_000);
+  await page.clock.pauseAt('2026-05-18T12:03:00Z');
   await page.getByRole('button', { name: 'Share CSV' }).click();
-  await page.clock.runFor(30);
+  await page.clock.runFor(6);
 
   await expect(
     page.getByRole('progressbar', { name: 'Creating your file' }),
@@ -45,6 +45,7 @@ test('reports: full disk on a narrow phone', async ({ page }) => {
   await openReports(page, { fixture: 'huge', storage: 'full' });
   await page.getByRole('button', { name: 'Share PDF' }).click();
   await expect(page.getByText("Couldn't create the file")).toBeVisible();
+  await expect(page.getByText(/^Couldn't save/)).toBeHidden();
   await saveScreenshot(page, 'reports-full-disk', { fullHeight: true });
 });
 

@@ -1,37 +1,50 @@
 import { useTranslation } from 'react-i18next';
 
 import { Columns } from '@/components/Columns';
+import { ExportProgress } from '@/components/ExportProgress';
 import { Notice } from '@/components/Notice';
 import { PillButton } from '@/components/PillButton';
 import type { DateRange } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
+import { useFileExport } from '@/hooks/useFileExport';
+import { useAppDispatch } from '@/hooks/useStore';
+import { exportCsv } from '@/workflows/reports/exportCsv';
+import { exportPdf } from '@/workflows/reports/exportPdf';
+import type { ReportFormat } from '@/workflows/reports/ReportRequest';
 
-import { ExportProgress } from './ExportProgress';
-import { useReportExport } from './useReportExport';
+import type { RangeSummary } from './rangeSummary';
+import { ReadingsNotice } from './ReadingsNotice';
+
+const EXPORTERS = { pdf: exportPdf, csv: exportCsv };
 
 interface ExportActionsProps {
   site: Site;
   range: DateRange;
-  hasReadings: boolean;
+  summary: RangeSummary;
 }
 
 /** Progress is inline, because iOS dismisses a share sheet with the dialog under it. */
-export function ExportActions({
-  site,
-  range,
-  hasReadings,
-}: ExportActionsProps) {
+export function ExportActions({ site, range, summary }: ExportActionsProps) {
   const { t } = useTranslation();
-  const { state, progressPct, startExport, cancelExport } = useReportExport({
-    site,
-    range,
-  });
+  const dispatch = useAppDispatch();
+  const { state, progressPct, startExport, cancelExport } = useFileExport();
   const runningFormat = state.status === 'running' ? state.format : null;
+
+  function shareReport(format: ReportFormat) {
+    startExport(format, options =>
+      dispatch(EXPORTERS[format]({ site, range, ...options })),
+    );
+  }
 
   return (
     <>
+      {state.status === 'idle' && <ReadingsNotice summary={summary} />}
       {progressPct !== null && (
-        <ExportProgress progressPct={progressPct} onCancel={cancelExport} />
+        <ExportProgress
+          label={t('reports.creating')}
+          progressPct={progressPct}
+          onCancel={cancelExport}
+        />
       )}
       {state.status === 'failed' && (
         <Notice
@@ -45,9 +58,11 @@ export function ExportActions({
           variant="tonal"
           label={t('reports.csv.share')}
           loading={runningFormat === 'csv'}
-          disabled={runningFormat === 'pdf' || !hasReadings}
+          disabled={
+            runningFormat === 'pdf' || summary.firstReadingDate === null
+          }
           onPress={() => {
-            startExport('csv');
+            shareReport('csv');
           }}
         />
         <PillButton
@@ -55,7 +70,7 @@ export function ExportActions({
           loading={runningFormat === 'pdf'}
           disabled={runningFormat === 'csv'}
           onPress={() => {
-            startExport('pdf');
+            shareReport('pdf');
           }}
         />
       </Columns>

@@ -7,13 +7,7 @@ import type { ReportFormat } from '@/workflows/reports/ReportRequest';
 
 import { FormatThumbnail } from './FormatThumbnail';
 
-interface FormatRowProps {
-  format: ReportFormat;
-  /** Replaces the format's description. */
-  warning?: string;
-}
-
-export function FormatRow({ format, warning }: FormatRowProps) {
+export function FormatRow({ format }: { format: ReportFormat }) {
   const { t } = useTranslation();
 
   return (
@@ -21,11 +15,8 @@ export function FormatRow({ format, warning }: FormatRowProps) {
       <FormatThumbnail format={format} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{t(`reports.${format}.title`)}</AppText>
-        <AppText
-          variant="caption"
-          color={warning ? 'warning' : 'onSurfaceVariant'}
-        >
-          {warning ?? t(`reports.${format}.description`)}
+        <AppText variant="caption">
+          {t(`reports.${format}.description`)}
         </AppText>
       </View>
     </View>

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
 import { DatePickerDialog } from '@/components/dialogs/DatePickerDialog';
-import { FieldRow } from '@/components/forms/FieldRow';
 import { PickerButton } from '@/components/forms/PickerButton';
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import { getEarlierDate, getLaterDate } from '@/domain/time/isoDate';
@@ -13,6 +13,8 @@ import type { PresetChipsProps } from './PresetChips';
 import { PresetChips } from './PresetChips';
 
 const BOUNDS = ['from', 'to'] as const;
+/** Fits a short date on one line. */
+const DATE_FIELD_WIDTH = 156;
 
 interface PeriodCardProps extends PresetChipsProps {
   range: DateRange;
@@ -42,7 +44,7 @@ export function PeriodCard({
   return (
     <Card title={t('reports.period')}>
       <PresetChips selection={selection} onSelect={onSelect} />
-      <FieldRow>
+      <Columns minColumnWidth={DATE_FIELD_WIDTH}>
         {BOUNDS.map(bound => (
           <PickerButton
             key={bound}
@@ -53,7 +55,7 @@ export function PeriodCard({
             }}
           />
         ))}
-      </FieldRow>
+      </Columns>
       {editedBound && (
         <DatePickerDialog
           visible

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   },
   target: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: 92,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACING.xs,

@@ -67,7 +67,7 @@ it('names the first day with readings when earlier days have only totals', async
 
   await selectOption('All time');
 
-  expect(screen.getByText(/^Readings start on 14 Jun 2026/)).toBeOnTheScreen();
+  expect(screen.getByText('The CSV starts on 14 Jun 2026')).toBeOnTheScreen();
 });
 
 it('shows another site without making it the active one', async () => {

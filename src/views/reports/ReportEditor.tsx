@@ -54,7 +54,7 @@ export function ReportEditor({ initialRange }: { initialRange?: DateRange }) {
             key={`${site.id} ${JSON.stringify(selection)}`}
             site={site}
             range={range}
-            hasReadings={summary.firstReadingDate !== null}
+            summary={summary}
           />
         )
       }

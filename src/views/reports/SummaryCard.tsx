@@ -20,21 +20,12 @@ interface SummaryCardProps {
 /** What the selected range holds, and what each format would contain. */
 export function SummaryCard({ summary, currency }: SummaryCardProps) {
   const { t } = useTranslation();
-  const { formatDate, formatEnergyParts, formatMoney } = useFormatters();
-  const { totals, missingDayCount, firstReadingDate, hasEarlierTotals } =
-    summary;
-
-  function getCsvWarning(): string | undefined {
-    if (firstReadingDate === null) return t('reports.csv.unavailable');
-    if (!hasEarlierTotals) return undefined;
-    return t('reports.csv.partial', {
-      date: formatDate(firstReadingDate, 'short'),
-    });
-  }
+  const { formatEnergyParts, formatMoney } = useFormatters();
+  const { totals, missingDayCount } = summary;
 
   return (
     <Card>
-      <Columns>
+      <Columns minColumnWidth={140}>
         <Figure
           label={t('reports.figures.produced')}
           size={28}
@@ -58,7 +49,7 @@ export function SummaryCard({ summary, currency }: SummaryCardProps) {
       )}
       <Divider bold />
       <FormatRow format="pdf" />
-      <FormatRow format="csv" warning={getCsvWarning()} />
+      <FormatRow format="csv" />
     </Card>
   );
 }

@@ -1,12 +1,17 @@
+import { listDates } from '@/domain/time/isoDate';
 import { buildReading, buildSite } from '@test/builders';
 import { createTestStore } from '@test/createTestStore';
 
 import { exportCsv } from './exportCsv';
 
+jest.mock('@/log');
+
 const site = buildSite();
 const range = { from: '2026-06-01', to: '2026-06-10' };
 
-async function setUpExport(timestamps = ['2026-06-01T10:00:00.000Z']) {
+async function setUpExport(
+  timestamps = listDates(range).map(date => `${date}T10:00:00.000Z`),
+) {
   const { store, services } = await createTestStore({
     sites: [site],
     readings: timestamps.map(ts => buildReading({ ts })),
@@ -45,6 +50,29 @@ it("bounds the range by the site's midnight", async () => {
     '2026-06-01T00:00:00+02:00',
     '2026-06-10T23:55:00+02:00',
   ]);
+});
+
+it('orders the rows by time when newer days were stored first', async () => {
+  const { exportLines } = await setUpExport([
+    '2026-06-02T10:00:00.000Z',
+    '2026-06-01T10:00:00.000Z',
+  ]);
+
+  const [, firstRow] = await exportLines();
+
+  expect(firstRow).toContain('2026-06-01T12:00:00+02:00');
+});
+
+it('skips only the corrupt day', async () => {
+  const { services, exportLines } = await setUpExport();
+  const key = services.storage
+    .listKeys()
+    .find(name => name.endsWith('/2026-06-05'));
+  services.storage.writeValue(key, '{');
+
+  const [, ...rows] = await exportLines();
+
+  expect(rows).toHaveLength(9);
 });
 
 it('reports its progress after each batch', async () => {

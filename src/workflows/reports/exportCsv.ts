@@ -1,4 +1,4 @@
-import { listDates } from '@/domain/time/isoDate';
+import { isDateInRange } from '@/domain/time/isoDate';
 import type { AppThunk } from '@/store';
 import { processInBatches } from '@/workflows/processInBatches';
 import { writeExportFile } from '@/workflows/writeExportFile';
@@ -18,11 +18,14 @@ export function exportCsv({
 }: ReportRequest): AppThunk<Promise<string>> {
   return (_dispatch, _getState, { database, files }) => {
     const fileName = createReportFileName(site.name, range, 'csv');
+    const dates = database
+      .listReadingDates(site.id)
+      .filter(date => isDateInRange(date, range));
 
     return writeExportFile(files, fileName, async file => {
       file.appendText(CSV_HEADER);
       await processInBatches(
-        listDates(range),
+        dates,
         date => {
           const readings = database.readReadings(site.id, date);
           if (readings.length > 0)

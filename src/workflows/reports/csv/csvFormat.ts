@@ -21,21 +21,22 @@ const COLUMN_NAMES = [
   'source',
 ];
 
-const ROW_OPTIONS: UnparseConfig = {
-  newline: LINE_END,
+const SITE_CELL_OPTIONS: UnparseConfig = {
   // A quoted first cell also stays whole in a spreadsheet that splits at semicolons.
-  quotes: [true],
+  quotes: true,
   // The default pattern misses leading spaces and text with a line break.
   escapeFormulae: /^\s*[=+\-@]/,
 };
 
-export const CSV_HEADER = BYTE_ORDER_MARK + unparse([COLUMN_NAMES]) + LINE_END;
+export const CSV_HEADER = BYTE_ORDER_MARK + COLUMN_NAMES.join(',') + LINE_END;
 
 /** One line per reading. `readings` belong to one day and are not empty. */
 export function formatCsvRows(site: Site, readings: Reading[]): string {
+  // Only the site name is free text. Escaping every cell would double the export time.
+  const siteCell = unparse([[site.name]], SITE_CELL_OPTIONS);
   const timestamps = formatTimestamps(readings, site.timeZone);
   const rows = readings.map((reading, index) => [
-    site.name,
+    siteCell,
     timestamps[index],
     reading.powerW,
     reading.productionWh,
@@ -44,5 +45,5 @@ export function formatCsvRows(site: Site, readings: Reading[]): string {
     reading.exportWh,
     reading.source,
   ]);
-  return unparse(rows, ROW_OPTIONS) + LINE_END;
+  return rows.map(cells => cells.join(',') + LINE_END).join('');
 }
