@@ -82,5 +82,9 @@ export interface BrandDefinition {
   /** Where the owner obtains the keys. */
   portalUrl: string;
   credentialFields: readonly CredentialField[];
+  /** The calendar months of daily totals that one request returns. */
+  totalMonthsPerRequest: number;
+  /** True when repeated logins with a wrong password lock the account. */
+  hasLoginLockout: boolean;
   createProvider(options: ProviderOptions): InverterProvider;
 }

@@ -3,6 +3,8 @@ import { createFakeStorage } from '@test/fakeStorage';
 
 import { createDatabase } from './createDatabase';
 
+jest.mock('@/log');
+
 const SITE_ID = 'site-1';
 const ZONE = '10Y1001A1001A82H';
 const DATE = '2026-06-15';
@@ -97,6 +99,20 @@ describe('totals', () => {
     });
 
     expect(months.map(({ savings }) => savings)).toEqual([2, 4, 2]);
+  });
+
+  it('keeps every month when the monthly sums of a year are corrupt', async () => {
+    const { database, storage } = await openDatabase();
+    database.upsertDailyTotals(SITE_ID, totals);
+    storage.writeValue(`monthlyTotals/${SITE_ID}/2026`, '[{"month":');
+    database.upsertDailyTotals(SITE_ID, totals.slice(-1));
+
+    const months = database.readMonthlyTotals(SITE_ID, {
+      from: '2026-01-01',
+      to: '2026-02-28',
+    });
+
+    expect(months.map(({ savings }) => savings)).toEqual([4, 2]);
   });
 
   it('finds the first date that has a total', async () => {

@@ -57,14 +57,21 @@ function readMonth(
   return rows?.map(decodeDailyTotal) ?? [];
 }
 
+/** Derives the sums from the daily totals when the stored sums are absent or corrupt. */
 function readYear(
   storage: ReadableStorage,
   siteId: string,
   year: number,
 ): MonthlyTotal[] {
-  return (
-    readJson(storage, getYearKeyPrefix(siteId) + year, storedYearSchema) ?? []
-  );
+  const key = getYearKeyPrefix(siteId) + year;
+  const storedTotals = readJson(storage, key, storedYearSchema);
+  if (storedTotals) return storedTotals;
+
+  const months = listMonths({ from: `${year}-01-01`, to: `${year}-12-31` });
+  return months.flatMap(month => {
+    const days = readMonth(storage, siteId, month);
+    return days.length > 0 ? [sumMonth(month, days)] : [];
+  });
 }
 
 function sumMonth(month: IsoMonth, days: DailyTotal[]): MonthlyTotal {

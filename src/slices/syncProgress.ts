@@ -13,9 +13,13 @@ import { addDateRange, removeDateRange } from '@/domain/sync/dateRanges';
 
 import { removeSite } from './sites';
 
-const dateSetSchema = z.array(
-  z.object({ from: isoDateSchema, to: isoDateSchema }),
-);
+const dateRangeSchema = z.object({ from: isoDateSchema, to: isoDateSchema });
+const dateSetSchema = z.array(dateRangeSchema);
+
+const backfillStepSchema = z.object({
+  series: z.enum(['totals', 'readings']),
+  dateRange: dateRangeSchema,
+});
 
 const siteProgressSchema = z.object({
   /** Identifies the plant of the stored series. It outlives the link. */
@@ -24,6 +28,8 @@ const siteProgressSchema = z.object({
   totals: dateSetSchema,
   readings: dateSetSchema,
   prices: dateSetSchema,
+  /** Steps that failed repeatedly. They are retried on the next day. */
+  deferredSteps: z.array(backfillStepSchema).optional(),
   /** Final dates with recorded energy, for which the provider has no total. */
   unconfirmedDates: z.array(isoDateSchema),
   /** The last request for the readings of the dates that are not final. */
@@ -93,6 +99,13 @@ export const syncProgressSlice = createSlice({
       const progress = ensureProgress(state, siteId);
       progress[series] = removeDateRange(progress[series], dateRange);
     },
+    deferStep(
+      state,
+      { payload: { siteId, ...step } }: SiteAction<BackfillStep>,
+    ) {
+      const progress = ensureProgress(state, siteId);
+      progress.deferredSteps = [...(progress.deferredSteps ?? []), step];
+    },
     recordPriceAttempt(
       state,
       {
@@ -135,6 +148,7 @@ export const {
   updateSyncProgress,
   markDatesLoaded,
   markDatesAbsent,
+  deferStep,
   recordPriceAttempt,
   resetPriceProgress,
 } = syncProgressSlice.actions;

@@ -10,7 +10,7 @@ import { assertNoDataAcknowledgement } from './acknowledgement';
 import { mergePricePoints } from './mergePricePoints';
 import { isDayAheadSeries, readSeriesPrices } from './timeSeries';
 
-const CLOSING_ROOT_PATTERN = /<\/\w+_MarketDocument>\s*$/;
+const CLOSING_ROOT_PATTERN = /<\/\w+_MarketDocument>/;
 
 const REPEATABLE_ELEMENTS = new Set([
   'TimeSeries',

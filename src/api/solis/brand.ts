@@ -9,5 +9,7 @@ export const solisBrand = {
     { name: 'keyId', type: 'text' },
     { name: 'keySecret', type: 'secret' },
   ],
+  totalMonthsPerRequest: 1,
+  hasLoginLockout: false,
   createProvider: createSolisProvider,
 } as const satisfies BrandDefinition;

@@ -51,7 +51,7 @@ export function unwrapEnvelope(body: unknown): unknown {
     body,
     'Solis envelope',
   );
-  if (code === SUCCESS_CODE) return data;
+  if (code === SUCCESS_CODE) return data ?? null;
 
   const message = `Solis returned error code ${code}`;
   const providerMessage = sanitizeProviderMessage(msg);

@@ -35,6 +35,12 @@ it('converts power to the energy of 5 minutes', () => {
   ]);
 });
 
+it('accepts a fixed offset as the time zone', () => {
+  expect(readPoints([{}], { timeZone: 'UTC+3' })).toMatchObject([
+    { ts: '2026-06-14T09:00:00.000Z' },
+  ]);
+});
+
 it('reads a negative psum as import', () => {
   expect(readPoints([{ psum: -600 }])).toMatchObject([
     { importWh: 50, exportWh: 0 },

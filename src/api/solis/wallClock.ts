@@ -1,4 +1,4 @@
-import { IANAZone } from 'luxon';
+import { Info } from 'luxon';
 
 import type { IsoDate } from '@/domain/entities/primitives';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
@@ -10,7 +10,7 @@ import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
  * A time in the hour that the start of DST skips gives null.
  */
 export function createWallClockResolver(date: IsoDate, timeZone: string) {
-  const zone = IANAZone.create(timeZone);
+  const zone = Info.normalizeZone(timeZone);
   const offsetBeforeMin = zone.offset(Date.parse(date) - DAY_MS);
   const offsetAfterMin = zone.offset(Date.parse(date) + 2 * DAY_MS);
   let latestWallClockMs = -Infinity;

@@ -14,5 +14,7 @@ export const sungrowBrand = {
     { name: 'password', type: 'secret' },
     { name: 'rsaPublicKey', type: 'text', isOptional: true },
   ],
+  totalMonthsPerRequest: 3,
+  hasLoginLockout: true,
   createProvider: createSungrowProvider,
 } as const satisfies BrandDefinition;

@@ -2,9 +2,11 @@ import { closeLoopbackServers } from '@test/servers/loopbackServer';
 import { connectToSungrowServer } from '@test/servers/sungrowConnection';
 import {
   buildSungrowDevice,
+  buildSungrowError,
   buildSungrowHistoryRow,
   buildSungrowPlant,
   buildSungrowPoints,
+  buildSungrowRealTimeBody,
 } from '@test/servers/sungrowResponses';
 
 afterEach(closeLoopbackServers);
@@ -30,6 +32,30 @@ it.each([
   });
 
   expect((await provider.fetchCurrent(request)).ts).toBe(expectedTs);
+});
+
+it("selects the plant's row in a response for several plants", async () => {
+  const body = buildSungrowRealTimeBody([
+    buildSungrowPoints({ ps_key: '1_11_0_0', p83033: '100.0' }),
+    buildSungrowPoints(),
+  ]);
+  const { provider, request } = await connectToSungrowServer({
+    responses: { getDeviceRealTimeData: { body } },
+  });
+
+  expect((await provider.fetchCurrent(request)).powerW).toBe(4200);
+});
+
+it('reads an unmetered plant whose key has no day history', async () => {
+  const { provider, request } = await connectToSungrowServer({
+    devices: [buildSungrowDevice(1)],
+    realTimeRows: [buildSungrowPoints({ p83102: null, p83072: null })],
+    responses: {
+      getDevicePointsDayMonthYearDataList: { body: buildSungrowError('010') },
+    },
+  });
+
+  expect((await provider.fetchCurrent(request)).hasMeter).toBe(false);
 });
 
 it('takes battery and grid power from the hybrid inverter', async () => {

@@ -2,7 +2,7 @@ import type { LiveReading } from '@/domain/entities/energy';
 import { addDays } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
 
-import { parseDayHistory } from './historyResponses';
+import { parsePlantDayHistory } from './historyResponses';
 import type { PlantContext } from './plantContext';
 import type { PointValues } from './points';
 import { DEVICE_TYPES, readQuantity } from './points';
@@ -46,7 +46,7 @@ async function fetchHasMeter(context: PlantContext): Promise<boolean> {
     to: addDays(today, -1),
   };
   const request = createDayHistoryRequest(plantGroup, recentDays, 'current');
-  const rows = parseDayHistory(await context.callEndpoint(request));
+  const rows = parsePlantDayHistory(await context.callEndpoint(request));
   return rows.some(({ values }) => hasGridEnergy(values));
 }
 
@@ -83,12 +83,14 @@ export async function fetchCurrent(
   const envelope = await context.callEndpoint(
     createRealTimeRequest(context.plantGroup),
   );
-  const values = parsePlantValues(envelope);
+  const [plantKey] = context.plantGroup.keys;
+  const values = parsePlantValues(envelope, plantKey);
   const hasBattery = readBatterySocPct(values) !== null;
 
   return parseRealTimeData(envelope, {
     timeZone: context.profile.timeZone,
     hasMeter: await detectMeter(context, values),
+    plantKey,
     inverterRows: hasBattery ? await fetchHybridInverterRows(context) : [],
     nowMs: context.nowMs,
   });

@@ -12,7 +12,7 @@ import {
 import { getLocalDate } from '@/domain/time/localTime';
 
 import type { DayRow } from './historyResponses';
-import { parseDayHistory } from './historyResponses';
+import { parseDayHistory, parsePlantDayHistory } from './historyResponses';
 import type { PlantContext } from './plantContext';
 import { DEVICE_TYPES, readEnergyTotals } from './points';
 import type { DeviceGroup } from './requests';
@@ -32,24 +32,22 @@ function splitIntoSpans({ from, to }: DateRange): DateRange[] {
   }));
 }
 
-/** Day history of the plant key is unconfirmed, so inverters are the fallback. */
+/** The inverters are the fallback for a plant without day history. */
 async function fetchDayRows(
   context: PlantContext,
   span: DateRange,
 ): Promise<DayRow[]> {
-  async function fetchGroupRows(group: DeviceGroup) {
-    const request = createDayHistoryRequest(group, span, 'history');
-    return parseDayHistory(await context.callEndpoint(request));
-  }
+  const requestDays = (group: DeviceGroup) =>
+    context.callEndpoint(createDayHistoryRequest(group, span, 'history'));
 
-  const plantRows = await fetchGroupRows(context.plantGroup);
+  const plantRows = parsePlantDayHistory(await requestDays(context.plantGroup));
   if (plantRows.length > 0) return plantRows;
 
   const devices = await context.loadDevices();
   const groups = INVERTER_TYPES.map(type =>
     getDeviceGroup(devices, type),
   ).filter(({ keys }) => keys.length > 0);
-  return (await Promise.all(groups.map(fetchGroupRows))).flat();
+  return (await Promise.all(groups.map(requestDays))).flatMap(parseDayHistory);
 }
 
 /** Inverters share one meter, and none of several sees the whole consumption. */

@@ -4,7 +4,8 @@ import { READING_INTERVAL_MS } from '@/domain/entities/energy';
 import type { IsoDate } from '@/domain/entities/primitives';
 import { isoDateSchema } from '@/domain/entities/primitives';
 
-import { parseResultData } from './envelope';
+import type { Envelope } from './envelope';
+import { isParameterRejected, parseResultData } from './envelope';
 import { listTimestampInstantsMs } from './plantTime';
 import type { PointValues } from './points';
 import { codeSchema } from './values';
@@ -97,4 +98,9 @@ export function parseDayHistory(body: unknown): DayRow[] {
     }
     return [...valuesByDate].map(([date, values]) => ({ date, values }));
   });
+}
+
+/** Day history of the plant key is unconfirmed, so a rejected key gives no rows. */
+export function parsePlantDayHistory(envelope: Envelope): DayRow[] {
+  return isParameterRejected(envelope) ? [] : parseDayHistory(envelope);
 }

@@ -15,6 +15,8 @@ interface RealTimeContext {
   /** The zone of the plant's timestamps. */
   timeZone: string;
   hasMeter: boolean;
+  /** Selects the row of a response that covers several plants. */
+  plantKey?: string;
   /** Real-time rows of the plant's hybrid inverters. */
   inverterRows?: PointValues[];
   /** Selects the instant in the hour that repeats when daylight saving ends. */
@@ -36,10 +38,13 @@ export function parseRealTimeRows(body: unknown) {
   };
 }
 
-/** Returns the first row, since the request names one plant. */
-export function parsePlantValues(body: unknown): PointValues {
+/** Returns the row of `plantKey`, or else the first row. */
+export function parsePlantValues(
+  body: unknown,
+  plantKey?: string,
+): PointValues {
   const { rows, hasUnknownKey } = parseRealTimeRows(body);
-  const [values] = rows;
+  const values = rows.find(row => row.ps_key === plantKey) ?? rows[0];
   if (values) return values;
 
   throw hasUnknownKey
@@ -73,8 +78,8 @@ export function parseRealTimeData(
   body: unknown,
   context: RealTimeContext,
 ): LiveReading {
-  const { hasMeter, inverterRows = [] } = context;
-  const values = parsePlantValues(body);
+  const { hasMeter, plantKey, inverterRows = [] } = context;
+  const values = parsePlantValues(body, plantKey);
   const todayTotals = readEnergyTotals(values, hasMeter);
   if (todayTotals === null) {
     throw new ProviderError(

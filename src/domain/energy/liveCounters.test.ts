@@ -88,3 +88,17 @@ it('accepts a small downward correction', () => {
     resolveCounters(LATE_EVENING, corrected, { storedTotal: FULL_DAY }),
   ).toEqual(corrected);
 });
+
+it("ignores yesterday's total at noon when the inverter has not started", () => {
+  const energy = resolveLiveCounters(
+    buildLiveReading({ ts: NOON, powerW: 0, todayTotals: FULL_DAY }),
+    {
+      readingSum: NO_ENERGY,
+      storedTotal: NO_ENERGY,
+      previousDayTotal: FULL_DAY,
+    },
+    buildSite(),
+  );
+
+  expect(energy.productionKwh).toBe(0);
+});

@@ -52,7 +52,7 @@ function repeatsTotal(counters: EnergyTotals, total: EnergyTotals): boolean {
  * they still show the previous day or were reset before the day ended.
  */
 export function resolveLiveCounters(
-  { ts, todayTotals: counters }: LiveReading,
+  { ts, powerW, todayTotals: counters }: LiveReading,
   { readingSum, storedTotal, previousDayTotal }: KnownEnergy,
   location: SiteLocation,
 ): EnergyTotals {
@@ -66,7 +66,13 @@ export function resolveLiveCounters(
     repeatsTotal(counters, previousDayTotal) &&
     calculateDaylightMs({ startMs, endMs: timeMs }, location) <
       MAX_CARRY_OVER_DAYLIGHT_MS;
-  if (isCarriedOver) {
+  // An inverter that fails to start keeps its production counter all day.
+  const isFrozen =
+    powerW === 0 &&
+    readingSum.productionKwh === 0 &&
+    counters.productionKwh > 0 &&
+    counters.productionKwh === previousDayTotal.productionKwh;
+  if (isCarriedOver || isFrozen) {
     const meteredSums = mapValues(counters, (counterKwh, field) =>
       counterKwh === null ? null : (readingSum[field] ?? 0),
     );

@@ -21,24 +21,29 @@ import { listGaps } from './dateRanges';
 
 const RECENT_DAY_COUNT = 90;
 
-/** Whole months suit Solis, and three of them fit into one Sungrow request. */
-const MONTHS_PER_STEP = 3;
-
 /** One request loads about a month of totals, or one day of readings. */
 const TOTAL_DAYS_PER_REQUEST = 30;
 
 /** Time after midnight in which a cloud can still change the previous day. */
 const FINALIZATION_DELAY_MS = HOUR_MS;
 
-/** The dates whose final values are stored. */
-export interface LoadedDates {
-  totals: DateRange[];
-  readings: DateRange[];
+export interface BackfillStep {
+  series: 'totals' | 'readings';
+  dateRange: DateRange;
 }
 
-export interface BackfillStep {
-  series: keyof LoadedDates;
-  dateRange: DateRange;
+interface BackfillProgress {
+  /** The dates whose final values are stored, by series. */
+  totals: DateRange[];
+  readings: DateRange[];
+  deferredSteps?: BackfillStep[];
+}
+
+export interface BackfillScope {
+  progress: BackfillProgress;
+  finalDates: DateRange;
+  /** The calendar months of daily totals that one request returns. */
+  monthsPerRequest: number;
 }
 
 /**
@@ -67,42 +72,65 @@ function getRecentDates(finalDates: DateRange): DateRange {
   return limitStart(finalDates, addDays(finalDates.to, 1 - RECENT_DAY_COUNT));
 }
 
-/** One step for all absent totals of the last 90 days. */
-export function planRecentTotals(
-  loaded: LoadedDates,
-  finalDates: DateRange,
-): BackfillStep | null {
-  const gaps = listGaps(loaded.totals, getRecentDates(finalDates));
-  const from = gaps[0]?.from;
-  const to = gaps.at(-1)?.to;
-  return from && to ? { series: 'totals', dateRange: { from, to } } : null;
+/** The dates within `bounds` that are neither loaded nor deferred. */
+function listPendingRanges(
+  progress: BackfillProgress,
+  series: BackfillStep['series'],
+  bounds: DateRange,
+): DateRange[] {
+  const deferredRanges = (progress.deferredSteps ?? [])
+    .filter(step => step.series === series)
+    .map(step => step.dateRange);
+  return listGaps([...progress[series], ...deferredRanges], bounds);
 }
 
-/** Readings of the last 90 days, then totals back to the install date; newest first. */
-export function planBackfillStep(
-  loaded: LoadedDates,
-  finalDates: DateRange,
+/** One request for the newest pending totals within `bounds`. */
+function planTotals(
+  { progress, monthsPerRequest }: BackfillScope,
+  bounds: DateRange,
 ): BackfillStep | null {
-  const date = listGaps(loaded.readings, getRecentDates(finalDates)).at(-1)?.to;
-  if (date) return { series: 'readings', dateRange: { from: date, to: date } };
-
-  const gap = listGaps(loaded.totals, finalDates).at(-1);
-  if (!gap) return null;
-  const firstMonth = addMonths(getMonth(gap.to), 1 - MONTHS_PER_STEP);
+  const pending = listPendingRanges(progress, 'totals', bounds).at(-1);
+  if (!pending) return null;
+  const firstMonth = addMonths(getMonth(pending.to), 1 - monthsPerRequest);
   return {
     series: 'totals',
-    dateRange: limitStart(gap, getMonthRange(firstMonth).from),
+    dateRange: limitStart(pending, getMonthRange(firstMonth).from),
   };
 }
 
+export function planRecentTotals(scope: BackfillScope): BackfillStep | null {
+  return planTotals(scope, getRecentDates(scope.finalDates));
+}
+
+/** True once a day, until the total of the newest final date is loaded or deferred. */
+export function hasNewFinalDate(scope: BackfillScope): boolean {
+  return planRecentTotals(scope)?.dateRange.to === scope.finalDates.to;
+}
+
+/** Readings of the last 90 days, then totals back to the install date; newest first. */
+export function planBackfillStep(scope: BackfillScope): BackfillStep | null {
+  // A day's readings are loaded after its final total.
+  if (planRecentTotals(scope)) return null;
+
+  const { progress, finalDates } = scope;
+  const recentDates = getRecentDates(finalDates);
+  const date = listPendingRanges(progress, 'readings', recentDates).at(-1)?.to;
+  return date
+    ? { series: 'readings', dateRange: { from: date, to: date } }
+    : planTotals(scope, finalDates);
+}
+
 export function estimateRequestCount(
-  loaded: LoadedDates,
+  progress: BackfillProgress,
   finalDates: DateRange,
 ): number {
   const readingDayCount = sumBy(
-    listGaps(loaded.readings, getRecentDates(finalDates)),
+    listPendingRanges(progress, 'readings', getRecentDates(finalDates)),
     countDays,
   );
-  const totalDayCount = sumBy(listGaps(loaded.totals, finalDates), countDays);
+  const totalDayCount = sumBy(
+    listPendingRanges(progress, 'totals', finalDates),
+    countDays,
+  );
   return readingDayCount + Math.ceil(totalDayCount / TOTAL_DAYS_PER_REQUEST);
 }

@@ -1,12 +1,14 @@
 import { ProviderError } from '@/api/ProviderError';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { logError } from '@/log';
-import type { SiteStage, SyncFailure } from '@/slices/syncFailures';
+import type { SiteStage, SyncFailure, SyncStage } from '@/slices/syncFailures';
 import { selectSyncFailure, setSyncFailure } from '@/slices/syncFailures';
 import type { AppThunk } from '@/store';
 
 const INITIAL_BACKOFF_MS = MINUTE_MS / 2;
 const MAX_BACKOFF_MS = HOUR_MS;
+
+export const HISTORY_STAGES: SyncStage[] = ['recent', 'backfill'];
 
 export type FailureDescription = Pick<SyncFailure, 'kind' | 'providerMessage'>;
 
@@ -17,7 +19,18 @@ export function describeFailure(error: unknown): FailureDescription {
     : { kind: 'storage', providerMessage: null };
 }
 
-function calculateRetryDelayMs(error: unknown, failureCount: number): number {
+/** Returns null when a retry cannot succeed without the user. */
+function calculateRetryDelayMs(
+  error: unknown,
+  stage: SyncStage,
+  failureCount: number,
+): number | null {
+  const { kind } = describeFailure(error);
+  if (kind === 'auth' || kind === 'plant_not_found') {
+    // History is requested only with keys that a live request has verified.
+    return HISTORY_STAGES.includes(stage) ? MAX_BACKOFF_MS : null;
+  }
+
   const backoffMs = Math.min(
     INITIAL_BACKOFF_MS * 2 ** (failureCount - 1),
     MAX_BACKOFF_MS,
@@ -40,10 +53,8 @@ export function recordFailure(
     const failureCount =
       previous?.kind === kind ? previous.failureCount + 1 : 1;
     const failedAtMs = clock.getNowMs();
-    const isPermanent = kind === 'auth' || kind === 'plant_not_found';
-    const retryAtMs = isPermanent
-      ? null
-      : failedAtMs + calculateRetryDelayMs(error, failureCount);
+    const retryDelayMs = calculateRetryDelayMs(error, stage, failureCount);
+    const retryAtMs = retryDelayMs === null ? null : failedAtMs + retryDelayMs;
 
     const failure = {
       kind,
@@ -74,4 +85,13 @@ export function isQuotaPaused(
   nowMs: number,
 ): boolean {
   return failure?.kind === 'rate_limited' && isAwaitingRetry(failure, nowMs);
+}
+
+export function isHistoryPaused(
+  failure: SyncFailure | null,
+  nowMs: number,
+): boolean {
+  const isRefused =
+    failure?.kind === 'rate_limited' || failure?.kind === 'auth';
+  return isRefused && isAwaitingRetry(failure, nowMs);
 }

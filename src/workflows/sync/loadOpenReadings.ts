@@ -59,7 +59,7 @@ export function loadOpenReadings(
     for (const date of openDates) {
       const since = database.readReadings(siteId, date).at(-1)?.ts;
       const readings = await provider.fetchHistory(
-        { ...request, since },
+        { ...request, hasMeter: liveReading.hasMeter, since },
         date,
         date,
       );

@@ -13,7 +13,7 @@ import type { SyncSession } from './runInverterStage';
 
 const MONTHS_PER_BATCH = 24;
 
-/** Makes backfill reload each month whose totals are corrupt or were skipped. */
+/** Makes backfill reload each month whose totals are corrupt. */
 export function markLostTotals({
   siteId,
   requireSite,

@@ -1,9 +1,17 @@
-import { union } from 'es-toolkit';
-
+import {
+  clearUnmeasuredReadings,
+  clearUnmeasuredTotals,
+} from '@/domain/energy/meterOutage';
+import type { LiveReading } from '@/domain/entities/energy';
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { BackfillStep } from '@/domain/sync/backfillPlan';
+import { includesDate } from '@/domain/sync/dateRanges';
+import { isDateInRange } from '@/domain/time/isoDate';
+import { selectLiveReading } from '@/slices/liveReadings';
+import type { SyncFailure } from '@/slices/syncFailures';
 import { clearSyncFailure, selectSyncFailure } from '@/slices/syncFailures';
 import {
+  deferStep,
   markDatesLoaded,
   selectSyncProgress,
   updateSyncProgress,
@@ -14,31 +22,31 @@ import { describeFailure } from './failures';
 import type { SyncSession } from './runInverterStage';
 import { storeFinalTotals, updateTotalFromReadings } from './storeTotals';
 
-/** A step is skipped after this many retries, so it cannot block all older dates. */
-const MAX_INVALID_RESPONSE_RETRIES = 3;
+/** A step is deferred after this many retries, so it cannot block all older dates. */
+const MAX_RETRY_COUNTS: Partial<Record<SyncFailure['kind'], number>> = {
+  invalid_response: 3,
+  unreachable: 7,
+};
 
 function loadTotals(
   { siteId, provider, request, requireSite }: SyncSession,
   dateRange: DateRange,
+  liveReading: LiveReading,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
-    const totals = await provider.fetchDailyTotals(
-      request,
-      dateRange.from,
-      dateRange.to,
-    );
+    const { from, to } = dateRange;
+    const totals = await provider.fetchDailyTotals(request, from, to);
     const newDates = storeFinalTotals(
       database,
       requireSite(),
       dateRange,
-      totals,
+      totals.map(total => clearUnmeasuredTotals(total, liveReading)),
     );
-    if (newDates.length === 0) return;
 
-    const unconfirmedDates = union(
-      selectSyncProgress(getState(), siteId).unconfirmedDates,
-      newDates,
-    );
+    const progress = selectSyncProgress(getState(), siteId);
+    const unconfirmedDates = progress.unconfirmedDates
+      .filter(date => !isDateInRange(date, dateRange))
+      .concat(newDates);
     dispatch(updateSyncProgress({ siteId, changes: { unconfirmedDates } }));
   };
 }
@@ -46,18 +54,34 @@ function loadTotals(
 function loadReadings(
   { siteId, provider, request, requireSite }: SyncSession,
   date: IsoDate,
+  liveReading: LiveReading,
 ): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { database }) => {
     const readings = await provider.fetchHistory(request, date, date);
     const site = requireSite();
     if (readings.length === 0) return;
 
-    const { unconfirmedDates } = selectSyncProgress(getState(), siteId);
-    database.upsertReadings(siteId, date, readings);
-    updateTotalFromReadings(database, site, date, {
-      isConfirmed: !unconfirmedDates.includes(date),
-    });
+    database.upsertReadings(
+      siteId,
+      date,
+      clearUnmeasuredReadings(readings, liveReading),
+    );
+    const { totals, unconfirmedDates } = selectSyncProgress(getState(), siteId);
+    const isConfirmed =
+      includesDate(totals, date) && !unconfirmedDates.includes(date);
+    updateTotalFromReadings(database, site, date, { isConfirmed });
   };
+}
+
+function isRetryLimitReached(
+  error: unknown,
+  previous: SyncFailure | null,
+): boolean {
+  const { kind } = describeFailure(error);
+  return (
+    previous?.kind === kind &&
+    previous.failureCount >= (MAX_RETRY_COUNTS[kind] ?? Infinity)
+  );
 }
 
 /** Loads the final values of the step's dates, then records the progress. */
@@ -66,24 +90,22 @@ export function runBackfillStep(
   step: BackfillStep,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { siteId, stage } = session;
+    const { siteId, stage, requireSite } = session;
+    const liveReading = selectLiveReading(getState(), siteId);
+    if (!liveReading) throw new Error(`Site ${siteId} has no live reading`);
+
     try {
       await dispatch(
         step.series === 'totals'
-          ? loadTotals(session, step.dateRange)
-          : loadReadings(session, step.dateRange.from),
+          ? loadTotals(session, step.dateRange, liveReading)
+          : loadReadings(session, step.dateRange.from, liveReading),
       );
+      dispatch(markDatesLoaded({ siteId: requireSite().id, ...step }));
     } catch (error) {
       const previous = selectSyncFailure(getState(), siteId, stage);
-      const isSkipped =
-        describeFailure(error).kind === 'invalid_response' &&
-        previous?.kind === 'invalid_response' &&
-        previous.failureCount >= MAX_INVALID_RESPONSE_RETRIES;
-      if (!isSkipped) throw error;
+      if (!isRetryLimitReached(error, previous)) throw error;
+      dispatch(deferStep({ siteId: requireSite().id, ...step }));
     }
-
-    session.requireSite();
-    dispatch(markDatesLoaded({ siteId, ...step }));
     dispatch(clearSyncFailure({ siteId, stage }));
   };
 }

@@ -24,7 +24,7 @@ export interface SyncSession extends SiteStage {
   requireSite(): Site;
 }
 
-type StageTask = (session: SyncSession) => AppThunk<Promise<void>>;
+export type StageTask = (session: SyncSession) => AppThunk<Promise<void>>;
 
 function runSession(
   siteStage: SiteStage,
@@ -91,12 +91,13 @@ function runSession(
       if (!findCurrentSite()) return false;
 
       const { kind } = dispatch(recordFailure(siteStage, error));
+      if (siteStage.stage !== 'live') return false;
+
       if (kind === 'auth') setStatus('auth_failed');
       // `offline` would allow automatic requests with the rejected credentials.
       const isRejected =
         selectSiteLink(getState(), link.siteId)?.status === 'auth_failed';
-      if (kind === 'unreachable' && siteStage.stage === 'live' && !isRejected)
-        setStatus('offline');
+      if (kind === 'unreachable' && !isRejected) setStatus('offline');
       return false;
     }
   };

@@ -1,4 +1,5 @@
 import { parseWithSchema } from '@/api/parseResponse';
+import { clearUnmeasuredLiveValues } from '@/domain/energy/meterOutage';
 import type { LiveReading } from '@/domain/entities/energy';
 import { liveReadingSchema } from '@/domain/entities/energy';
 import { includesDate } from '@/domain/sync/dateRanges';
@@ -14,19 +15,17 @@ import { storeLiveTotal, storeUnreportedDays } from './storeTotals';
 /** Stores the reading and the total of its date. Later past dates become missing days. */
 export function storeLiveReading(
   siteId: string,
-  reading: LiveReading,
+  providerReading: LiveReading,
 ): AppThunk {
   return (dispatch, getState, { clock, database }) => {
     const site = selectSite(getState(), siteId);
     if (!site) return;
 
     // An invalid value in a persisted slice would block every later state write.
-    dispatch(
-      setLiveReading({
-        siteId,
-        reading: parseWithSchema(liveReadingSchema, reading, 'live reading'),
-      }),
+    const reading = clearUnmeasuredLiveValues(
+      parseWithSchema(liveReadingSchema, providerReading, 'live reading'),
     );
+    dispatch(setLiveReading({ siteId, reading }));
 
     // A stale response or a changed time zone can reopen a final date.
     const date = getLocalDate(Date.parse(reading.ts), site.timeZone);

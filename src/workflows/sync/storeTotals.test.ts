@@ -72,6 +72,25 @@ it('marks a day without a total and readings as missing', async () => {
   });
 });
 
+it('loads a missing day that the provider supplies later', async () => {
+  const { syncAtTime, inverter, readTotal } = await createSyncedStore();
+  inverter.setData({ dailyTotals: [buildProviderTotal('2026-06-13', 33)] });
+
+  await syncAtTime(NEXT_NOON);
+
+  expect(readTotal('2026-06-13').productionKwh).toBe(33);
+});
+
+it("replaces the last counters when the provider's total appears a day late", async () => {
+  const { syncAtTime, inverter, readTotal } = await createSyncedStore();
+  await syncAtTime(NEXT_NOON);
+  inverter.setData({ dailyTotals: [buildProviderTotal(TEST_DATE, 41.5)] });
+
+  await syncAtTime('2026-06-17T10:00:00.000Z');
+
+  expect(readTotal(TEST_DATE).productionKwh).toBe(41.5);
+});
+
 it('fills the gap after the app was closed for days', async () => {
   const { syncAtTime, inverter, readTotal, readReadings } =
     await createSyncedStore();

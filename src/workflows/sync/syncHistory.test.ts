@@ -2,7 +2,12 @@ import { ProviderError } from '@/api/ProviderError';
 import { HOUR_MS } from '@/domain/time/durations';
 import { selectBackfillProgress } from '@/slices/backfillProgress';
 import { selectLiveReading } from '@/slices/liveReadings';
-import { buildLiveReading, TEST_DATE, TEST_SITE_ID } from '@test/builders';
+import {
+  buildDailyTotal,
+  buildLiveReading,
+  TEST_DATE,
+  TEST_SITE_ID,
+} from '@test/builders';
 import {
   createSyncStore,
   deferNextCall,
@@ -35,9 +40,6 @@ describe('backfill', () => {
     void runSync();
     await call;
 
-    expect(listRequestedRanges(inverter.fetchDailyTotals)).toEqual([
-      '2026-03-17/2026-06-14',
-    ]);
     expect(
       database.readDailyTotals(TEST_SITE_ID, {
         from: '2026-01-01',
@@ -59,17 +61,34 @@ describe('backfill', () => {
   });
 
   it('requests the totals back to the install date', async () => {
-    const { runSync, inverter } = await createSyncStore({
-      installDate: '2025-11-20',
-    });
+    const { runSync, inverter } = await createSyncStore(
+      { installDate: '2025-11-20' },
+      { brand: 'sungrow' },
+    );
 
     await runSync();
 
     expect(listRequestedRanges(inverter.fetchDailyTotals)).toEqual([
-      '2026-03-17/2026-06-14',
+      '2026-04-01/2026-06-14',
+      '2026-03-17/2026-03-31',
       '2026-01-01/2026-03-16',
       '2025-11-20/2025-12-31',
     ]);
+  });
+
+  it('keeps a month of Solis totals when the next request times out', async () => {
+    const { runSync, inverter, readTotal } = await createSyncStore({
+      installDate: '2026-05-20',
+    });
+    inverter.fetchDailyTotals.mockImplementation((_request, from) =>
+      from < '2026-06-01'
+        ? Promise.reject(new ProviderError('timeout', 'Injected'))
+        : Promise.resolve([buildDailyTotal({ date: '2026-06-14' })]),
+    );
+
+    await runSync();
+
+    expect(readTotal('2026-06-14').productionKwh).toBe(20);
   });
 
   it('does not delay a live refresh', async () => {
@@ -141,21 +160,68 @@ describe('backfill', () => {
     expect(inverter.fetchHistory).not.toHaveBeenCalled();
     expect(inverter.fetchCurrent).toHaveBeenCalledTimes(2);
   });
+});
 
-  it('skips a date after four invalid responses', async () => {
-    const { runSync, inverter } = await createSyncStore();
-    failReadingsOfDate(
-      inverter,
-      '2026-06-13',
-      new ProviderError('invalid_response', 'Injected'),
-    );
+describe('a step that fails repeatedly', () => {
+  const NEXT_NOON = '2026-06-16T10:00:00.000Z';
 
-    for (let count = 0; count < 4; count++) await runSync();
+  async function repeatSync({ runSync }, syncCount) {
+    for (let count = 0; count < syncCount; count++) await runSync();
+  }
 
-    expect(listRequestedDates(inverter.fetchHistory).slice(2)).toEqual([
-      ...Array(4).fill('2026-06-13'),
+  function setTime({ services, inverter }, ts) {
+    services.clock.setNow(ts);
+    inverter.setData({ liveReading: buildLiveReading({ ts }) });
+  }
+
+  it.each([
+    [4, 'invalid_response'],
+    [8, 'unreachable'],
+  ])('is deferred after %d failures of kind %s', async (failureCount, kind) => {
+    const app = await createSyncStore();
+    const error = new ProviderError(kind, 'Injected');
+    failReadingsOfDate(app.inverter, '2026-06-13', error);
+
+    await repeatSync(app, failureCount + 1);
+
+    expect(listRequestedDates(app.inverter.fetchHistory).slice(2)).toEqual([
+      ...Array(failureCount).fill('2026-06-13'),
       '2026-06-12',
     ]);
+  });
+
+  it('requests its readings again on the next day', async () => {
+    const app = await createSyncStore();
+    const error = new ProviderError('invalid_response', 'Injected');
+    failReadingsOfDate(app.inverter, '2026-06-13', error);
+    await repeatSync(app, 4);
+    app.inverter.fetchHistory.mockClear();
+    setTime(app, NEXT_NOON);
+
+    await app.runSync();
+
+    expect(listRequestedDates(app.inverter.fetchHistory)).toContain(
+      '2026-06-13',
+    );
+  });
+
+  it('replaces a partial total on the next day', async () => {
+    const app = await createSyncStore();
+    await app.runSync();
+    const { fetchDailyTotals, setData } = app.inverter;
+    setTime(app, NEXT_NOON);
+    await fetchDailyTotals.withImplementation(
+      () => Promise.reject(new ProviderError('invalid_response', 'Injected')),
+      () => repeatSync(app, 4),
+    );
+    setData({
+      dailyTotals: [buildDailyTotal({ date: TEST_DATE, productionKwh: 41.5 })],
+    });
+    setTime(app, '2026-06-17T10:00:00.000Z');
+
+    await app.runSync();
+
+    expect(app.readTotal(TEST_DATE).productionKwh).toBe(41.5);
   });
 });
 

@@ -1,7 +1,8 @@
-import type { DateRange } from '@/domain/entities/primitives';
-import type { BackfillStep, LoadedDates } from '@/domain/sync/backfillPlan';
+import { BRANDS } from '@/api/brands';
+import type { BackfillScope } from '@/domain/sync/backfillPlan';
 import {
   getFinalDates,
+  hasNewFinalDate,
   planBackfillStep,
   planRecentTotals,
 } from '@/domain/sync/backfillPlan';
@@ -9,54 +10,66 @@ import { selectSiteLink } from '@/slices/links';
 import { selectLiveReading } from '@/slices/liveReadings';
 import { selectIsOnline } from '@/slices/runtime';
 import { selectSite } from '@/slices/sites';
+import type { SiteStage } from '@/slices/syncFailures';
 import { selectSyncFailure } from '@/slices/syncFailures';
-import { selectSyncProgress } from '@/slices/syncProgress';
+import { selectSyncProgress, updateSyncProgress } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
 
-import { isQuotaPaused } from './failures';
+import { HISTORY_STAGES, isHistoryPaused } from './failures';
 import { loadOpenReadings } from './loadOpenReadings';
 import { markLostTotals } from './markLostTotals';
+import { reopenIncompleteDates } from './reopenIncompleteDates';
 import { runBackfillStep } from './runBackfillStep';
-import type { SyncSession } from './runInverterStage';
+import type { StageTask, SyncSession } from './runInverterStage';
 import { runInverterStage } from './runInverterStage';
+import { syncLiveReading } from './syncLiveReading';
 
-type Planner = (
-  loaded: LoadedDates,
-  finalDates: DateRange,
-) => BackfillStep | null;
-
-/** History is requested only while live requests succeed and no quota is exhausted. */
+/** History is requested only while live requests succeed. */
 function canRequestHistory(siteId: string): AppThunk<boolean> {
   return (_dispatch, getState, { clock }) => {
     const state = getState();
+    const isPaused = HISTORY_STAGES.some(stage =>
+      isHistoryPaused(
+        selectSyncFailure(state, siteId, stage),
+        clock.getNowMs(),
+      ),
+    );
     return (
       selectIsOnline(state) &&
       selectSiteLink(state, siteId)?.status === 'ok' &&
       selectSyncFailure(state, siteId, 'live') === null &&
-      !isQuotaPaused(
-        selectSyncFailure(state, siteId, 'recent'),
-        clock.getNowMs(),
-      ) &&
-      !isQuotaPaused(
-        selectSyncFailure(state, siteId, 'backfill'),
-        clock.getNowMs(),
-      )
+      !isPaused
     );
   };
 }
 
-function planStep(
-  siteId: string,
-  planner: Planner,
-): AppThunk<BackfillStep | null> {
+function getBackfillScope(siteId: string): AppThunk<BackfillScope | null> {
   return (_dispatch, getState, { clock }) => {
     const site = selectSite(getState(), siteId);
+    const link = selectSiteLink(getState(), siteId);
     const liveReading = selectLiveReading(getState(), siteId);
-    if (!site || !liveReading) return null;
-    return planner(
-      selectSyncProgress(getState(), siteId),
-      getFinalDates(site, liveReading.ts, clock.getNowMs()),
-    );
+    if (!site || !link || !liveReading) return null;
+    return {
+      progress: selectSyncProgress(getState(), siteId),
+      finalDates: getFinalDates(site, liveReading.ts, clock.getNowMs()),
+      monthsPerRequest: BRANDS[link.brand].totalMonthsPerRequest,
+    };
+  };
+}
+
+/** Plans each step from the current state, so it follows changes during the run. */
+function runSteps(
+  session: SyncSession,
+  planStep: typeof planBackfillStep,
+  signal?: AbortSignal,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    while (!signal?.aborted && dispatch(canRequestHistory(session.siteId))) {
+      const scope = dispatch(getBackfillScope(session.siteId));
+      const step = scope && planStep(scope);
+      if (!step) return;
+      await dispatch(runBackfillStep(session, step));
+    }
   };
 }
 
@@ -65,36 +78,32 @@ function loadRecentHistory(
   isManual: boolean,
 ): AppThunk<Promise<void>> {
   return async dispatch => {
-    const planTotals = () =>
-      dispatch(planStep(session.siteId, planRecentTotals));
+    const { siteId } = session;
+    const scope = dispatch(getBackfillScope(siteId));
+    if (scope && hasNewFinalDate(scope)) {
+      dispatch(updateSyncProgress({ siteId, changes: { deferredSteps: [] } }));
+      dispatch(reopenIncompleteDates(siteId, scope.finalDates.to));
+      await dispatch(markLostTotals(session));
+    }
 
-    // Totals are due once a day, which is also often enough for this check.
-    if (planTotals()) await dispatch(markLostTotals(session));
-    const step = planTotals();
-    if (step) await dispatch(runBackfillStep(session, step));
-
+    await dispatch(runSteps(session, planRecentTotals));
     await dispatch(loadOpenReadings(session, isManual));
   };
 }
 
-function loadOlderHistory(
-  session: SyncSession,
-  signal?: AbortSignal,
+function runHistoryStage(
+  { siteId, stage }: SiteStage,
+  task: StageTask,
 ): AppThunk<Promise<void>> {
-  return async dispatch => {
-    while (!signal?.aborted && dispatch(canBackfill(session.siteId))) {
-      const step = dispatch(planStep(session.siteId, planBackfillStep));
-      if (!step) return;
-      await dispatch(runBackfillStep(session, step));
-    }
-  };
-}
+  return async (dispatch, getState) => {
+    if (!dispatch(canRequestHistory(siteId))) return;
+    await dispatch(runInverterStage({ siteId, stage }, task));
 
-/** A day's readings are loaded after its final total. */
-function canBackfill(siteId: string): AppThunk<boolean> {
-  return dispatch =>
-    dispatch(canRequestHistory(siteId)) &&
-    dispatch(planStep(siteId, planRecentTotals)) === null;
+    // Valid keys can lack the permission for one endpoint, so a live request
+    // decides the link's status.
+    if (selectSyncFailure(getState(), siteId, stage)?.kind === 'auth')
+      await dispatch(syncLiveReading(siteId, false));
+  };
 }
 
 /** Loads the absent totals of the last 90 days, then today's readings. */
@@ -102,14 +111,9 @@ export function syncRecentHistory(
   siteId: string,
   isManual: boolean,
 ): AppThunk<Promise<void>> {
-  return async dispatch => {
-    if (!dispatch(canRequestHistory(siteId))) return;
-    await dispatch(
-      runInverterStage({ siteId, stage: 'recent' }, session =>
-        loadRecentHistory(session, isManual),
-      ),
-    );
-  };
+  return runHistoryStage({ siteId, stage: 'recent' }, session =>
+    loadRecentHistory(session, isManual),
+  );
 }
 
 /** Loads the remaining history until it is complete, a request fails or `signal` aborts. */
@@ -117,12 +121,7 @@ export function backfillHistory(
   siteId: string,
   signal?: AbortSignal,
 ): AppThunk<Promise<void>> {
-  return async dispatch => {
-    if (!dispatch(canBackfill(siteId))) return;
-    await dispatch(
-      runInverterStage({ siteId, stage: 'backfill' }, session =>
-        loadOlderHistory(session, signal),
-      ),
-    );
-  };
+  return runHistoryStage({ siteId, stage: 'backfill' }, session =>
+    runSteps(session, planBackfillStep, signal),
+  );
 }

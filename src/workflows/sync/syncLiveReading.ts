@@ -1,3 +1,4 @@
+import { BRANDS } from '@/api/brands';
 import { toIsoDateTime } from '@/domain/time/isoDate';
 import { selectSiteLink, updateLink } from '@/slices/links';
 import { setIsRefreshing } from '@/slices/syncActivity';
@@ -29,7 +30,7 @@ function loadLiveReading(
 
 /**
  * Resolves with false when the request failed, and with true when it succeeded
- * or none was due. Only the user can retry a rejected login or an exhausted quota.
+ * or none was due. Only the user can retry rejected keys or an exhausted quota.
  */
 export function syncLiveReading(
   siteId: string,
@@ -39,12 +40,13 @@ export function syncLiveReading(
     const link = selectSiteLink(getState(), siteId);
     if (!link || link.status === 'untested') return true;
 
+    const failure = selectSyncFailure(getState(), siteId, 'live');
+    // Only a connection test may repeat a login that counts toward a lockout.
+    if (failure?.kind === 'auth' && BRANDS[link.brand].hasLoginLockout)
+      return true;
+
     const isPaused =
-      link.status === 'auth_failed' ||
-      isQuotaPaused(
-        selectSyncFailure(getState(), siteId, 'live'),
-        clock.getNowMs(),
-      );
+      link.status === 'auth_failed' || isQuotaPaused(failure, clock.getNowMs());
     if (isPaused && !isManual) return true;
 
     dispatch(setIsRefreshing({ siteId, isRefreshing: true }));
