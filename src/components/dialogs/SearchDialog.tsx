@@ -108,6 +108,7 @@ export function SearchDialog<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  list: { flexShrink: 1, height: 380 },
+  // Ends inside a row, which shows that the list scrolls.
+  list: { flexShrink: 1, height: 366 },
   emptyText: { paddingVertical: SPACING.xl },
 });

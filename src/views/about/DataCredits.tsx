@@ -36,7 +36,7 @@ const CREDITS = [
     subject: 'timeZones',
     icon: 'earth',
     attribution:
-      'IANA; timezone-boundary-builder, © OpenStreetMap contributors, ODbL',
+      '© OpenStreetMap contributors (ODbL), Timezone Boundary Builder, IANA',
   },
   {
     subject: 'typeface',

@@ -9,12 +9,13 @@ export function InverterRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const site = useActiveSite();
-  const linkSummary = useLinkSummary(site.id);
+  const { icon, label } = useLinkSummary(site.id);
 
   return (
     <ListRow
-      {...linkSummary}
+      icon={icon}
       title={t('inverterLink.title')}
+      value={label}
       onPress={() => navigation.navigate('InverterLink', { siteId: site.id })}
     />
   );

@@ -7,6 +7,7 @@ import { StackScreen } from '@/components/StackScreen';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSites } from '@/slices/sites';
+import { BackupRow } from '@/views/backup/BackupRow';
 
 import { DeleteAllDataRow } from './DeleteAllDataRow';
 import { LanguageRow } from './LanguageRow';
@@ -29,12 +30,13 @@ export function SettingsScreen() {
       </ListGroup>
       <ListGroup title={t('settings.data')}>
         <ListRow
-          icon="home-group"
+          icon="home-edit-outline"
           title={t('settings.sites.title')}
           value={t('settings.sites.count', { count: sites.length })}
           onPress={() => navigation.navigate('Sites')}
         />
         <RefreshIntervalRow />
+        <BackupRow />
       </ListGroup>
       <ListGroup>
         <ListRow

@@ -22,7 +22,7 @@ export function ThemeRow() {
 
   return (
     <SettingRow
-      icon="theme-light-dark"
+      icon="circle-half-full"
       title={t('settings.theme.title')}
       value={options.find(option => option.value === theme)?.label}
       renderDialog={dialog => (

@@ -8,6 +8,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSiteLink } from '@/slices/links';
 import { selectSite, setActiveSite } from '@/slices/sites';
 import { DisconnectRow } from '@/views/inverterLink/DisconnectRow';
+import { AlertsRow } from '@/views/more/AlertsRow';
 import { InverterRow } from '@/views/more/InverterRow';
 import { SiteDetailsRow } from '@/views/more/SiteDetailsRow';
 import { TariffRow } from '@/views/more/TariffRow';
@@ -47,6 +48,7 @@ export function SiteScreen({ route, navigation }: StackProps<'Site'>) {
           <SiteDetailsRow />
           <InverterRow />
           <TariffRow />
+          <AlertsRow />
         </ListGroup>
       </ActiveSiteContext>
       {link && <DisconnectRow siteId={siteId} />}

@@ -148,9 +148,9 @@ describe('with a failing step', () => {
     expect(services.files.listExportFileNames()).toEqual([]);
   });
 
-  it('reports the database when the replaced generation stays in the storage', async () => {
+  it('reports the database when its file cannot be compacted', async () => {
     const { store, services } = await createPopulatedStore();
-    jest.spyOn(services.storage, 'deleteValue').mockImplementation(() => {
+    jest.spyOn(services.storage, 'compactStorage').mockImplementation(() => {
       throw new Error('Injected failure');
     });
 

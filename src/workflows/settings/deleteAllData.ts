@@ -27,7 +27,7 @@ function cancelAllNotifications(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { notifier }) => {
     // Waits for a running update, which could still schedule a notification.
     await dispatch(updateNotifications());
-    // Notifications remain when the rules could not be deleted.
+    // The update keeps the notifications of rules that could not be deleted.
     const ids = await notifier.listScheduledIds();
     await Promise.all(ids.map(id => notifier.cancelNotification(id)));
   };
