@@ -1,5 +1,7 @@
 import { omit, once } from 'es-toolkit';
 
+import { DAY_MS } from '@/domain/time/durations';
+import { toIsoDateTime } from '@/domain/time/isoDate';
 import { setAlertRule } from '@/slices/alertRules';
 import { upsertScenario } from '@/slices/scenarios';
 import { BackupError } from '@/workflows/backup/BackupError';
@@ -7,8 +9,6 @@ import { createBackup } from '@/workflows/backup/createBackup';
 import type { ProgressOptions } from '@/workflows/backup/processRecords';
 import { readBackup } from '@/workflows/backup/readBackup';
 import { restoreBackup } from '@/workflows/backup/restoreBackup';
-import { DAY_MS } from '@/domain/time/durations';
-import { toIsoDateTime } from '@/domain/time/isoDate';
 
 import {
   buildAlertRule,

@@ -60,7 +60,6 @@ export const readingDaySchema = z.object({
     context.addIssue({
       code: 'custom',
       path: [index],
-      input: rows[index],
       message: 'Expected a reading row of finite, non-negative numbers',
     });
   }),

@@ -221,6 +221,18 @@ describe('eraseStorage', () => {
     expect(deleteMMKV).not.toHaveBeenCalled();
   });
 
+  it('starts empty when no keychain item can be decrypted', async () => {
+    await createPopulatedStorage();
+    await credentialStore.writeSecret('token', 'abc');
+    for (const item of keychainItems.values()) item.isUndecryptable = true;
+    const storage = createStorage();
+
+    await storage.eraseStorage();
+
+    expect(await storage.openStorage()).toBe('ready');
+    expect(listStoredValues()).not.toContain('Home');
+  });
+
   it('starts empty after a lost key', async () => {
     await createPopulatedStorage();
     resetKeychain();

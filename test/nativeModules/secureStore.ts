@@ -7,7 +7,12 @@ type LockState = 'unlocked' | 'locked' | 'before_first_unlock';
 
 export const keychainItems = new Map<
   string,
-  { value: string; options?: SecureStoreOptions }
+  {
+    value: string;
+    options?: SecureStoreOptions;
+    /** Models a broken Android keystore entry: reading throws, deleting works. */
+    isUndecryptable?: boolean;
+  }
 >();
 let lockState: LockState = 'unlocked';
 
@@ -40,7 +45,9 @@ function checkAccess(key: string): Promise<void> {
 
 export async function getItemAsync(key: string) {
   await checkAccess(key);
-  return keychainItems.get(key)?.value ?? null;
+  const item = keychainItems.get(key);
+  if (item?.isUndecryptable) throw new Error(`Could not decrypt "${key}"`);
+  return item?.value ?? null;
 }
 
 export const setItemAsync = jest.fn(

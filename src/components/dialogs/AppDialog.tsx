@@ -16,6 +16,7 @@ import { AppText } from '@/components/AppText';
 import type { ButtonAction } from '@/components/PillButton';
 import { PillButton } from '@/components/PillButton';
 import { RADII, SPACING } from '@/theme/tokens';
+import { useAppTheme } from '@/theme/useAppTheme';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
 // The Modal itself is not animated: while one animates out, iOS cannot present
@@ -56,8 +57,11 @@ export function AppDialog({
   const insets = useSafeAreaInsets();
   const backdrop = useBackgroundStyle('backdrop');
   const surface = useBackgroundStyle('surface');
+  const { colors } = useAppTheme();
   if (!visible) return null;
 
+  // In the dark theme, the backdrop alone does not separate a dialog from the cards.
+  const border = { borderColor: colors.outlineVariant };
   const dialogInsets = {
     marginTop: insets.top + SPACING.lg,
     marginBottom: insets.bottom + SPACING.lg,
@@ -96,7 +100,7 @@ export function AppDialog({
           <View
             testID="dialog"
             onAccessibilityEscape={onDismiss}
-            style={[styles.dialog, surface, dialogInsets]}
+            style={[styles.dialog, surface, border, dialogInsets]}
           >
             {scrollable ? (
               <ScrollView
@@ -147,6 +151,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 440,
     overflow: 'hidden',
+    borderWidth: 1,
     borderRadius: RADII.hero,
   },
   content: {

@@ -1,8 +1,8 @@
 import { toIsoDateTime } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
 import { logError } from '@/log';
-import { selectActiveSite, selectSites } from '@/slices/sites';
 import type { ExportFile } from '@/services';
+import { selectActiveSite, selectSites } from '@/slices/sites';
 import type { AppThunk } from '@/store';
 import { yieldToUi } from '@/workflows/processInBatches';
 import { recalculateTotals } from '@/workflows/totals/recalculateTotals';

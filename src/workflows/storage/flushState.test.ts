@@ -1,6 +1,5 @@
-import { createTestStore } from '@test/createTestStore';
-
 import { selectSettings, updateSettings } from '@/slices/settings';
+import { createTestStore } from '@test/createTestStore';
 
 import { flushState } from './flushState';
 

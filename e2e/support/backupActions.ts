@@ -1,0 +1,28 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+import { openMoreRow, pressButton } from './setupActions';
+
+export async function openBackupScreen(page: Page) {
+  await openMoreRow(page, /^Settings/);
+  await pressButton(page, /^Backup and restore/);
+}
+
+/** Resolves with the text of the file. */
+export async function downloadBackup(page: Page) {
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Create backup');
+  return readFile(await (await download).path(), 'utf8');
+}
+
+export async function pickBackupFile(page: Page, text: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Restore backup');
+  const file = {
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  };
+  await (await fileChooser).setFiles(file);
+}
