@@ -132,6 +132,25 @@ it('returns the site-local day when the portal uses another time zone', async ()
   ]);
 });
 
+it.each([
+  ['after the last report', 'Europe/Helsinki'],
+  ['before `since`', 'Europe/London'],
+])('requests no portal date %s', async (_title, timeZoneStandardId) => {
+  const { server, provider } = await connectToSolisServer({
+    stations: [buildSolisStation({ timeZoneStandardId })],
+  });
+  await provider.fetchCurrent(SOLIS_REQUEST);
+  server.requests.length = 0;
+
+  await provider.fetchHistory(
+    { ...SOLIS_REQUEST, since: '2026-06-15T10:45:00.000Z' },
+    '2026-06-15',
+    '2026-06-15',
+  );
+
+  expect(server.requests).toHaveLength(1);
+});
+
 it('returns only the daily totals of the requested dates', async () => {
   const dates = ['2026-05-30', '2026-05-31', '2026-06-01', '2026-06-02'];
   const { provider } = await connectToSolisServer({

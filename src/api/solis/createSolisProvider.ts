@@ -31,6 +31,14 @@ import {
 
 const MAX_PAGE_SIZE = 100;
 
+/** From the last `stationDetail` response. */
+interface StationTime {
+  /** Day series use the portal's zone, which can differ from the site's. */
+  timeZone: string | undefined;
+  /** A later date has no series yet, and requesting it would use up the quota. */
+  dataTimeMs: number;
+}
+
 /** `money` and `timeZone` are required, but affect no field that the app reads. */
 function buildSeriesParameters(
   { plantId, timeZone }: PlantConnection,
@@ -44,8 +52,7 @@ export function createSolisProvider(
   options: ProviderOptions,
 ): InverterProvider {
   const { callEndpoint } = createSolisClient(options);
-  /** By plant ID. Day series use the portal's zone, which can differ from the site's. */
-  const portalTimeZones = new Map<string, string | undefined>();
+  const stationsByPlantId = new Map<string, StationTime>();
 
   async function listPlants({ credentials }: InverterAccount) {
     const plants: Plant[] = [];
@@ -82,7 +89,10 @@ export function createSolisProvider(
     if (isGenericFailure(body)) await assertPlantIsListed(connection);
 
     const reading = parseStationDetail(body);
-    portalTimeZones.set(plantId, parseStationTimeZone(body));
+    stationsByPlantId.set(plantId, {
+      timeZone: parseStationTimeZone(body),
+      dataTimeMs: Date.parse(reading.ts),
+    });
     return reading;
   }
 
@@ -96,13 +106,17 @@ export function createSolisProvider(
     },
 
     async fetchHistory(request, from, to) {
-      const { credentials, plantId, hasMeter } = request;
+      const { credentials, plantId, hasMeter, since } = request;
       const { startMs } = getDaySpan(from, request.timeZone);
       const { endMs } = getDaySpan(to, request.timeZone);
-      const timeZone = portalTimeZones.get(plantId) ?? request.timeZone;
+      const station = stationsByPlantId.get(plantId);
+      const timeZone = station?.timeZone ?? request.timeZone;
       const portalDates = listDates({
-        from: getLocalDate(startMs, timeZone),
-        to: getLocalDate(endMs - 1, timeZone),
+        from: getLocalDate(since ? Date.parse(since) : startMs, timeZone),
+        to: getLocalDate(
+          Math.min(endMs - 1, station?.dataTimeMs ?? Infinity),
+          timeZone,
+        ),
       });
 
       const readings: Reading[] = [];

@@ -8,8 +8,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectBackfillProgress } from '@/slices/backfillProgress';
 import { selectSyncFailure } from '@/slices/syncFailures';
 import { selectConnectionState } from '@/views/dashboard/connectionState';
-
-const HISTORY_STAGES = ['recent', 'backfill'] as const;
+import { HISTORY_STAGES } from '@/workflows/sync/failures';
 
 /** Renders nothing unless a backfill is pending and the connection works. */
 export function BackfillCard({ siteId }: { siteId: string }) {

@@ -1,10 +1,14 @@
 import { ProviderError } from '@/api/ProviderError';
 import { selectHasPriceToken } from '@/slices/syncActivity';
 import { TEST_DATE, TEST_PRICE_ZONE } from '@test/builders';
-import { createSyncStore, simulateClouds } from '@test/createSyncStore';
+import {
+  createSyncStore,
+  deferNextCall,
+  simulateClouds,
+} from '@test/createSyncStore';
 
 import { removePriceToken, savePriceToken, testPriceToken } from './priceToken';
-import { readPriceToken } from './readPriceToken';
+import { PRICE_TOKEN_KEY, readPriceToken } from './readPriceToken';
 
 async function createMarketPriceStore(site) {
   const app = await createSyncStore({
@@ -167,4 +171,20 @@ describe('the token', () => {
 
     expect(await store.dispatch(readPriceToken())).toBe(expected);
   });
+});
+
+it('ignores the refusal of a token that was replaced during the request', async () => {
+  const { store, runSync, readTotal, fetchPrices, services } =
+    await createMarketPriceStore();
+  const validToken = await store.dispatch(readPriceToken());
+  services.credentialStore.secrets.set(PRICE_TOKEN_KEY, 'revoked-token');
+  const call = deferNextCall(fetchPrices);
+  const sync = runSync();
+  const sendResponse = await call;
+
+  await store.dispatch(savePriceToken(validToken));
+  sendResponse(Promise.reject(new ProviderError('auth', 'Injected')));
+  await sync;
+
+  expect(readTotal(TEST_DATE).priceBasis).toBe('market');
 });

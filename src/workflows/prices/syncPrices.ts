@@ -39,7 +39,12 @@ function loadDuePrices(
         const token = await dispatch(readPriceToken());
         const work = planWork();
         if (token === null || !work) break;
-        await dispatch(loadPrices(work.site, work.step, token));
+        try {
+          await dispatch(loadPrices(work.site, work.step, token));
+        } catch (error) {
+          // The refusal of a replaced token must not pause its successor.
+          if ((await dispatch(readPriceToken())) === token) throw error;
+        }
         if (planWork()) await yieldToUi();
       }
       return true;

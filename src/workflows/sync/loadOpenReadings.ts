@@ -14,7 +14,7 @@ import type { AppThunk } from '@/store';
 import type { SyncSession } from './runInverterStage';
 import { storeLiveTotal, updateTotalFromReadings } from './storeTotals';
 
-/** 96 requests a day leave room for 90 days of backfill in a quota of 200. */
+/** About 100 requests a day leave room for 90 days of backfill in a quota of 200. */
 const MIN_AUTOMATIC_INTERVAL_MS = 15 * MINUTE_MS;
 
 function isFetchDue(
