@@ -15,7 +15,7 @@ const FIELDS_BY_FIXTURE = {
   unlinked: COSTS,
   'no-meter': COSTS,
   backfilling: COSTS,
-  restored: COSTS,
+  'first-day': COSTS,
   tiny: { 'Panel cost': '250', 'Battery cost': '300' },
   huge: { 'Panel cost': '210000', 'Battery cost': '320000' },
 };
@@ -73,4 +73,15 @@ test('simulator: scenarios', async ({ page }) => {
   await page.getByRole('button', { name: 'Save as a new scenario' }).click();
   await page.getByRole('button', { name: 'Saved scenarios' }).click();
   await saveScreenshot(page, 'simulator-scenarios');
+});
+
+test('simulator and insights: narrow phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { fixture: 'huge' });
+  await page.getByRole('tab', { name: 'Insights' }).click();
+  await saveScreenshot(page, 'insights-narrow', { fullHeight: true });
+
+  await openSimulator(page);
+  await fillUpgrade(page, FIELDS_BY_FIXTURE.huge);
+  await saveScreenshot(page, 'simulator-narrow', { fullHeight: true });
 });

@@ -19,7 +19,6 @@ export type Upgrade = Pick<
 export interface UpgradeEstimate {
   panelSavings: number;
   batterySavings: number;
-  yearlySavings: number;
   /** Cumulative savings minus cost, indexed by year. Year 0 is the purchase. */
   balances: number[];
   /** 0 without a cost; null when the cost is not reached within 30 years. */
@@ -59,8 +58,7 @@ function estimateUpgrade(
   const panelSavings = calculatePanelSavings(baseline, upgrade.addKwp);
   const batterySavings =
     shiftedKwh * Math.max(0, baseline.importPrice - baseline.feedInTariff);
-  const yearlySavings = panelSavings + batterySavings;
-  const balances = listBalances(upgrade, yearlySavings);
+  const balances = listBalances(upgrade, panelSavings + batterySavings);
   const paybackIndex = balances.findIndex(
     balance => balance >= -BALANCE_TOLERANCE,
   );
@@ -68,7 +66,6 @@ function estimateUpgrade(
   return {
     panelSavings,
     batterySavings,
-    yearlySavings,
     balances,
     paybackYears: paybackIndex === -1 ? null : paybackIndex,
   };

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
-import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { Figure } from '@/components/Figure';
+import { Notice } from '@/components/Notice';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { InsightsProps } from './calculateInsights';
@@ -28,20 +28,21 @@ export function TrendCard({ insights }: Pick<InsightsProps, 'insights'>) {
   const { trendDays, performanceRatioPct } = insights;
   const { averageKwh, bestDay, worstDay, measuredDayCount } =
     insights.trendStatistics;
-  const title = t('insights.trend.title');
   const percent = formatPercent(performanceRatioPct);
 
   if (!bestDay || !worstDay) {
     return (
-      <Card title={title}>
-        <AppText color="onSurfaceVariant">{t('insights.trend.empty')}</AppText>
-      </Card>
+      <Notice
+        icon="chart-timeline-variant"
+        title={t('insights.trend.emptyTitle')}
+        body={t('insights.trend.empty')}
+      />
     );
   }
 
   return (
     <Card
-      title={title}
+      title={t('insights.trend.title')}
       accessory={
         performanceRatioPct !== null && (
           <Badge

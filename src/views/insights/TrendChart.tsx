@@ -7,7 +7,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import { ChartLegend } from './ChartLegend';
 
-const BAR_OPACITY = 0.35;
+const BAR_OPACITY = 0.4;
 const LABEL_INDICES = [0, 15, 29];
 
 interface TrendChartProps {

@@ -117,7 +117,7 @@ export function YearCard({
         describeBar={describeBar}
       />
       <Divider bold />
-      <Columns>
+      <Columns minColumnWidth={136}>
         <Figure
           swatchColor="production"
           label={t('insights.produced')}

@@ -44,7 +44,6 @@ export function EquipmentFields({
   const { max, step } = getSliderScales(site.capacityKwp)[capacityField];
   const capacity = upgrade[capacityField];
   const cost = upgrade[costField];
-  const capacityLabel = t(`simulator.fields.${equipment}.capacity`);
   const isCostOmitted =
     capacity > 0 && cost === 0 && upgrade.panelCost + upgrade.batteryCost > 0;
 
@@ -58,7 +57,7 @@ export function EquipmentFields({
         <NumberField
           control={form.control}
           name={capacityField}
-          label={capacityLabel}
+          label={t(`simulator.fields.${equipment}.capacity`)}
           range={SCENARIO_RANGES[capacityField]}
           unit={unit}
           selectTextOnFocus
@@ -73,7 +72,7 @@ export function EquipmentFields({
         />
       </FieldRow>
       <AppSlider
-        label={capacityLabel}
+        label={t(`simulator.${equipment}`)}
         value={capacity}
         quantity={{ value: formatDecimal(capacity), unit }}
         range={{ min: 0, max }}

@@ -14,6 +14,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
 
 import { CashFlowChart } from './CashFlowChart';
+import { roundYearlySavings } from './roundYearlySavings';
 import { usePaybackText } from './usePaybackText';
 
 interface EstimateProps {
@@ -49,7 +50,7 @@ function SavingsBreakdown({
     <View style={styles.breakdown}>
       <Figure
         label={t(`simulator.savings.${method}`)}
-        value={formatMoney(estimate.yearlySavings, currency, 0)}
+        value={formatMoney(roundYearlySavings(estimate), currency, 0)}
         unit={t('simulator.perYear')}
         color="success"
       />
@@ -104,6 +105,6 @@ export function ResultCard({
 
 const styles = StyleSheet.create({
   // The height of the larger size, so the sliders below do not move.
-  payback: { minHeight: 54 },
+  payback: { flexGrow: 1, justifyContent: 'flex-end', minHeight: 60 },
   breakdown: { gap: SPACING.xxs, paddingRight: SPACING.md },
 });

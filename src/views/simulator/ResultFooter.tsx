@@ -7,6 +7,7 @@ import type { Simulation } from '@/domain/simulator/simulateUpgrade';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
 
+import { roundYearlySavings } from './roundYearlySavings';
 import { usePaybackText } from './usePaybackText';
 
 interface ResultFooterProps {
@@ -26,20 +27,28 @@ export function ResultFooter({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const formatPayback = usePaybackText();
-  const { paybackYears, yearlySavings } =
-    simulation.history ?? simulation.bestCase;
+  const estimate = simulation.history ?? simulation.bestCase;
+  const { paybackYears } = estimate;
 
   return (
     <View style={styles.row}>
       <View accessible aria-live="polite" style={styles.result}>
         {isValid ? (
           <>
-            <AppText variant="cardTitle">{formatPayback(paybackYears)}</AppText>
+            <AppText variant="cardTitle">
+              {paybackYears
+                ? t('simulator.summary.payback', { year: paybackYears })
+                : formatPayback(paybackYears)}
+            </AppText>
             <AppText variant="caption">
               {t(
                 `simulator.summary.${simulation.history ? 'history' : 'bestCase'}`,
                 {
-                  amount: formatMoney(yearlySavings, currency, 0),
+                  amount: formatMoney(
+                    roundYearlySavings(estimate),
+                    currency,
+                    0,
+                  ),
                 },
               )}
             </AppText>

@@ -32,7 +32,9 @@ export function ScenarioRow({ scenario, onPress }: ScenarioRowProps) {
     <>
       <ListRow
         title={name}
-        value={`${capacities}\n${payback}`}
+        value={
+          scenario.paybackYears === 0 ? capacities : `${capacities}\n${payback}`
+        }
         onPress={onPress}
         accessory={
           <LabeledIconButton

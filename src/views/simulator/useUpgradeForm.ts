@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isEqual, round } from 'es-toolkit';
+import { isEqual, mapValues, round } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -47,7 +47,7 @@ function createUpgradeSchema(
   });
 }
 
-/** `upgrade` is the last valid input, so the results do not flicker during typing. */
+/** `upgrade` has each field's last valid value, so the results do not flicker during typing. */
 export function useUpgradeForm(site: Site) {
   const fieldSchemas = useFieldSchemas();
   const { formatNumberInput, formatCostInput } = useFormatters();
@@ -75,12 +75,21 @@ export function useUpgradeForm(site: Site) {
     mode: 'onTouched',
     defaultValues: formatFields(upgrade),
   });
-  const parsed = schema.safeParse(useWatch({ control: form.control }));
-  if (parsed.success && !isEqual(parsed.data, upgrade)) setUpgrade(parsed.data);
+  const texts = useWatch({ control: form.control });
+  const latestUpgrade = mapValues(
+    upgrade,
+    (value, name) => schema.shape[name].safeParse(texts[name]).data ?? value,
+  );
+  if (!isEqual(latestUpgrade, upgrade)) setUpgrade(latestUpgrade);
 
   function resetFields(values: Upgrade) {
     form.reset(formatFields(values));
   }
 
-  return { form, upgrade, isValid: parsed.success, resetFields };
+  return {
+    form,
+    upgrade,
+    isValid: schema.safeParse(texts).success,
+    resetFields,
+  };
 }

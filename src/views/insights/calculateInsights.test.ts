@@ -1,0 +1,41 @@
+import { pick } from 'es-toolkit';
+
+import { createSiteForecast } from '@/domain/forecast/siteForecast';
+import { buildDailyTotal, buildSite, TEST_DATE } from '@test/builders';
+import { createTestStore } from '@test/createTestStore';
+import { buildRecentDays } from '@test/dailySeries';
+
+import { calculateInsights } from './calculateInsights';
+
+const site = buildSite({ installDate: '2026-06-05' });
+
+/** The reader has no access to readings or prices. */
+async function calculateFromTotals(dailyTotals) {
+  const { database } = await createTestStore({ sites: [site], dailyTotals });
+  return calculateInsights(
+    pick(database, ['readDailyTotals', 'readMonthlyTotals']),
+    site,
+    TEST_DATE,
+  );
+}
+
+it('counts savings from the install date', async () => {
+  const { savings } = await calculateFromTotals(
+    buildRecentDays(40, { savings: 2 }),
+  );
+
+  expect(savings).toBe(20);
+});
+
+it('excludes today and missing days from both sides of the performance ratio', async () => {
+  const { performanceRatioPct } = await calculateFromTotals([
+    buildDailyTotal({ date: '2026-06-13', productionKwh: 1, missing: true }),
+    buildDailyTotal({
+      date: '2026-06-14',
+      productionKwh: createSiteForecast(site).getDayKwh('2026-06-14') / 2,
+    }),
+    buildDailyTotal({ date: TEST_DATE, productionKwh: 1 }),
+  ]);
+
+  expect(performanceRatioPct).toBeCloseTo(50);
+});
