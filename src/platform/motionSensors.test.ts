@@ -21,18 +21,25 @@ const ACCELERATION_G = isIos
   ? { x: -0.25, y: -0.5, z: -1 }
   : { x: 0.25, y: 0.5, z: 1 };
 
-let lastSample: MotionSample | undefined;
+let samples: MotionSample[];
 let unsubscribe: () => void;
 
 function emitSample(timestamp = 10) {
   Accelerometer.emitMeasurement({ ...ACCELERATION_G, timestamp });
-  return lastSample;
+  return samples.at(-1);
+}
+
+function emitRotationRate(timestamp) {
+  DeviceMotion.emitMeasurement({
+    rotationRate: { alpha: 0, beta: 0, gamma: 0, timestamp },
+  });
+  Gyroscope.emitMeasurement({ x: 0, y: 0, z: 0, timestamp });
 }
 
 beforeEach(() => {
-  lastSample = undefined;
+  samples = [];
   unsubscribe = motionSensors.subscribeToSamples(sample => {
-    lastSample = sample;
+    samples.push(sample);
   });
 });
 
@@ -47,6 +54,8 @@ it('converts acceleration to specific force in m/s²', () => {
 });
 
 it('reports the bias-compensated rotation rate as x, y, z in rad/s', () => {
+  emitSample(9.99);
+
   if (isIos) {
     DeviceMotion.emitMeasurement({
       rotationRate: { alpha: 180, beta: 90, gamma: -45, timestamp: 10 },
@@ -60,11 +69,39 @@ it('reports the bias-compensated rotation rate as x, y, z in rad/s', () => {
     });
   }
 
-  expect(emitSample()?.rotationRateRadps).toEqual([
+  expect(samples.at(-1)?.rotationRateRadps).toEqual([
     -Math.PI / 4,
     Math.PI / 2,
     Math.PI,
   ]);
+});
+
+it('emits exactly one sample for each gyroscope event', () => {
+  emitSample(10);
+  emitRotationRate(10.01);
+  emitRotationRate(10.03);
+  emitSample(10.02);
+  emitSample(10.04);
+  emitRotationRate(10.05);
+
+  expect(samples.map(sample => sample.timestampSeconds)).toEqual([
+    10, 10.01, 10.03, 10.05,
+  ]);
+});
+
+it('emits nothing before the first acceleration', () => {
+  emitRotationRate(10);
+
+  expect(samples).toEqual([]);
+});
+
+it('continues with the accelerometer when the gyroscope stops', () => {
+  emitRotationRate(10);
+
+  expect(emitSample(10.3)).toMatchObject({
+    timestampSeconds: 10.3,
+    rotationRateRadps: null,
+  });
 });
 
 it('reports the calibrated and the raw magnetic field separately', () => {

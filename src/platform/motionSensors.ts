@@ -29,15 +29,33 @@ export const motionSensors: MotionSensors = {
     };
   },
 
-  /** Joins each accelerometer event with the other sensors' latest events. */
+  /**
+   * Joins each gyroscope event with the other sensors' latest events. The
+   * streams are not synchronised, and a repeated or skipped rotation rate would
+   * integrate to a lasting error. Without a gyroscope, the accelerometer leads.
+   */
   subscribeToSamples(listener) {
+    let acceleration: SensorEvent | null = null;
     let rotationRate: SensorEvent | null = null;
     let field: SensorEvent | null = null;
     let rawField: SensorEvent | null = null;
 
+    function emitSample(timestampSeconds: number): void {
+      const accelerationMps2 = getRecentVector(acceleration, timestampSeconds);
+      if (accelerationMps2 === null) return;
+      listener({
+        timestampSeconds,
+        accelerationMps2,
+        rotationRateRadps: getRecentVector(rotationRate, timestampSeconds),
+        magneticFieldUt: getRecentVector(field, timestampSeconds),
+        rawMagneticFieldUt: getRecentVector(rawField, timestampSeconds),
+      });
+    }
+
     const unsubscribeFunctions = [
       sensorStreams.rotationRate.subscribeToEvents(event => {
         rotationRate = event;
+        emitSample(event.timestampSeconds);
       }),
       sensorStreams.magneticField.subscribeToEvents(event => {
         field = discardZeroField(event);
@@ -46,14 +64,9 @@ export const motionSensors: MotionSensors = {
         rawField = discardZeroField(event);
       }),
       sensorStreams.acceleration.subscribeToEvents(event => {
-        const { timestampSeconds } = event;
-        listener({
-          timestampSeconds,
-          accelerationMps2: event.vector,
-          rotationRateRadps: getRecentVector(rotationRate, timestampSeconds),
-          magneticFieldUt: getRecentVector(field, timestampSeconds),
-          rawMagneticFieldUt: getRecentVector(rawField, timestampSeconds),
-        });
+        acceleration = event;
+        if (getRecentVector(rotationRate, event.timestampSeconds) === null)
+          emitSample(event.timestampSeconds);
       }),
     ];
 
