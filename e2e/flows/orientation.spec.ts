@@ -47,12 +47,12 @@ test('returns a measurement to the site form', async ({ page }) => {
   await clickButton(page, 'Got it');
   await clickButton(page, 'Find north');
   await expect(page.getByText('Turn 17° clockwise')).toBeVisible();
-  await advancePhone(page, 10);
+  await advancePhone(page, 10, { tiltDeg: 25 });
 
   await startPhoneScript(page, 'lift');
   await clickButton(page, 'Use these values');
 
-  await expect(page.getByRole('textbox', { name: /Tilt/ })).toHaveValue('28');
+  await expect(page.getByRole('textbox', { name: /Tilt/ })).toHaveValue('25');
   await expect(page.getByRole('textbox', { name: /Direction/ })).toHaveValue(
     '163',
   );

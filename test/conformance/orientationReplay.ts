@@ -36,22 +36,23 @@ export function readRecording(fileName) {
   }));
 }
 
-/** Returns each row of the recording with the filter's estimate. */
-export const replayRecording = memoize(fileName => {
+/** Returns each row with the filter's estimate. */
+export function replayRows(fileName, rows) {
   const filter = createOrientationFilter({
     fieldNormUt: manifest[fileName].field_norm_ut,
     fieldDipDeg: manifest[fileName].field_dip_deg,
     declinationDeg: 0,
   });
-  return readRecording(fileName).map(row => ({
-    ...row,
-    ...filter.processSample(row),
-  }));
-});
+  return rows.map(row => ({ ...row, ...filter.processSample(row) }));
+}
 
-function splitRests(fileName, marginSeconds) {
+export const replayRecording = memoize(fileName =>
+  replayRows(fileName, readRecording(fileName)),
+);
+
+function splitRests(fileName, marginSeconds, rows = replayRecording(fileName)) {
   return manifest[fileName].rest_intervals_s.map(([start, end]) =>
-    replayRecording(fileName).filter(
+    rows.filter(
       ({ timestampSeconds }) =>
         timestampSeconds >= start + marginSeconds && timestampSeconds <= end,
     ),
@@ -87,8 +88,8 @@ export function calculateRmse(rows) {
   };
 }
 
-export function calculateRestRmse(fileName) {
-  return calculateRmse(splitRests(fileName, REST_MARGIN_SECONDS).flat());
+export function calculateRestRmse(fileName, rows = replayRecording(fileName)) {
+  return calculateRmse(splitRests(fileName, REST_MARGIN_SECONDS, rows).flat());
 }
 
 /** The median standard deviation of the 2 s windows at rest. */

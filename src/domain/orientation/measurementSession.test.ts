@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { BERLIN_FIELD, connectPhone } from '@test/motion';
 
 import { createMeasurementSession } from './measurementSession';
@@ -39,7 +41,11 @@ describe('north', () => {
 
   it('gives the true azimuth after the acquisition', () => {
     expect(startWithNorth().measurement).toMatchObject({
-      north: { source: 'compass', isAccurate: true, uncertaintyDeg: 3 },
+      north: {
+        source: 'compass',
+        isAccurate: true,
+        uncertaintyDeg: expect.closeTo(3, 0),
+      },
       reading: { azimuthDeg: expect.closeTo(180, 0) },
     });
   });
@@ -50,9 +56,18 @@ describe('north', () => {
     expect(measurement.north).toMatchObject({
       source: 'compass',
       isAccurate: false,
-      uncertaintyDeg: 6,
+      uncertaintyDeg: expect.closeTo(6, 0),
     });
   });
+
+  it.each([{ tiltDeg: 6 }, { hasGyroscope: false }])(
+    'reports an uncertainty of 6° for %p',
+    settings => {
+      const { north } = startWithNorth(settings).measurement;
+
+      expect(north.uncertaintyDeg).toBeCloseTo(6, 0);
+    },
+  );
 
   it('does not acquire north in a disturbed field', () => {
     const { measurement } = startWithNorth({ isFieldDisturbed: true });
@@ -85,6 +100,41 @@ describe('north', () => {
 
     expect(north.source).toBe('gyroscope');
     expect(Math.abs(reading.azimuthDeg - 180)).toBeLessThan(1);
+  });
+
+  it('does not follow a field that turns gradually by 9°', () => {
+    const overrideSample = ({
+      timestampSeconds,
+      magneticFieldUt: [x, y, z],
+    }) => ({
+      magneticFieldUt: [x + 0.1 * clamp(timestampSeconds - 8, 0, 30), y, z],
+    });
+    const { phone } = startWithNorth({}, { overrideSample });
+
+    const { reading } = phone.advanceSeconds(40);
+
+    expect(Math.abs(reading.azimuthDeg - 180)).toBeLessThan(1);
+  });
+
+  describe('after 0.3 s of dropped samples', () => {
+    const overrideSample = ({ timestampSeconds }) =>
+      timestampSeconds > 8.2 && timestampSeconds < 8.5
+        ? { timestampSeconds: NaN }
+        : {};
+
+    it('expires if the phone was turning', () => {
+      const { phone } = startWithNorth({}, { overrideSample });
+
+      phone.startScript('lift');
+
+      expect(phone.advanceSeconds(1).north.status).toBe('expired');
+    });
+
+    it('stays valid if the phone was at rest', () => {
+      const { phone } = startWithNorth({}, { overrideSample });
+
+      expect(phone.advanceSeconds(1).north.status).toBe('valid');
+    });
   });
 
   it('expires a carried north after half a minute of movement', () => {
@@ -235,8 +285,41 @@ describe('hold', () => {
     expect(phone.advanceSeconds(1).holdStatus).toBe('waiting');
   });
 
-  it('holds automatically when the phone is lifted', () => {
+  it('holds the new angle when requested during an adjustment', () => {
+    const { session, phone } = startWithNorth({ tiltDeg: 10 });
+    phone.advanceSeconds(0.6, { tiltDeg: 30 });
+
+    session.holdReading();
+
+    expect(phone.advanceSeconds(2)).toMatchObject(HELD_AT_30_DEG);
+  });
+
+  it('stays live after a lift from the pose in which north was acquired', () => {
     const { phone } = startWithNorth();
+
+    phone.startScript('lift');
+
+    expect(phone.advanceSeconds(0.7).holdStatus).toBe('live');
+  });
+
+  it('stays live after a lift from a steady hand', () => {
+    const addTremor = ({ timestampSeconds, rotationRateRadps: [x, y, z] }) => ({
+      rotationRateRadps: [x + 0.06 * Math.sin(50 * timestampSeconds), y, z],
+    });
+    const { phone } = startWithNorth(
+      { tiltDeg: 10 },
+      { overrideSample: addTremor },
+    );
+    expect(phone.advanceSeconds(6, { tiltDeg: 30 }).isSteady).toBe(true);
+
+    phone.startScript('lift');
+
+    expect(phone.advanceSeconds(0.7).holdStatus).toBe('live');
+  });
+
+  it('holds automatically when the phone is lifted from the panel', () => {
+    const { phone } = startWithNorth({ tiltDeg: 10 });
+    phone.advanceSeconds(4.5, { tiltDeg: 30 });
 
     phone.startScript('lift');
 

@@ -14,7 +14,7 @@ import { createNorthAcquisition } from './session/northAcquisition';
 import type { Observation } from './session/observation';
 import { createObserver } from './session/observation';
 import type { HoldStatus } from './session/readingHold';
-import { createReadingHold, isNorthResolved } from './session/readingHold';
+import { createReadingHold, isComplete } from './session/readingHold';
 import { hasDirection } from './vectors';
 
 /** While a reading is held, the observation is the held one. */
@@ -62,16 +62,17 @@ export function createMeasurementSession({
 
     const observation = hold.applyHold(
       observer.observeEstimate(estimate, north, intervalSeconds),
-      liftDetector.detectLift(sample, intervalSeconds),
+      {
+        isAtRest: estimate.motionMode !== 'motion',
+        isLifted: liftDetector.detectLift(sample, intervalSeconds),
+      },
       intervalSeconds,
     );
-    // Tilt alone is on target only once the user has chosen to go without north.
-    const isSteady = observation.isSteady && isNorthResolved(observation.north);
     return {
       ...observation,
       holdStatus: hold.getStatus(),
       alignment: alignmentTracker.trackAlignment(
-        { reading: observation.reading, isSteady },
+        { reading: observation.reading, isSteady: isComplete(observation) },
         target,
         intervalSeconds,
       ),

@@ -1,6 +1,6 @@
 import { vec3 } from 'gl-matrix';
 
-import { wrapBearingDeg } from '@/domain/angles';
+import { toDegrees, wrapBearingDeg } from '@/domain/angles';
 import type { Vector3 } from '@/domain/entities/motion';
 
 import type { MotionMode } from './filter/attitudeTracker';
@@ -41,6 +41,12 @@ export interface OrientationEstimate extends NorthState {
 /** The previous rate substitutes for invalid gyroscope samples this long. */
 const MAX_RATE_AGE_SECONDS = 0.2;
 
+/** A longer interval between gyroscope samples means that some were dropped. */
+const MAX_RATE_INTERVAL_SECONDS = 0.11;
+
+/** A larger rotation cannot be interpolated across dropped samples. */
+const MAX_INTERPOLATED_ROTATION_DEG = 10;
+
 /** A larger error at rest means that the gyroscope missed a rotation. */
 const MAX_REST_TILT_ERROR_DEG = 10;
 
@@ -71,6 +77,17 @@ export function createOrientationFilter(referenceField: ReferenceField) {
     return rateAgeSeconds <= MAX_RATE_AGE_SECONDS;
   }
 
+  function hasMissedRotation(nextRateRadps: Vector3): boolean {
+    if (rateAgeSeconds <= MAX_RATE_INTERVAL_SECONDS) return false;
+    const speedRadps = Math.max(
+      vec3.length(rateRadps),
+      vec3.length(nextRateRadps),
+    );
+    return (
+      toDegrees(speedRadps * rateAgeSeconds) > MAX_INTERPOLATED_ROTATION_DEG
+    );
+  }
+
   function applyGyroscope(
     { rotationRateRadps }: FilterSample,
     intervalSeconds: number,
@@ -78,6 +95,7 @@ export function createOrientationFilter(referenceField: ReferenceField) {
     const hadRate = hasRate();
     rateAgeSeconds += intervalSeconds;
     if (isFiniteVector(rotationRateRadps)) {
+      if (hadRate && hasMissedRotation(rotationRateRadps)) resetAttitude();
       vec3.copy(rateRadps, rotationRateRadps);
       rateAgeSeconds = 0;
     }
@@ -85,6 +103,7 @@ export function createOrientationFilter(referenceField: ReferenceField) {
       attitude.integrateRate(rateRadps, intervalSeconds);
       biasEstimator.addProcessNoise(intervalSeconds);
     } else if (hadRate) {
+      vec3.zero(rateRadps);
       resetAttitude();
     }
   }

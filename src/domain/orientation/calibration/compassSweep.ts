@@ -23,6 +23,7 @@ const MAX_POINT_COUNT = 600;
 
 const EVALUATION_INTERVAL_SECONDS = 0.25;
 const TIMEOUT_SECONDS = 60;
+const NO_DATA_TIMEOUT_SECONDS = 3;
 /** A started sweep also ends after this long without a new point. */
 const IDLE_TIMEOUT_SECONDS = 10;
 
@@ -91,11 +92,14 @@ export function createCompassSweep(expectedNormUt: number) {
     const isIdle =
       progressPct > 0 &&
       elapsedSeconds - lastPointSeconds >= IDLE_TIMEOUT_SECONDS;
+    const hasNoData =
+      pointsUt.length === 0 && elapsedSeconds >= NO_DATA_TIMEOUT_SECONDS;
     const hasEnded =
       progressPct >= 100 ||
       pointsUt.length >= MAX_POINT_COUNT ||
       elapsedSeconds >= TIMEOUT_SECONDS ||
-      isIdle;
+      isIdle ||
+      hasNoData;
     return hasEnded
       ? judgeSweep(pointsUt, expectedNormUt)
       : { status: 'sweeping', progressPct };

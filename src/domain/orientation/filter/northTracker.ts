@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { wrapDifferenceDeg } from '@/domain/angles';
 import type { Vector3 } from '@/domain/entities/motion';
 import type {
@@ -43,6 +45,12 @@ const DRIFT_DEG_PER_SECOND = { motion: 0.16, rest: 0.025, noGyroscope: 0 };
 
 /** Until a rest has revealed the bias, phones drift by 0.16-0.48°/s. */
 const UNKNOWN_BIAS_DRIFT_FACTOR = 2;
+
+/**
+ * At rest, a locked north moves only as fast as the gyroscope can drift.
+ * Otherwise it would follow any field of the panel that is below the limits.
+ */
+const MAX_REST_CORRECTION_DEG_PER_SECOND = 2 * DRIFT_DEG_PER_SECOND.rest;
 
 /**
  * Detects an east-west disturbance, which changes neither norm nor dip. In motion
@@ -140,11 +148,15 @@ export function createNorthTracker(referenceField: ReferenceField) {
       state.compassErrorDeg += gain * (errorDeg - state.compassErrorDeg);
     }
 
-    if (shouldFollowField(motionMode)) {
-      const gain = northGain.addSample(speedRadps, intervalSeconds);
-      offsetDeg += gain * errorDeg;
-      state.northDriftDeg *= 1 - gain;
-    }
+    if (!shouldFollowField(motionMode)) return;
+
+    const maxStepDeg =
+      state.northMode === 'locked' && motionMode === 'rest'
+        ? MAX_REST_CORRECTION_DEG_PER_SECOND * intervalSeconds
+        : Infinity;
+    const gain = northGain.addSample(speedRadps, intervalSeconds);
+    offsetDeg += clamp(gain * errorDeg, -maxStepDeg, maxStepDeg);
+    state.northDriftDeg -= Math.min(gain * state.northDriftDeg, maxStepDeg);
   }
 
   /** The result is not wrapped. */

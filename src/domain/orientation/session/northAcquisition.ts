@@ -4,7 +4,7 @@ import type {
 } from '@/domain/orientation/orientationFilter';
 
 /**
- * - `unavailable`: there is no magnetometer, or no reference field.
+ * - `unavailable`: there is no magnetometer.
  * - `pending`: the user has not confirmed being away from the array.
  * - `acquiring`: the field is being averaged.
  * - `disturbed`: the field is not trustworthy, and there is no north to carry.
@@ -20,6 +20,7 @@ interface ValidNorth {
   source: 'compass' | 'gyroscope' | 'sun';
   /** False where the acquired field matched the model only loosely. */
   isAccurate: boolean;
+  /** An estimate, not a bound. */
   uncertaintyDeg: number;
 }
 
@@ -30,6 +31,11 @@ const MAX_AVERAGING_ERROR_DEG = 5;
 const ACQUISITION_TIMEOUT_SECONDS = 2.5;
 const MAX_DRIFT_DEG = 5;
 const ACQUIRED_UNCERTAINTY_DEG = { good: 3, fair: 6, sun: 2 };
+
+/** False while the user still has to acquire north or decline it. */
+export function isNorthResolved({ status }: North): boolean {
+  return status === 'valid' || status === 'skipped' || status === 'unavailable';
+}
 
 /** Acquires north once, then reports for how long it stays valid. */
 export function createNorthAcquisition(
@@ -105,14 +111,15 @@ export function createNorthAcquisition(
     if (isDisturbed && motionMode === 'noGyroscope')
       return { status: 'disturbed' };
 
+    // Without a gyroscope, north comes from the field at the panel itself.
+    const baseUncertaintyDeg =
+      ACQUIRED_UNCERTAINTY_DEG[motionMode === 'noGyroscope' ? 'fair' : origin];
     const compassSource = isDisturbed ? 'gyroscope' : 'compass';
     return {
       status,
       source: origin === 'sun' ? 'sun' : compassSource,
       isAccurate: origin !== 'fair',
-      uncertaintyDeg: Math.round(
-        Math.hypot(ACQUIRED_UNCERTAINTY_DEG[origin], northDriftDeg),
-      ),
+      uncertaintyDeg: Math.hypot(baseUncertaintyDeg, northDriftDeg),
     };
   }
 

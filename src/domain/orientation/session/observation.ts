@@ -1,4 +1,4 @@
-import { wrapDifferenceDeg } from '@/domain/angles';
+import { toRadians, wrapDifferenceDeg } from '@/domain/angles';
 import type { OrientationEstimate } from '@/domain/orientation/orientationFilter';
 
 import type { North } from './northAcquisition';
@@ -21,7 +21,10 @@ export interface Observation {
   reading: PanelReading | null;
 }
 
-/** At 5° of tilt, 0.5° of tilt error is already 6° of azimuth error. */
+/** The tilt error from a typical accelerometer bias. */
+const TILT_ERROR_DEG = 0.5;
+
+/** At 5° of tilt, `TILT_ERROR_DEG` is already 6° of azimuth error. */
 const FLAT_TILT_DEG = { enter: 4.5, leave: 5 };
 
 /** Leaves a margin for a vertical facade. */
@@ -36,6 +39,16 @@ function classifyPose(tiltDeg: number, previous: Pose): Pose {
   const faceDownEdge = previous === 'faceDown' ? 'leave' : 'enter';
   if (tiltDeg < FLAT_TILT_DEG[flatEdge]) return 'flat';
   return tiltDeg > FACE_DOWN_TILT_DEG[faceDownEdge] ? 'faceDown' : 'inclined';
+}
+
+/** The flatter the panel, the further a tilt error turns its azimuth. */
+function addTiltUncertainty(north: North, tiltDeg: number): North {
+  if (north.status !== 'valid') return north;
+  const errorDeg = TILT_ERROR_DEG / Math.sin(toRadians(tiltDeg));
+  return {
+    ...north,
+    uncertaintyDeg: Math.hypot(north.uncertaintyDeg, errorDeg),
+  };
 }
 
 /** Judges the filtered angle, so wind and a tap on the screen do not count. */
@@ -91,7 +104,7 @@ export function createObserver() {
     };
 
     return {
-      north,
+      north: hasAzimuth ? addTiltUncertainty(north, tiltDeg) : north,
       pose,
       bearingDeg,
       isSteady: isTiltSteady && (isBearingSteady || !hasAzimuth),

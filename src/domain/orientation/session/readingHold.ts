@@ -1,63 +1,98 @@
-import type { North } from './northAcquisition';
+import { isNorthResolved } from './northAcquisition';
 import type { Observation } from './observation';
 
 /** `waiting`: the user asked for a hold before the reading was steady. */
 export type HoldStatus = 'live' | 'waiting' | 'held';
 
-/** A tap or a lift holds a steady reading that ended at most this long ago. */
-const MAX_READING_AGE_SECONDS = 2;
-
-/** A shorter pause is not a measurement that a lift should hold. */
-const MIN_AUTOMATIC_HOLD_SECONDS = 2;
-
-/** False while the user still has to acquire north or decline it. */
-export function isNorthResolved({ status }: North): boolean {
-  return status === 'valid' || status === 'skipped' || status === 'unavailable';
+interface PhoneMotion {
+  isAtRest: boolean;
+  isLifted: boolean;
 }
 
-/** Keeps the last steady observation on request, or when the phone is lifted. */
-export function createReadingHold() {
-  let status: HoldStatus = 'live';
-  let steadyObservation: Observation | null = null;
-  let steadySeconds = 0;
+/** A lift holds a steady reading that ended at most this long ago. */
+const MAX_READING_AGE_SECONDS = 2;
+
+/** A shorter rest is not a measurement that a lift should hold. */
+const MIN_REST_SECONDS = 1;
+
+/** Tilt alone is complete only once the user has chosen to go without north. */
+export function isComplete({ isSteady, reading, north }: Observation): boolean {
+  return isSteady && reading !== null && isNorthResolved(north);
+}
+
+/** Retains the last reading that is likely to be a panel's, for a short time. */
+function createPanelReadingTracker() {
+  let panelObservation: Observation | null = null;
+  let isInAcquisitionPose = false;
+  let restSeconds = 0;
   let ageSeconds = 0;
 
-  function recordObservation(
+  function trackObservation(
     observation: Observation,
+    isAtRest: boolean,
     intervalSeconds: number,
-  ): void {
-    const { isSteady, reading, north } = observation;
-    if (isSteady && reading && isNorthResolved(north)) {
-      steadySeconds = ageSeconds > 0 ? 0 : steadySeconds + intervalSeconds;
-      steadyObservation = observation;
+  ): Observation | null {
+    const { north, pose, isSteady } = observation;
+
+    // North is acquired away from the array, so that pose is not the panel's.
+    if (!isNorthResolved(north)) isInAcquisitionPose = true;
+    else if (north.status !== 'valid' || !isSteady) isInAcquisitionPose = false;
+
+    if (isComplete(observation)) {
       ageSeconds = 0;
+      if (isAtRest) restSeconds += intervalSeconds;
+      // A hand is steady but not at rest. A flat phone was usually put aside.
+      const isOnPanel =
+        !isInAcquisitionPose &&
+        pose === 'inclined' &&
+        restSeconds >= MIN_REST_SECONDS;
+      panelObservation = isOnPanel ? observation : null;
     } else {
+      restSeconds = 0;
       ageSeconds += intervalSeconds;
-      if (ageSeconds > MAX_READING_AGE_SECONDS) steadyObservation = null;
     }
+    return ageSeconds <= MAX_READING_AGE_SECONDS ? panelObservation : null;
   }
+
+  return { trackObservation };
+}
+
+/** Holds a steady reading on request, or the panel's last one after a lift. */
+export function createReadingHold() {
+  const panelReadingTracker = createPanelReadingTracker();
+  let isRequested = false;
+  let liveObservation: Observation | null = null;
+  let heldObservation: Observation | null = null;
 
   /** Returns the held observation, or else the given one. */
   function applyHold(
     observation: Observation,
-    isLifted: boolean,
+    { isAtRest, isLifted }: PhoneMotion,
     intervalSeconds: number,
   ): Observation {
-    if (status !== 'held') recordObservation(observation, intervalSeconds);
-    if (steadyObservation === null) return observation;
+    if (heldObservation) return heldObservation;
 
-    // A phone that is lifted from a flat surface was usually just put aside.
-    const isLiftedFromPanel =
-      isLifted &&
-      steadyObservation.pose === 'inclined' &&
-      steadySeconds >= MIN_AUTOMATIC_HOLD_SECONDS;
-    if (status === 'waiting' || isLiftedFromPanel) status = 'held';
-    return status === 'held' ? steadyObservation : observation;
+    liveObservation = observation;
+    const panelObservation = panelReadingTracker.trackObservation(
+      observation,
+      isAtRest,
+      intervalSeconds,
+    );
+    if (isRequested && isComplete(observation)) heldObservation = observation;
+    else if (isLifted) heldObservation = panelObservation;
+    return heldObservation ?? observation;
   }
 
   function requestHold(): void {
-    if (status === 'live') status = 'waiting';
+    isRequested = true;
+    if (liveObservation && isComplete(liveObservation))
+      heldObservation ??= liveObservation;
   }
 
-  return { applyHold, requestHold, getStatus: () => status };
+  function getStatus(): HoldStatus {
+    if (heldObservation) return 'held';
+    return isRequested ? 'waiting' : 'live';
+  }
+
+  return { applyHold, requestHold, getStatus };
 }

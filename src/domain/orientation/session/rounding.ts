@@ -4,6 +4,7 @@ import { roundBearingDeg } from '@/domain/angles';
 import type { Measurement } from '@/domain/orientation/measurementSession';
 
 import type { AxisAlignment } from './alignment';
+import type { North } from './northAcquisition';
 import type { PanelReading } from './observation';
 
 /** Rounds to the whole degrees that a site stores. */
@@ -17,6 +18,12 @@ export function roundReading({
   };
 }
 
+function roundNorth(north: North): North {
+  return north.status === 'valid'
+    ? { ...north, uncertaintyDeg: Math.round(north.uncertaintyDeg) }
+    : north;
+}
+
 function roundAxis(
   axis: AxisAlignment | null,
   digitCount: number,
@@ -28,9 +35,10 @@ function roundAxis(
 
 /** Rounds to the displayed precision: 0.1° of tilt and 1° of bearing. */
 export function roundMeasurement(measurement: Measurement): Measurement {
-  const { reading, bearingDeg, alignment } = measurement;
+  const { north, reading, bearingDeg, alignment } = measurement;
   return {
     ...measurement,
+    north: roundNorth(north),
     bearingDeg: roundBearingDeg(bearingDeg),
     reading: reading && {
       ...roundReading(reading),

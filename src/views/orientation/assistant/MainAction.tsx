@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/PillButton';
 import type { Measurement } from '@/domain/orientation/measurementSession';
 import { isAligned } from '@/domain/orientation/session/alignment';
+import { isNorthResolved } from '@/domain/orientation/session/northAcquisition';
 import type { PanelReading } from '@/domain/orientation/session/observation';
-import { isNorthResolved } from '@/domain/orientation/session/readingHold';
 import { roundReading } from '@/domain/orientation/session/rounding';
 import { useSession } from '@/views/orientation/SessionProvider';
 

@@ -6,7 +6,7 @@ import { useFigureLabel } from '@/components/useFigureLabel';
 import type { Site } from '@/domain/entities/site';
 import type { OrientationYield } from '@/domain/forecast/orientationYield';
 import type { Measurement } from '@/domain/orientation/measurementSession';
-import { isNorthResolved } from '@/domain/orientation/session/readingHold';
+import { isNorthResolved } from '@/domain/orientation/session/northAcquisition';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
 import { MISSING_VALUE } from '@/translations/numberFormatters';

@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { Measurement } from '@/domain/orientation/measurementSession';
 import { isAligned } from '@/domain/orientation/session/alignment';
-import { isNorthResolved } from '@/domain/orientation/session/readingHold';
+import { isNorthResolved } from '@/domain/orientation/session/northAcquisition';
 import { useServices } from '@/hooks/useServices';
 
 import { useGuidance } from './useGuidance';
