@@ -43,3 +43,18 @@ test('an owner checks the payback, saves an upgrade and reopens it', async ({
     page.getByRole('textbox', { name: 'Added battery' }),
   ).toHaveValue('25.6');
 });
+
+test('the result stays visible on a small phone while a slider moves', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { fixture: 'unlinked' });
+  await openSimulator(page);
+  await fillUpgrade(page, { 'Added panels': '0' });
+
+  await page.getByRole('slider', { name: 'Battery' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(1, 300, { steps: 10 });
+
+  await expect(page.getByText('Up to €0 a year')).toBeInViewport();
+});
