@@ -62,6 +62,9 @@ it('rejects a field 30% under the model', () => {
   expect(verdict.reason).toBe('wrongStrength');
 });
 
-it('rejects a phone without an uncalibrated stream', () => {
-  expect(runSweep('figureEight', () => null).verdict.reason).toBe('noData');
+it('reports a missing uncalibrated stream within 4 s', () => {
+  const sweep = createCompassSweep(BERLIN_FIELD.fieldNormUt);
+  const phone = connectPhone(sweep.processSample, { hasMagnetometer: false });
+
+  expect(phone.advanceSeconds(4).reason).toBe('noData');
 });
