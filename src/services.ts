@@ -14,6 +14,7 @@ export interface KeyValueStorage {
   readValue(key: string): string | undefined;
   /** Throws when the value cannot be stored, for example on a full disk. */
   writeValue(key: string, value: string): void;
+  /** Can also throw on a full disk, because it appends a tombstone. */
   deleteValue(key: string): void;
   listKeys(): string[];
 }
@@ -31,6 +32,8 @@ export interface EncryptedStorage extends KeyValueStorage {
   eraseStorage(): Promise<void>;
   /** Rewrites the file without the deleted values. */
   compactStorage(): void;
+  /** Needs no free disk space, and leaves enough for a few short values. */
+  deleteAllValues(): void;
 }
 
 /** Keys match `/^[\w.-]+$/`. Every method rejects while the keychain is locked. */
@@ -58,6 +61,8 @@ export interface Notifier {
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
   listScheduledIds(): Promise<string[]>;
+  /** Removes delivered notifications from the notification tray. */
+  dismissNotifications(options: { exceptSiteIds: string[] }): Promise<void>;
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Creates or renames the Android channel. Call it before the other methods. */

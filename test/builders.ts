@@ -9,6 +9,7 @@ import type { InverterLink } from '@/domain/entities/inverterLink';
 import type { PricePoint } from '@/domain/entities/pricePoint';
 import type { Scenario } from '@/domain/entities/scenario';
 import type { Site } from '@/domain/entities/site';
+import type { LocalNotification } from '@/services';
 
 /** The initial time of the test clock: 13:00 at the site of `buildSite`. */
 export const TEST_NOW = '2026-06-15T11:00:00.000Z';
@@ -156,6 +157,19 @@ export function buildAlertRule(overrides: Partial<AlertRule> = {}): AlertRule {
     enabled: true,
     threshold: null,
     time: type === 'daily_summary' ? '20:00' : null,
+    ...overrides,
+  };
+}
+
+export function buildNotification(
+  overrides: Partial<LocalNotification> = {},
+): LocalNotification {
+  return {
+    id: 'alert',
+    siteId: TEST_SITE_ID,
+    title: 'Title',
+    body: 'Body',
+    deliverAt: null,
     ...overrides,
   };
 }

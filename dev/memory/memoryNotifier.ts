@@ -1,4 +1,4 @@
-import { asyncNoop, sortBy } from 'es-toolkit';
+import { asyncNoop, remove, sortBy } from 'es-toolkit';
 
 import type { Clock, LocalNotification, Notifier } from '@/services';
 
@@ -52,6 +52,11 @@ export function createMemoryNotifier(
     },
     listScheduledIds: () =>
       Promise.resolve(listScheduled().map(({ id }) => id)),
+    dismissNotifications({ exceptSiteIds }) {
+      deliverDueNotifications();
+      remove(delivered, ({ siteId }) => !exceptSiteIds.includes(siteId));
+      return Promise.resolve();
+    },
     getPermissionStatus: () => Promise.resolve(permission.getValue()),
     requestPermission() {
       if (permission.getValue() === 'undetermined') {

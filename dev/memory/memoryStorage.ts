@@ -29,6 +29,10 @@ export function createMemoryStorage(
     compactStorage() {
       getOpenValues();
     },
+    deleteAllValues() {
+      getOpenValues().clear();
+      if (storageSwitch.getValue() === 'full') storageSwitch.setValue('ready');
+    },
     readValue: key => getOpenValues().get(key),
     writeValue(key, value) {
       if (storageSwitch.getValue() === 'full') {

@@ -24,7 +24,7 @@ test('the settings and their dialogs', async ({ page }) => {
   await pressButton(page, 'Delete all data');
   await saveScreenshot(page, 'settings-delete-all');
 
-  await page.evaluate(() => window.devControls.setSwitch('storage', 'full'));
+  await page.evaluate(() => window.devControls.setSwitch('storage', 'locked'));
   await pressButton(page, 'Delete all');
   await page.getByText("Some data wasn't deleted").waitFor();
   await saveScreenshot(page, 'settings-delete-all-failed');

@@ -245,3 +245,19 @@ describe('eraseStorage', () => {
     expect(listStoredValues()).not.toContain('Home');
   });
 });
+
+it('throws when a value cannot be deleted', async () => {
+  const storage = await createPopulatedStorage();
+  for (const { values } of mmkvFiles.values())
+    jest.spyOn(values, 'delete').mockReturnValue(false);
+
+  expect(() => storage.deleteValue('site')).toThrow('"site"');
+});
+
+it('opens empty after deleteAllValues', async () => {
+  (await createPopulatedStorage()).deleteAllValues();
+  const storage = createStorage();
+
+  expect(await storage.openStorage()).toBe('ready');
+  expect(storage.listKeys()).toEqual([]);
+});

@@ -134,7 +134,14 @@ export function createEncryptedStorage({
       getDataFile().set(key, value);
     },
     deleteValue(key) {
-      getDataFile().remove(key);
+      const file = getDataFile();
+      // `remove` returns false both for an absent key and for a failed write.
+      if (!file.remove(key) && file.contains(key))
+        throw new Error(`Deleting key "${key}" failed`);
+    },
+    deleteAllValues() {
+      // Truncates the file to one memory page.
+      getDataFile().clearAll();
     },
     compactStorage() {
       getDataFile().trim();

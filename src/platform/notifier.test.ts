@@ -154,3 +154,14 @@ describe('subscribeToTaps', () => {
     expect(listener.mock.calls).toEqual([['barn']]);
   });
 });
+
+it('dismisses the delivered notifications except those of exceptSiteIds', async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: { identifier: 'a', content: { data: { siteId: 'home' } } } },
+    { request: { identifier: 'b', content: { data: { siteId: 'barn' } } } },
+  ]);
+
+  await notifier.dismissNotifications({ exceptSiteIds: ['home'] });
+
+  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['b']]);
+});

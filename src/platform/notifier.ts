@@ -45,6 +45,11 @@ function createTrigger(
   };
 }
 
+function getSiteId({ request }: Notifications.Notification): string | null {
+  const siteId = request.content.data?.siteId;
+  return typeof siteId === 'string' ? siteId : null;
+}
+
 export function createNotifier(clock: Clock): Notifier {
   // Without a handler, a notification is not presented in the foreground.
   Notifications.setNotificationHandler({
@@ -75,6 +80,17 @@ export function createNotifier(clock: Clock): Notifier {
       return requests.map(request => request.identifier);
     },
 
+    async dismissNotifications({ exceptSiteIds }) {
+      const delivered = await Notifications.getPresentedNotificationsAsync();
+      for (const notification of delivered) {
+        const siteId = getSiteId(notification);
+        if (siteId !== null && exceptSiteIds.includes(siteId)) continue;
+        await Notifications.dismissNotificationAsync(
+          notification.request.identifier,
+        );
+      }
+    },
+
     async getPermissionStatus() {
       return convertPermission(await Notifications.getPermissionsAsync());
     },
@@ -99,8 +115,8 @@ export function createNotifier(clock: Clock): Notifier {
       function reportTap(response: Notifications.NotificationResponse) {
         // Otherwise the next subscriber would receive this response again.
         Notifications.clearLastNotificationResponse();
-        const siteId = response.notification.request.content.data?.siteId;
-        if (typeof siteId === 'string') listener(siteId);
+        const siteId = getSiteId(response.notification);
+        if (siteId !== null) listener(siteId);
       }
 
       const launchResponse = Notifications.getLastNotificationResponse();

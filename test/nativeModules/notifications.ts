@@ -39,3 +39,5 @@ export const requestPermissionsAsync = jest.fn();
 export const getPermissionsAsync = jest
   .fn()
   .mockResolvedValue({ status: 'granted', granted: true, canAskAgain: true });
+export const getPresentedNotificationsAsync = jest.fn().mockResolvedValue([]);
+export const dismissNotificationAsync = jest.fn();

@@ -12,7 +12,7 @@ import {
 } from '@/slices/alertLog';
 import { selectStorageStatus } from '@/slices/runtime';
 import { selectSettings } from '@/slices/settings';
-import { selectSite } from '@/slices/sites';
+import { selectSite, selectSites } from '@/slices/sites';
 import type { AppThunk } from '@/store';
 import type { Localization } from '@/translations/localization';
 import { getLocalization } from '@/translations/localization';
@@ -85,6 +85,9 @@ function runUpdate(): AppThunk<Promise<boolean>> {
 
       const plan = await dispatch(createPlan());
       for (const id of plan.idsToCancel) await notifier.cancelNotification(id);
+      await notifier.dismissNotifications({
+        exceptSiteIds: selectSites(getState()).map(site => site.id),
+      });
       await dispatch(scheduleAlerts(plan, localization));
       return true;
     } catch (error) {
@@ -96,7 +99,8 @@ function runUpdate(): AppThunk<Promise<boolean>> {
 
 /**
  * Makes the scheduled notifications match the rules, sites, data and settings,
- * and cancels all others. Idempotent. Never rejects; resolves with true on success.
+ * cancels all others, and dismisses the delivered ones of deleted sites.
+ * Idempotent. Never rejects; resolves with true on success.
  */
 export function updateNotifications(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { runningTasks }) => {

@@ -1,7 +1,11 @@
 import { logError } from '@/log';
+import { replaceState } from '@/slices/rootReducer';
 import type { AppThunk } from '@/store';
 import { updateNotifications } from '@/workflows/alerts/updateNotifications';
-import { replaceAllData } from '@/workflows/storage/replaceAllData';
+import {
+  deleteObsoleteSecrets,
+  markSecretsObsolete,
+} from '@/workflows/storage/obsoleteSecrets';
 
 /** The database is first: replacing it discards the writes of a running sync. */
 const DELETION_STEPS = [
@@ -14,12 +18,22 @@ const DELETION_STEPS = [
 
 export type DeletionStep = (typeof DELETION_STEPS)[number];
 
-function deleteDatabase(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { generations, storage }) => {
-    await dispatch(replaceAllData({}));
-    // replaceAllData only logs a failure of these calls. Here it must reject.
-    generations.deleteInactiveGenerations();
-    storage.compactStorage();
+/** Deletes before it writes, unlike `replaceAllData`, so it works on a full disk. */
+function deleteDatabase(): AppThunk {
+  return (dispatch, _getState, { database, generations, storage }) => {
+    storage.deleteAllValues();
+    dispatch(replaceState({}));
+    generations.activateNextGeneration();
+    database.invalidateQueries();
+    markSecretsObsolete(generations.activeStorage);
+  };
+}
+
+function deleteCredentials(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { credentialStore }) => {
+    await credentialStore.deleteAllSecrets();
+    // Removes the marker that repeats this step at the next start.
+    await dispatch(deleteObsoleteSecrets());
   };
 }
 
@@ -30,19 +44,16 @@ function cancelAllNotifications(): AppThunk<Promise<void>> {
     // The update keeps the notifications of rules that could not be deleted.
     const ids = await notifier.listScheduledIds();
     await Promise.all(ids.map(id => notifier.cancelNotification(id)));
+    await notifier.dismissNotifications({ exceptSiteIds: [] });
   };
 }
 
 /** Runs every step, also after a failure, and resolves with the steps that failed. */
 export function deleteAllData(): AppThunk<Promise<DeletionStep[]>> {
-  return async (
-    dispatch,
-    _getState,
-    { backgroundScheduler, credentialStore, files },
-  ) => {
+  return async (dispatch, _getState, { backgroundScheduler, files }) => {
     const operations: Record<DeletionStep, () => Promise<void> | void> = {
       database: () => dispatch(deleteDatabase()),
-      credentials: () => credentialStore.deleteAllSecrets(),
+      credentials: () => dispatch(deleteCredentials()),
       notifications: () => dispatch(cancelAllNotifications()),
       backgroundTask: () => backgroundScheduler.unregisterSyncTask(),
       exportFiles: () => files.deleteExportFiles(),

@@ -1,5 +1,10 @@
 import { selectSites } from '@/slices/sites';
-import { buildLiveReading, buildReading, TEST_SITE_ID } from '@test/builders';
+import {
+  buildLiveReading,
+  buildNotification,
+  buildReading,
+  TEST_SITE_ID,
+} from '@test/builders';
 import { createSyncStore } from '@test/createSyncStore';
 
 import { deleteSite } from './deleteSite';
@@ -15,6 +20,16 @@ it('leaves no data or secret of the site', async () => {
     TEST_SITE_ID,
   );
   expect(services.credentialStore.secrets.size).toBe(0);
+});
+
+it('dismisses the delivered notifications of the site', async () => {
+  const { store, services } = await createSyncStore();
+  services.notifier.setPermissionStatus('granted');
+  await services.notifier.scheduleNotification(buildNotification());
+
+  await store.dispatch(deleteSite(TEST_SITE_ID));
+
+  expect(services.notifier.listDelivered()).toEqual([]);
 });
 
 it('discards a session token that arrives after the deletion', async () => {
