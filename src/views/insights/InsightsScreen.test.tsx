@@ -70,7 +70,7 @@ it('withholds the break-even month during backfill', async () => {
 });
 
 it.each([
-  [{ priceBasis: 'fallback' }, /^€42.40 of this uses your fixed tariff/],
+  [{ priceBasis: 'fallback' }, /^€42.40 of this uses your fallback price/],
   [UNMETERED, /assumes that you use 30% of your production/],
   [{}, /^There is no data before June 2026/],
 ])(

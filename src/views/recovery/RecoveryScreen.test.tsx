@@ -47,7 +47,7 @@ it.each([
 
     await pressButton('Try again');
 
-    await screen.findByText("That didn't help yet.");
+    await screen.findByText("Your data still can't be opened.");
     expect(screen.getByText(expectedTitle)).toBeVisible();
     expect(queryButton(/Start again|Restore backup/)).toBeNull();
   },
@@ -68,7 +68,7 @@ it('writes nothing when a retry fails', async () => {
 
   await pressButton('Try again');
 
-  await screen.findByText("That didn't help yet.");
+  await screen.findByText("Your data still can't be opened.");
   expect(storage.getWriteCount()).toBe(writeCount);
 });
 
