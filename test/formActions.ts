@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole('button', { name }));
@@ -19,10 +19,32 @@ export async function fillFields(textByLabel: Record<string, string>) {
   }
 }
 
+/** `name` is needed only when several sliders are visible. */
+export async function dragSlider(value: number, name?: string) {
+  const control = await screen.findByRole('adjustable', { name });
+  await fireEvent(
+    within(control).getByTestId('slider', { includeHiddenElements: true }),
+    'valueChange',
+    value,
+  );
+}
+
 export async function setSwitch(name: string, isChecked: boolean) {
   await fireEvent(
     await screen.findByRole('switch', { name }),
     'valueChange',
     isChecked,
+  );
+}
+
+/** Performs the screen reader's swipe up (`increment`) or down. */
+export async function swipeAdjustable(
+  name: string,
+  actionName: 'increment' | 'decrement',
+) {
+  await fireEvent(
+    await screen.findByRole('adjustable', { name }),
+    'accessibilityAction',
+    { nativeEvent: { actionName } },
   );
 }

@@ -1,15 +1,26 @@
+import { NavigationContext } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
+import { listAnnouncements } from '@test/listAnnouncements';
 import { renderComponent } from '@test/renderComponent';
 
 import { Notice } from './Notice';
 
-it('announces unchanged text only once', async () => {
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+beforeEach(() => jest.clearAllMocks());
 
+it('announces unchanged text only once', async () => {
   await renderComponent(<Notice title="Offline" body="Saved values." />);
   await screen.rerender(<Notice title="Offline" body="Saved values." />);
 
-  expect(announce.mock.calls).toEqual([['Offline\nSaved values.']]);
+  expect(listAnnouncements()).toEqual(['Offline\nSaved values.']);
+});
+
+it('announces nothing from an unfocused screen', async () => {
+  await renderComponent(
+    <NavigationContext value={{ isFocused: () => false }}>
+      <Notice title="Offline" />
+    </NavigationContext>,
+  );
+
+  expect(listAnnouncements()).toEqual([]);
 });

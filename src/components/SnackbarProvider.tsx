@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { createContext, use, useMemo, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/tokens';
+
+import { announceMessage } from './announceMessage';
 
 const DURATION_MS = 5000;
 
@@ -25,7 +27,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
       showSnackbar: text => {
         // A new ID remounts the snackbar, which restarts its timeout.
         setMessage(previous => ({ id: (previous?.id ?? 0) + 1, text }));
-        AccessibilityInfo.announceForAccessibility(text);
+        announceMessage(text);
       },
     }),
     [],

@@ -1,12 +1,18 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
+
+import { announceMessage } from './announceMessage';
 
 /**
- * Has the screen reader speak `message` on mount and whenever it changes.
- * A live region is no substitute, because iOS has none.
+ * Announces `message` on mount and whenever it changes, unless the screen is
+ * unfocused. A live region is no substitute, because iOS has none.
  */
 export function useAnnouncement(message: string | null | undefined): void {
+  // Undefined outside the navigator, as in the restore dialog.
+  const navigation = use(NavigationContext);
+  const isFocused = useEffectEvent(() => navigation?.isFocused() ?? true);
+
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message && isFocused()) announceMessage(message);
   }, [message]);
 }

@@ -1,9 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildSite } from '@test/builders';
 import { buildRecentDays } from '@test/dailySeries';
 import { findFigure } from '@test/findFigure';
-import { fillFields, pressButton, selectTab } from '@test/formActions';
+import {
+  dragSlider,
+  fillFields,
+  pressButton,
+  selectTab,
+} from '@test/formActions';
 import { renderApp } from '@test/renderApp';
 
 it('check 7: a battery of 0 kWh saves nothing and lengthens the payback', async () => {
@@ -20,11 +25,7 @@ it('check 7: a battery of 0 kWh saves nothing and lengthens the payback', async 
   expect(await findFigure('Battery, €642')).toBeOnTheScreen();
   expect(await findFigure('Payback, best case, Year 8')).toBeOnTheScreen();
 
-  await fireEvent(
-    screen.getByRole('slider', { name: 'Battery' }),
-    'valueChange',
-    0,
-  );
+  await dragSlider(0, 'Battery');
 
   expect(await findFigure('Payback, best case, Year 17')).toBeOnTheScreen();
   expect(screen.getAllByRole('group', { name: 'Battery, €0' })).toHaveLength(2);

@@ -1,10 +1,20 @@
+import { DateTime } from 'luxon';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TimePickerModal } from 'react-native-paper-dates';
+import { StyleSheet, View } from 'react-native';
+import { TimePicker } from 'react-native-paper-dates';
 
+import { Adjustable } from '@/components/forms/Adjustable';
 import { useFormatters } from '@/hooks/useFormatters';
+import { SPACING } from '@/theme/tokens';
 
 import type { DialogProps } from './AppDialog';
-import { usePickerLocale } from './usePickerLocale';
+import { AppDialog } from './AppDialog';
+
+const SCREEN_READER_STEP_MIN = 15;
+
+/** Two digits still fit their fixed box at the picker's maximum font scale. */
+const DIGIT_FONT_SIZE = 44;
 
 interface TimePickerDialogProps extends DialogProps {
   /** `HH:mm` */
@@ -13,39 +23,71 @@ interface TimePickerDialogProps extends DialogProps {
   onSelect: (time: string) => void;
 }
 
-export function TimePickerDialog({
-  visible,
-  title,
-  value,
-  onSelect,
-  onDismiss,
-}: TimePickerDialogProps) {
+function VisibleDialog({ value, onSelect, ...dialog }: TimePickerDialogProps) {
   const { t } = useTranslation();
-  const { is24HourClock } = useFormatters();
-  const locale = usePickerLocale();
-  if (!visible) return null;
+  const { formatClockTime, is24HourClock } = useFormatters();
+  const [focused, setFocused] = useState<'hours' | 'minutes'>('hours');
+  const [fields, setFields] = useState({
+    hours: Number(value.slice(0, 2)),
+    minutes: Number(value.slice(3)),
+  });
+  // The picker derives AM or PM only on mount, so each step remounts it.
+  const [stepCount, setStepCount] = useState(0);
 
-  const [hours, minutes] = value.split(':').map(Number);
+  // The addition turns hour 24, which the picker can report, into midnight.
+  const dateTime = DateTime.utc(2000).plus(fields);
+  const time = dateTime.toFormat('HH:mm', { numberingSystem: 'latn' });
 
-  function confirmTime(time: { hours: number; minutes: number }) {
-    // The picker can report midnight as hour 24.
-    const fields = [time.hours % 24, time.minutes];
-    onDismiss();
-    onSelect(fields.map(field => String(field).padStart(2, '0')).join(':'));
+  function stepTime(direction: number) {
+    const { hour, minute } = dateTime.plus({
+      minutes: direction * SCREEN_READER_STEP_MIN,
+    });
+    setFields({ hours: hour, minutes: minute });
+    setStepCount(stepCount + 1);
+  }
+
+  function confirmTime() {
+    dialog.onDismiss();
+    onSelect(time);
   }
 
   return (
-    <TimePickerModal
-      visible
-      locale={locale}
-      label={title}
-      hours={hours}
-      minutes={minutes}
-      use24HourClock={is24HourClock}
-      cancelLabel={t('common.cancel')}
-      confirmLabel={t('common.done')}
-      onConfirm={confirmTime}
-      onDismiss={onDismiss}
-    />
+    <AppDialog
+      {...dialog}
+      action={{ label: t('common.done'), onPress: confirmTime }}
+    >
+      <View style={styles.picker}>
+        <Adjustable
+          label={dialog.title}
+          valueText={formatClockTime(time)}
+          fraction={dateTime.hour / 24}
+          onStep={stepTime}
+        >
+          <TimePicker
+            key={stepCount}
+            {...fields}
+            inputType="picker"
+            inputFontSize={DIGIT_FONT_SIZE}
+            use24HourClock={is24HourClock}
+            focused={focused}
+            onFocusInput={setFocused}
+            onChange={change => {
+              setFields({ hours: change.hours, minutes: change.minutes });
+              if (change.focused) setFocused(change.focused);
+            }}
+          />
+        </Adjustable>
+      </View>
+    </AppDialog>
   );
 }
+
+/** The library's own modal has unlabelled inputs and untranslatable English. */
+export function TimePickerDialog(props: TimePickerDialogProps) {
+  return props.visible ? <VisibleDialog {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  // At 320 points, the dial needs the width of the dialog's padding too.
+  picker: { marginHorizontal: -SPACING.xl },
+});

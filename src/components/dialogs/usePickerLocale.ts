@@ -20,8 +20,6 @@ export function usePickerLocale(): string {
     close: t('common.close'),
     previous: t('common.previous'),
     next: t('common.next'),
-    hour: t('common.picker.hour'),
-    minute: t('common.picker.minute'),
   });
   return locale;
 }

@@ -3,10 +3,12 @@ import { clamp, round } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 
 import type { NumberRange } from '@/domain/entities/primitives';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 import type { QuantityParts } from '@/translations/numberFormatters';
 import { joinQuantity } from '@/translations/numberFormatters';
+
+import { Adjustable } from './Adjustable';
 
 /** The native slider reports floats such as 0.30000001192 for a step of 0.1. */
 const VALUE_DIGIT_COUNT = 3;
@@ -34,34 +36,36 @@ export function AppSlider({
   const stepCount = Math.round((clamp(value, min, max) - min) / step);
   const thumbValue = round(min + stepCount * step, VALUE_DIGIT_COUNT);
 
+  function moveThumb(position: number) {
+    const newValue = round(clamp(position, min, max), VALUE_DIGIT_COUNT);
+    if (newValue !== thumbValue) onChange(newValue);
+  }
+
   return (
-    <Slider
-      accessible
-      role="slider"
-      // The native slider is no View, so it does not translate aria-* props.
-      accessibilityLabel={label}
-      accessibilityValue={{ text: joinQuantity(quantity) }}
-      aria-valuemin={min}
-      aria-valuemax={max}
-      aria-valuenow={thumbValue}
-      tapToSeek
-      value={thumbValue}
-      minimumValue={min}
-      maximumValue={max}
-      step={step}
-      onValueChange={sliderValue => {
-        const newValue = round(sliderValue, VALUE_DIGIT_COUNT);
-        if (newValue !== thumbValue) onChange(newValue);
-      }}
-      minimumTrackTintColor={colors.primary}
-      maximumTrackTintColor={colors.outlineVariant}
-      thumbTintColor={colors.primary}
-      thumbSize={22}
-      style={styles.slider}
-    />
+    <Adjustable
+      label={label}
+      valueText={joinQuantity(quantity)}
+      fraction={(thumbValue - min) / (max - min)}
+      onStep={direction => moveThumb(thumbValue + direction * step)}
+    >
+      <Slider
+        testID="slider"
+        tapToSeek
+        value={thumbValue}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        onValueChange={moveThumb}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.outlineVariant}
+        thumbTintColor={colors.primary}
+        thumbSize={22}
+        style={styles.slider}
+      />
+    </Adjustable>
   );
 }
 
 const styles = StyleSheet.create({
-  slider: { height: MIN_TOUCH_SIZE, marginVertical: -SPACING.xs },
+  slider: { height: MIN_TOUCH_SIZE },
 });

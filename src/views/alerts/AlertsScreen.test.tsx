@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { selectAlertRules, setAlertRule } from '@/slices/alertRules';
 import { setHasPriceToken } from '@/slices/syncActivity';
@@ -10,7 +10,12 @@ import {
   TEST_SITE_ID,
 } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
-import { fillFields, pressButton, setSwitch } from '@test/formActions';
+import {
+  dragSlider,
+  fillFields,
+  pressButton,
+  setSwitch,
+} from '@test/formActions';
 import { renderWithProviders } from '@test/renderWithProviders';
 
 import { AlertsScreen } from './AlertsScreen';
@@ -137,7 +142,7 @@ describe('the rules', () => {
       actions: [enableRule('low_production')],
     });
     await pressButton(/^Production threshold/);
-    await fireEvent(screen.getByRole('slider'), 'valueChange', 25);
+    await dragSlider(25);
     await pressButton('Save');
 
     await setSwitch('Low production', false);

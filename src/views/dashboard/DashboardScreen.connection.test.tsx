@@ -1,5 +1,4 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { setSyncFailure } from '@/slices/syncFailures';
 import { resetSyncProgress } from '@/slices/syncProgress';
@@ -10,6 +9,7 @@ import {
   TEST_SITE_ID,
 } from '@test/builders';
 import { findFigure } from '@test/findFigure';
+import { listAnnouncements } from '@test/listAnnouncements';
 import { renderDashboard } from '@test/renderDashboard';
 
 function pressRefresh() {
@@ -40,7 +40,7 @@ describe('age of a reading from 13:00', () => {
 
 describe('manual refresh', () => {
   beforeEach(() => {
-    AccessibilityInfo.announceForAccessibility.mockClear();
+    jest.clearAllMocks();
   });
 
   it('shows the new reading after a pull', async () => {
@@ -60,11 +60,7 @@ describe('manual refresh', () => {
 
     await pressRefresh();
 
-    await waitFor(() =>
-      expect(
-        AccessibilityInfo.announceForAccessibility,
-      ).toHaveBeenLastCalledWith('Refreshed'),
-    );
+    await waitFor(() => expect(listAnnouncements()).toContain('Refreshed'));
   });
 
   it('announces failure', async () => {
@@ -74,9 +70,7 @@ describe('manual refresh', () => {
     await pressRefresh();
 
     await waitFor(() =>
-      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-        "Couldn't refresh",
-      ),
+      expect(listAnnouncements()).toContain("Couldn't refresh"),
     );
   });
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceMessage } from '@/components/announceMessage';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { AppThunk } from '@/store';
 import { refreshSite } from '@/workflows/sync/syncSite';
@@ -40,7 +40,7 @@ export function useManualRefresh(
     setIsRefreshing(true);
     const result = await dispatch(refreshConnection(siteId));
     setIsRefreshing(false);
-    AccessibilityInfo.announceForAccessibility(
+    announceMessage(
       result === 'ok'
         ? t('dashboard.header.refreshed')
         : t('dashboard.header.refreshFailed'),

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/tokens';
@@ -16,6 +16,9 @@ const TAB_ITEMS = {
   More: { labelKey: 'navigation.more', icon: 'dots-horizontal' },
 } as const;
 
+/** iOS has no trait for a tab: VoiceOver derives it from a `tabbar` parent view. */
+const CONTAINER_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const background = useBackgroundStyle('surface');
@@ -27,7 +30,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View style={[background, safeArea]}>
-      <View role="tablist" style={styles.row}>
+      <View
+        collapsable={false}
+        accessibilityRole={CONTAINER_ROLE}
+        style={styles.row}
+      >
         {state.routes.map((route, index) => {
           const { labelKey, icon } = TAB_ITEMS[route.name as keyof TabRoutes];
           return (

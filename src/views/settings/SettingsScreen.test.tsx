@@ -1,10 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { selectSettings } from '@/slices/settings';
 import { addSite, selectSites } from '@/slices/sites';
 import { useAutomaticSync } from '@/views/root/useAutomaticSync';
 import { buildInverterLink, buildSite } from '@test/builders';
-import { fillFields, pressButton, selectOption } from '@test/formActions';
+import {
+  dragSlider,
+  fillFields,
+  pressButton,
+  selectOption,
+} from '@test/formActions';
 import { renderWithProviders } from '@test/renderWithProviders';
 
 import { SettingsScreen } from './SettingsScreen';
@@ -21,7 +26,7 @@ function renderSettings() {
 
 async function moveIntervalSlider(intervalMin) {
   await pressButton('Refresh interval, Every 5 min');
-  await fireEvent(screen.getByRole('slider'), 'valueChange', intervalMin);
+  await dragSlider(intervalMin);
 }
 
 it('selects a language by its native name', async () => {

@@ -1,7 +1,10 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { announceMessage } from '@/components/announceMessage';
 import { AppText } from '@/components/AppText';
+import { joinLabel } from '@/components/joinLabel';
 import { PillButton } from '@/components/PillButton';
 import type { Simulation } from '@/domain/simulator/simulateUpgrade';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -9,6 +12,9 @@ import { SPACING } from '@/theme/tokens';
 
 import { roundYearlySavings } from './roundYearlySavings';
 import { usePaybackText } from './usePaybackText';
+
+/** Only the result of the last keystroke or slider step is announced. */
+const ANNOUNCEMENT_DEBOUNCE_MS = 1000;
 
 interface ResultFooterProps {
   simulation: Simulation;
@@ -30,28 +36,31 @@ export function ResultFooter({
   const estimate = simulation.history ?? simulation.bestCase;
   const { paybackYears } = estimate;
 
+  const paybackText = paybackYears
+    ? t('simulator.summary.payback', { year: paybackYears })
+    : formatPayback(paybackYears);
+  const savingsText = t(
+    `simulator.summary.${simulation.history ? 'history' : 'bestCase'}`,
+    { amount: formatMoney(roundYearlySavings(estimate), currency, 0) },
+  );
+
+  useEffect(() => {
+    if (!isValid) return;
+    const timer = setTimeout(
+      announceMessage,
+      ANNOUNCEMENT_DEBOUNCE_MS,
+      joinLabel([paybackText, savingsText]),
+    );
+    return () => clearTimeout(timer);
+  }, [isValid, paybackText, savingsText]);
+
   return (
     <View style={styles.row}>
-      <View accessible aria-live="polite" style={styles.result}>
+      <View accessible style={styles.result}>
         {isValid ? (
           <>
-            <AppText variant="cardTitle">
-              {paybackYears
-                ? t('simulator.summary.payback', { year: paybackYears })
-                : formatPayback(paybackYears)}
-            </AppText>
-            <AppText variant="caption">
-              {t(
-                `simulator.summary.${simulation.history ? 'history' : 'bestCase'}`,
-                {
-                  amount: formatMoney(
-                    roundYearlySavings(estimate),
-                    currency,
-                    0,
-                  ),
-                },
-              )}
-            </AppText>
+            <AppText variant="cardTitle">{paybackText}</AppText>
+            <AppText variant="caption">{savingsText}</AppText>
           </>
         ) : (
           <AppText variant="captionStrong" color="error">

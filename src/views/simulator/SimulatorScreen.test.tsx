@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { upsertScenario } from '@/slices/scenarios';
 import { buildScenario, buildSite } from '@test/builders';
 import { buildRecentDays } from '@test/dailySeries';
 import { findFigure } from '@test/findFigure';
-import { fillFields, pressButton } from '@test/formActions';
+import { dragSlider, fillFields, pressButton } from '@test/formActions';
 import { renderWithProviders } from '@test/renderWithProviders';
 
 import { SimulatorScreen } from './SimulatorScreen';
@@ -54,11 +54,7 @@ describe('inputs', () => {
   it("writes a slider's value to its field", async () => {
     await renderSimulator();
 
-    await fireEvent(
-      await screen.findByRole('slider', { name: 'Panels' }),
-      'valueChange',
-      4.30000019,
-    );
+    await dragSlider(4.30000019, 'Panels');
 
     expect(screen.getByLabelText('Added panels')).toHaveDisplayValue('4.3');
   });
