@@ -23,6 +23,7 @@ test('calibrates, aligns, saves and finds the values on the site', async ({
   await clickButton(page, 'Done');
   await clickButton(page, 'Find north');
   await expect(page.getByText('Turn 17° clockwise')).toBeVisible();
+  await advancePhone(page, 10);
 
   await advancePhone(page, 5, {
     tiltDeg: 38,
@@ -42,6 +43,7 @@ test('calibrates, aligns, saves and finds the values on the site', async ({
 
 test('returns a measurement to the site form', async ({ page }) => {
   await openApp(page, { fixture: 'empty' });
+  await advancePhone(page, 0, { hasNoise: false });
   await clickButton(page, 'Add site');
   await clickButton(page, 'Measure with this phone');
   await clickButton(page, 'Got it');

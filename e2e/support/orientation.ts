@@ -4,12 +4,13 @@ import type { MotionScriptName } from '../../dev/motion/motionScripts';
 import type { PhoneSettings } from '../../dev/motion/phoneSettings';
 import { openApp } from './openApp';
 
+/** Without noise, so that the rounded angles do not depend on timing. */
 export async function openAssistant(
   page: Page,
   phoneSettings: Partial<PhoneSettings> = {},
 ) {
   await openApp(page, { fixture: 'unlinked' });
-  await advancePhone(page, 0, phoneSettings);
+  await advancePhone(page, 0, { hasNoise: false, ...phoneSettings });
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Orientation' }).click();
 }
