@@ -19,6 +19,8 @@ import { RADII, SPACING } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
+import { useDialogQueue } from './useDialogQueue';
+
 // The Modal itself is not animated: while one animates out, iOS cannot present
 // the next dialog or a share sheet.
 const ENTERING_ANIMATION = FadeIn.duration(150);
@@ -42,7 +44,10 @@ interface AppDialogProps extends DialogProps {
   children: ReactNode;
 }
 
-/** Its children are mounted only while it is visible, so their state resets. */
+/**
+ * Its children are mounted only while it is visible, so their state resets. It
+ * waits for other dialogs to close, so it cannot be the child of one.
+ */
 export function AppDialog({
   visible,
   title,
@@ -58,7 +63,8 @@ export function AppDialog({
   const backdrop = useBackgroundStyle('backdrop');
   const surface = useBackgroundStyle('surface');
   const { colors } = useAppTheme();
-  if (!visible) return null;
+  const isPresented = useDialogQueue(visible);
+  if (!isPresented) return null;
 
   // In the dark theme, the backdrop alone does not separate a dialog from the cards.
   const border = { borderColor: colors.outlineVariant };
@@ -106,6 +112,7 @@ export function AppDialog({
               <ScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
+                style={styles.scrollView}
               >
                 {content}
               </ScrollView>
@@ -154,6 +161,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.hero,
   },
+  // Unlike a browser, Yoga stretches a parent around a child that can grow.
+  scrollView: { flexGrow: 0 },
   content: {
     flexShrink: 1,
     gap: SPACING.md,

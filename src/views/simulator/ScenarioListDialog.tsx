@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
 import type { Scenario } from '@/domain/entities/scenario';
+import { useAppDispatch } from '@/hooks/useStore';
+import { removeScenario } from '@/slices/scenarios';
 import { SPACING } from '@/theme/tokens';
 
 import { ScenarioRow } from './ScenarioRow';
@@ -26,7 +29,39 @@ export function ScenarioListDialog({
   onDismiss,
 }: ScenarioListDialogProps) {
   const { t } = useTranslation();
-  const [pendingScenario, setPendingScenario] = useState<Scenario | null>(null);
+  const dispatch = useAppDispatch();
+  const [scenarioToOpen, setScenarioToOpen] = useState<Scenario | null>(null);
+  const [scenarioToDelete, setScenarioToDelete] = useState<Scenario | null>(
+    null,
+  );
+
+  if (scenarioToOpen) {
+    return (
+      <DiscardDialog
+        visible
+        onConfirm={() => onOpen(scenarioToOpen)}
+        onDismiss={() => setScenarioToOpen(null)}
+      />
+    );
+  }
+
+  if (scenarioToDelete) {
+    const { id, name } = scenarioToDelete;
+    return (
+      <ConfirmDialog
+        destructive
+        visible
+        title={t('simulator.scenarios.deleteTitle')}
+        message={t('simulator.scenarios.deleteMessage', { name })}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => {
+          dispatch(removeScenario(id));
+          setScenarioToDelete(null);
+        }}
+        onDismiss={() => setScenarioToDelete(null)}
+      />
+    );
+  }
 
   return (
     <AppDialog
@@ -47,24 +82,14 @@ export function ScenarioListDialog({
                 key={scenario.id}
                 scenario={scenario}
                 onPress={() => {
-                  if (hasUnsavedChanges) setPendingScenario(scenario);
+                  if (hasUnsavedChanges) setScenarioToOpen(scenario);
                   else onOpen(scenario);
                 }}
+                onDelete={() => setScenarioToDelete(scenario)}
               />
             ))}
           </ListGroup>
         </View>
-      )}
-      {pendingScenario && (
-        <DiscardDialog
-          visible
-          onConfirm={() => {
-            onOpen(pendingScenario);
-          }}
-          onDismiss={() => {
-            setPendingScenario(null);
-          }}
-        />
       )}
     </AppDialog>
   );
