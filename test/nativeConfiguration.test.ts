@@ -120,6 +120,13 @@ describe('Android', () => {
     );
   });
 
+  it('disables right-to-left layout, which would mirror the labels but not the bars of a chart', () => {
+    expect(applicationAttributes).toHaveProperty(
+      'android:supportsRtl',
+      'false',
+    );
+  });
+
   it('disables backups, which cannot include the encryption key', () => {
     expect(applicationAttributes).toHaveProperty(
       'android:allowBackup',
