@@ -15,6 +15,8 @@ import { renderWithProviders } from '@test/renderWithProviders';
 
 import { TariffScreen } from './TariffScreen';
 
+jest.mock('@/log');
+
 const MARKET_SITE = { priceZone: TEST_PRICE_ZONE };
 
 async function renderTariff(siteOverrides = {}, links = []) {
@@ -183,5 +185,38 @@ describe('a market price', () => {
     expect(
       await screen.findByText(/copied the token in full/),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('a failed save', () => {
+  async function savePrice() {
+    await pressButton('Save');
+    await pressButton('Apply');
+  }
+
+  it('keeps the typed token while the keychain is locked', async () => {
+    const { services } = await renderTariff(MARKET_SITE);
+    await fillFields({ 'ENTSO-E token': 'token-1' });
+    services.storage.setOpenResult('locked');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^Couldn't save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('ENTSO-E token')).toHaveDisplayValue(
+      'token-1',
+    );
+  });
+
+  it('can be repeated once the disk has space', async () => {
+    const { services, waitForSavedSite } = await renderTariff();
+    await fillFields({ 'Electricity price': '0.41' });
+    services.storage.fillDisk();
+    await savePrice();
+    await screen.findByText(/^Couldn't save/);
+
+    services.storage.setOpenResult('ready');
+    await savePrice();
+
+    expect(await waitForSavedSite()).toMatchObject({ fixedTariff: 0.41 });
   });
 });

@@ -118,6 +118,15 @@ it('leaves no link, reading or secret on a full disk', async () => {
   expect(services.credentialStore.secrets.size).toBe(0);
 });
 
+it('stores no link while the keychain is locked', async () => {
+  const { store, services } = await createUnlinkedStore();
+  services.storage.setOpenResult('locked');
+
+  await expect(store.dispatch(linkSite(REQUEST))).rejects.toThrow('locked');
+
+  expect(selectLinks(store.getState())).toEqual([]);
+});
+
 it('stores nothing when the site is deleted during the test', async () => {
   const { store, services } = await createUnlinkedStore();
   const call = deferNextCall(services.inverter.testConnection);

@@ -10,6 +10,8 @@ import {
 import { removePriceToken, savePriceToken, testPriceToken } from './priceToken';
 import { PRICE_TOKEN_KEY, readPriceToken } from './readPriceToken';
 
+jest.mock('@/log');
+
 async function createMarketPriceStore(site) {
   const app = await createSyncStore({
     priceZone: TEST_PRICE_ZONE,
@@ -187,4 +189,17 @@ it('ignores the refusal of a token that was replaced during the request', async 
   await sync;
 
   expect(readTotal(TEST_DATE).priceBasis).toBe('market');
+});
+
+it('loads the prices once a locked keychain is readable', async () => {
+  const { runSync, services, clock, fetchPrices } =
+    await createMarketPriceStore();
+  services.storage.setOpenResult('locked');
+  await runSync();
+
+  services.storage.setOpenResult('ready');
+  clock.advanceMinutes(1);
+  await runSync();
+
+  expect(fetchPrices).toHaveBeenCalledTimes(1);
 });

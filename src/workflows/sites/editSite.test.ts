@@ -1,7 +1,10 @@
+import { selectSites } from '@/slices/sites';
 import { buildDailyTotal, buildReading, TEST_SITE_ID } from '@test/builders';
 import { createSyncStore } from '@test/createSyncStore';
 
 import { editSite } from './editSite';
+
+jest.mock('@/log');
 
 const DATE = '2026-06-01';
 
@@ -60,4 +63,16 @@ it('extends backfill to an earlier install date', async () => {
   await runSync();
 
   expect(readTotal(DATE).productionKwh).toBe(20);
+});
+
+it('leaves the site unchanged on a full disk', async () => {
+  const { store, services } = await createSyncStore();
+  const sites = selectSites(store.getState());
+  services.storage.fillDisk();
+
+  await expect(
+    store.dispatch(editSite(TEST_SITE_ID, { name: 'Barn' })),
+  ).rejects.toThrow('No space');
+
+  expect(selectSites(store.getState())).toEqual(sites);
 });

@@ -1,14 +1,14 @@
 import type { Tariff } from '@/domain/entities/site';
 import { siteSchema } from '@/domain/entities/site';
 import { requestRecalculation } from '@/slices/recalculations';
-import { selectSite, updateSite } from '@/slices/sites';
+import { selectSite } from '@/slices/sites';
 import { resetPriceProgress } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
-import { flushState } from '@/workflows/storage/flushState';
 import { syncSite } from '@/workflows/sync/syncSite';
 import { recalculateTotals } from '@/workflows/totals/recalculateTotals';
 
 import type { NewSite } from './createSite';
+import { storeSiteChanges } from './storeSiteChanges';
 
 /** Tariff fields change through `changeTariff`. */
 type SiteChanges = Partial<Omit<NewSite, keyof Tariff>>;
@@ -34,8 +34,7 @@ export function editSite(
       );
     }
     if (hasChanged('timeZone')) dispatch(resetPriceProgress(siteId));
-    dispatch(updateSite({ siteId, changes: site }));
-    await dispatch(flushState());
+    await dispatch(storeSiteChanges(previousSite, site));
 
     await dispatch(recalculateTotals(siteId));
     if (hasChanged('installDate') || hasChanged('timeZone'))

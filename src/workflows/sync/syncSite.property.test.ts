@@ -6,6 +6,8 @@ import { createSyncStore, simulateClouds } from '@test/createSyncStore';
 
 jest.mock('@/log');
 
+const DATES = ['2025-12-30', '2025-12-31', '2026-01-01', '2026-01-02'];
+
 const interruptionArbitrary = fc.oneof(
   fc.record({
     type: fc.constant('request'),
@@ -58,6 +60,15 @@ async function runInterruptedSync(app, { type, position }) {
   return app.restartApp();
 }
 
+/** The clouds keep the correct time. */
+async function runSyncWithWrongClock({ services, runSync }, wrongTime) {
+  const correctMs = services.clock.getNowMs();
+  simulateClouds({ ...services, clock: { getNowMs: () => correctMs } });
+  services.clock.setNow(wrongTime);
+  await runSync();
+  simulateClouds(services);
+}
+
 async function runFinalSync(app) {
   app.services.clock.setNow('2026-01-02T14:00:00.000Z');
   await app.runSync();
@@ -82,6 +93,25 @@ it('ends with the same data after any interruptions', async () => {
     { seed: 20260102, numRuns: 20 },
   );
 }, 30_000);
+
+it.each([
+  '1970-01-01T00:00:00.000Z',
+  '2025-12-31T13:00:00.000Z',
+  '2026-01-03T13:00:00.000Z',
+  '2026-03-01T13:00:00.000Z',
+])(
+  'ends with the same totals after a sync with the clock at %s',
+  async wrongTime => {
+    const reference = await createMarketPriceStore();
+    await runFinalSync(reference);
+    const app = await createMarketPriceStore();
+
+    await runSyncWithWrongClock(app, wrongTime);
+    await runFinalSync(app);
+
+    expect(DATES.map(app.readTotal)).toEqual(DATES.map(reference.readTotal));
+  },
+);
 
 it('changes no data when it is repeated', async () => {
   const app = await createMarketPriceStore();

@@ -3,11 +3,11 @@ import type { Tariff } from '@/domain/entities/site';
 import { tariffSchema } from '@/domain/entities/site';
 import { applyTariffChange } from '@/domain/tariff/tariffHistory';
 import { requestRecalculation } from '@/slices/recalculations';
-import { selectSite, updateSite } from '@/slices/sites';
+import { selectSite } from '@/slices/sites';
 import { resetPriceProgress } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
 import { syncAllPrices } from '@/workflows/prices/syncPrices';
-import { flushState } from '@/workflows/storage/flushState';
+import { storeSiteChanges } from '@/workflows/sites/storeSiteChanges';
 import { recalculateTotals } from '@/workflows/totals/recalculateTotals';
 
 interface TariffChange {
@@ -38,9 +38,8 @@ export function changeTariff({
     dispatch(
       requestRecalculation({ siteId, fromDate, hasLocationChanged: false }),
     );
-    dispatch(updateSite({ siteId, changes }));
     dispatch(resetPriceProgress(siteId));
-    await dispatch(flushState());
+    await dispatch(storeSiteChanges(site, changes));
 
     await dispatch(recalculateTotals(siteId));
     void dispatch(syncAllPrices(siteId));

@@ -1,0 +1,34 @@
+import { noop } from 'es-toolkit';
+import { Button } from 'react-native';
+
+import { pressButton } from '@test/formActions';
+import { renderWithProviders } from '@test/renderWithProviders';
+
+import { useAsyncAction } from './useAsyncAction';
+
+jest.mock('@/log');
+
+function ActionButton({ action }: { action: () => Promise<void> }) {
+  const { start } = useAsyncAction(action);
+  return <Button title="Save" onPress={() => start()} />;
+}
+
+it('ignores a second press while the action is pending', async () => {
+  const action = jest.fn().mockReturnValue(new Promise(noop));
+  await renderWithProviders(<ActionButton action={action} />);
+
+  await pressButton('Save');
+  await pressButton('Save');
+
+  expect(action).toHaveBeenCalledTimes(1);
+});
+
+it('runs the action again after a rejection', async () => {
+  const action = jest.fn().mockRejectedValue(new Error('Injected failure'));
+  await renderWithProviders(<ActionButton action={action} />);
+
+  await pressButton('Save');
+  await pressButton('Save');
+
+  expect(action).toHaveBeenCalledTimes(2);
+});
