@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { createContext, use, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/tokens';
@@ -32,6 +33,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
     }),
     [],
   );
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const position = { bottom: BOTTOM_OFFSET + keyboardHeight };
 
   return (
     <SnackbarContext value={controls}>
@@ -45,7 +48,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
           onDismiss={() => {
             setMessage(null);
           }}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, position]}
           style={styles.snackbar}
         >
           {message.text}
@@ -63,7 +66,6 @@ export function useSnackbar(): SnackbarControls {
 
 const styles = StyleSheet.create({
   wrapper: {
-    bottom: BOTTOM_OFFSET,
     alignSelf: 'center',
     maxWidth: MAX_CONTENT_WIDTH,
   },

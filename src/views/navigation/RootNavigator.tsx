@@ -20,6 +20,7 @@ import { OrientationScreen } from '@/views/orientation/OrientationScreen';
 
 import { HomeScreen } from './HomeScreen';
 import type { StackRoutes } from './routes';
+import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -30,7 +31,7 @@ export function RootNavigator() {
     <NavigationContainer
       theme={theme.dark ? navigationThemes.dark : navigationThemes.light}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="SiteSetup" component={SiteSetupScreen} />
         <Stack.Screen name="InverterLink" component={InverterLinkScreen} />

@@ -8,6 +8,7 @@ import { CompassCalibrationScreen } from '@/views/calibration/CompassCalibration
 import { LevelCalibrationScreen } from '@/views/calibration/LevelCalibrationScreen';
 import { SunCalibrationScreen } from '@/views/calibration/SunCalibrationScreen';
 import type { StackProps } from '@/views/navigation/routes';
+import { STACK_SCREEN_OPTIONS } from '@/views/navigation/stackScreenOptions';
 
 import { AssistantScreen } from './assistant/AssistantScreen';
 import type { OrientationRoutes } from './routes';
@@ -41,7 +42,7 @@ export function OrientationScreen({
 
   return (
     <SessionProvider coordinates={coordinates} availability={availability}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="Assistant">
           {() => <AssistantScreen site={site} onFinish={finishMeasurement} />}
         </Stack.Screen>
