@@ -1,3 +1,4 @@
+import { toWholesalePrice } from '@/domain/tariff/importPrices';
 import { buildDailyTotal, buildPricePoint, buildReading } from '@test/builders';
 import { createFakeStorage } from '@test/fakeStorage';
 
@@ -143,7 +144,9 @@ describe('prices', () => {
     });
     database.upsertPrices(ZONE, [evening, hour]);
 
-    expect(database.readPrices(ZONE, span)).toEqual([evening, hour]);
+    expect(database.readPrices(ZONE, span)).toEqual(
+      [evening, hour].map(toWholesalePrice),
+    );
   });
 
   it('replaces an overlapping price of another resolution', async () => {
@@ -157,7 +160,7 @@ describe('prices', () => {
 
     database.upsertPrices(ZONE, [hour]);
 
-    expect(database.readPrices(ZONE, span)).toEqual([hour]);
+    expect(database.readPrices(ZONE, span)).toEqual([toWholesalePrice(hour)]);
   });
 });
 

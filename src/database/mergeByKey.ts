@@ -2,7 +2,7 @@
 export function mergeByKey<Item>(
   items: Item[],
   updates: Item[],
-  getKey: (item: Item) => string,
+  getKey: (item: Item) => string | number,
 ): Item[] {
   const itemsByKey = new Map(
     [...items, ...updates].map(item => [getKey(item), item]),

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { PricePoint } from '@/domain/entities/pricePoint';
 import {
   currencySchema,
   isoDateTimeSchema,
 } from '@/domain/entities/primitives';
+import type { WholesalePrice } from '@/domain/tariff/importPrices';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
 import { toIsoDateTime } from '@/domain/time/isoDate';
 
@@ -29,21 +29,21 @@ function getPointStartMs(run: PriceRun, index: number): number {
   return Date.parse(run.start) + index * run.resolutionMin * MINUTE_MS;
 }
 
-/** `points` must be in ascending order. */
-export function encodePriceDay(points: PricePoint[]): PriceDay {
+/** `prices` must be in ascending order. */
+export function encodePriceDay(prices: WholesalePrice[]): PriceDay {
   const runs: PriceRun[] = [];
-  for (const { start, end, currency, pricePerMwh } of points) {
-    const resolutionMin = (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
+  for (const { startMs, endMs, currency, pricePerMwh } of prices) {
+    const resolutionMin = (endMs - startMs) / MINUTE_MS;
     const run = runs.at(-1);
     const continuesRun =
       run?.resolutionMin === resolutionMin &&
       run.currency === currency &&
-      getPointStartMs(run, run.pricesPerMwh.length) === Date.parse(start);
+      getPointStartMs(run, run.pricesPerMwh.length) === startMs;
 
     if (continuesRun) run.pricesPerMwh.push(pricePerMwh);
     else
       runs.push({
-        start,
+        start: toIsoDateTime(startMs),
         resolutionMin,
         currency,
         pricesPerMwh: [pricePerMwh],
@@ -52,23 +52,20 @@ export function encodePriceDay(points: PricePoint[]): PriceDay {
   return runs;
 }
 
-export function decodePriceDay(zone: string, priceDay: PriceDay): PricePoint[] {
-  return priceDay.flatMap(run => {
-    const runStartMs = Date.parse(run.start);
-    let end = toIsoDateTime(runStartMs);
-    return run.pricesPerMwh.map((pricePerMwh, index) => {
-      const start = end;
-      end = toIsoDateTime(
-        runStartMs + (index + 1) * run.resolutionMin * MINUTE_MS,
-      );
-      return {
-        zone,
-        start,
-        end,
-        pricePerMwh,
-        currency: run.currency,
-        source: 'entsoe',
-      };
-    });
-  });
+export function decodePriceDay(priceDay: PriceDay): WholesalePrice[] {
+  return priceDay.flatMap(
+    ({ start, resolutionMin, currency, pricesPerMwh }) => {
+      const runStartMs = Date.parse(start);
+      const resolutionMs = resolutionMin * MINUTE_MS;
+      return pricesPerMwh.map((pricePerMwh, index) => {
+        const startMs = runStartMs + index * resolutionMs;
+        return {
+          startMs,
+          endMs: startMs + resolutionMs,
+          pricePerMwh,
+          currency,
+        };
+      });
+    },
+  );
 }

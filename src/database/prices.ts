@@ -2,6 +2,8 @@ import { groupBy } from 'es-toolkit';
 
 import type { PricePoint } from '@/domain/entities/pricePoint';
 import type { IsoDate } from '@/domain/entities/primitives';
+import type { WholesalePrice } from '@/domain/tariff/importPrices';
+import { toWholesalePrice } from '@/domain/tariff/importPrices';
 import { listDates, toUtcDate } from '@/domain/time/isoDate';
 import type { TimeSpan } from '@/domain/time/localTime';
 import type { KeyValueStorage } from '@/services';
@@ -17,6 +19,10 @@ function getKeyPrefix(zone: string): string {
   return `prices/${zone}/`;
 }
 
+function hasOverlap(first: TimeSpan, second: TimeSpan): boolean {
+  return first.startMs < second.endMs && first.endMs > second.startMs;
+}
+
 /**
  * Published prices are stored under one key per zone and UTC date, so sites in
  * different time zones share them. Fallback prices are derived, not stored.
@@ -28,17 +34,14 @@ export function createPriceReader(storage: ReadableStorage) {
     );
   }
 
-  /** The points that overlap the span, in ascending order. */
-  function readPrices(
-    zone: string,
-    { startMs, endMs }: TimeSpan,
-  ): PricePoint[] {
-    return listDates({ from: toUtcDate(startMs), to: toUtcDate(endMs - 1) })
-      .flatMap(utcDate => decodePriceDay(zone, readPriceDay(zone, utcDate)))
-      .filter(
-        point =>
-          Date.parse(point.end) > startMs && Date.parse(point.start) < endMs,
-      );
+  /** The prices that overlap `span`, in ascending order. */
+  function readPrices(zone: string, span: TimeSpan): WholesalePrice[] {
+    return listDates({
+      from: toUtcDate(span.startMs),
+      to: toUtcDate(span.endMs - 1),
+    })
+      .flatMap(utcDate => decodePriceDay(readPriceDay(zone, utcDate)))
+      .filter(price => hasOverlap(price, span));
   }
 
   return { readPriceDay, readPrices };
@@ -57,17 +60,14 @@ export function createPriceWriter(storage: KeyValueStorage) {
 
   /** Replaces the stored points that a new point overlaps, at any resolution. */
   function upsertPrices(zone: string, points: PricePoint[]): void {
-    const pointsByDate = groupBy(points, point =>
-      toUtcDate(Date.parse(point.start)),
+    const pricesByDate = groupBy(points.map(toWholesalePrice), price =>
+      toUtcDate(price.startMs),
     );
-    for (const [utcDate, updates] of Object.entries(pointsByDate)) {
-      const retained = decodePriceDay(zone, readPriceDay(zone, utcDate)).filter(
-        stored =>
-          !updates.some(
-            update => update.start < stored.end && update.end > stored.start,
-          ),
+    for (const [utcDate, updates] of Object.entries(pricesByDate)) {
+      const retained = decodePriceDay(readPriceDay(zone, utcDate)).filter(
+        stored => !updates.some(update => hasOverlap(update, stored)),
       );
-      const merged = mergeByKey(retained, updates, point => point.start);
+      const merged = mergeByKey(retained, updates, price => price.startMs);
       writePriceDay(
         zone,
         utcDate,

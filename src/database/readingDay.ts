@@ -98,26 +98,16 @@ export function encodeReadingDay(readings: Reading[]): ReadingDay {
 
 export function decodeReadingDay({ start, rows }: ReadingDay): Reading[] {
   let timeMs = Date.parse(start);
-  return rows.map(
-    ([
-      intervalStep,
-      powerW,
-      productionWh,
-      consumptionWh,
-      importWh,
-      exportWh,
-      isLive,
-    ]) => {
-      timeMs += intervalStep * READING_INTERVAL_MS;
-      return {
-        ts: toIsoDateTime(timeMs),
-        powerW,
-        productionWh,
-        consumptionWh,
-        importWh,
-        exportWh,
-        source: isLive ? 'live' : 'backfill',
-      };
-    },
-  );
+  return rows.map(row => {
+    timeMs += row[0] * READING_INTERVAL_MS;
+    return {
+      ts: toIsoDateTime(timeMs),
+      powerW: row[1],
+      productionWh: row[2],
+      consumptionWh: row[3],
+      importWh: row[4],
+      exportWh: row[5],
+      source: row[6] ? 'live' : 'backfill',
+    };
+  });
 }

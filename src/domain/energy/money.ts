@@ -36,13 +36,15 @@ export function isSavingsEstimated(energy: EnergyTotals): boolean {
 }
 
 function listPricedIntervals({ readings, prices }: DayInput) {
+  const intervals = [];
   let priceIndex = 0;
-  return readings.flatMap(reading => {
+  for (const reading of readings) {
     const timeMs = Date.parse(reading.ts);
     while (timeMs >= (prices[priceIndex]?.endMs ?? Infinity)) priceIndex += 1;
     const price = prices[priceIndex];
-    return price ? { energy: getReadingEnergy(reading), price } : [];
-  });
+    if (price) intervals.push({ energy: getReadingEnergy(reading), price });
+  }
+  return intervals;
 }
 
 /** The difference between the daily total and the readings has the mean price. */

@@ -10,10 +10,15 @@ import {
   calculateImportPrice,
   calculateMeanPrice,
   createPriceSeries,
+  toWholesalePrice,
 } from './importPrices';
 
 const TARIFF = buildSite({ priceZone: TEST_PRICE_ZONE });
 const DAY = getDaySpan(TEST_DATE, 'Europe/Berlin');
+
+function buildPrice(overrides) {
+  return toWholesalePrice(buildPricePoint(overrides));
+}
 
 it.each([
   ['divides by 1000', 84.2, {}, 0.0842],
@@ -31,24 +36,24 @@ it.each([
 });
 
 it('fills the time without published prices with the fixed tariff', () => {
-  const point = buildPricePoint({ pricePerMwh: 100 });
+  const price = buildPrice({ pricePerMwh: 100 });
 
-  expect(createPriceSeries([point], TARIFF, DAY)).toMatchObject([
+  expect(createPriceSeries([price], TARIFF, DAY)).toMatchObject([
     { startMs: DAY.startMs, pricePerKwh: 0.3, source: 'fallback' },
-    { startMs: Date.parse(point.start), pricePerKwh: 0.1, source: 'entsoe' },
-    { startMs: Date.parse(point.end), endMs: DAY.endMs, source: 'fallback' },
+    { startMs: price.startMs, pricePerKwh: 0.1, source: 'entsoe' },
+    { startMs: price.endMs, endMs: DAY.endMs, source: 'fallback' },
   ]);
 });
 
 it("ignores a price in another currency than the zone's", () => {
   expect(
-    createPriceSeries([buildPricePoint({ currency: 'PLN' })], TARIFF, DAY),
+    createPriceSeries([buildPrice({ currency: 'PLN' })], TARIFF, DAY),
   ).toMatchObject([{ source: 'fallback' }]);
 });
 
 it('weights the mean price by duration', () => {
   const series = createPriceSeries(
-    [buildPricePoint({ pricePerMwh: 2700 })],
+    [buildPrice({ pricePerMwh: 2700 })],
     TARIFF,
     DAY,
   );

@@ -14,6 +14,19 @@ export interface ImportPrice extends TimeSpan {
   source: PricePoint['source'];
 }
 
+/** A `PricePoint` with numeric times, which need no parsing in calculations. */
+export type WholesalePrice = TimeSpan &
+  Pick<PricePoint, 'pricePerMwh' | 'currency'>;
+
+export function toWholesalePrice(point: PricePoint): WholesalePrice {
+  return {
+    startMs: Date.parse(point.start),
+    endMs: Date.parse(point.end),
+    pricePerMwh: point.pricePerMwh,
+    currency: point.currency,
+  };
+}
+
 /** Converts a wholesale price to the retail price per kWh. */
 export function calculateImportPrice(
   pricePerMwh: number,
@@ -25,10 +38,10 @@ export function calculateImportPrice(
 
 /**
  * Covers `span` without gaps: time without a published price has the fixed
- * tariff and the source `fallback`. `points` must be in ascending order.
+ * tariff and the source `fallback`. `prices` must be in ascending order.
  */
 export function createPriceSeries(
-  points: PricePoint[],
+  prices: WholesalePrice[],
   tariff: Tariff,
   span: TimeSpan,
 ): ImportPrice[] {
@@ -46,15 +59,11 @@ export function createPriceSeries(
     if (endMs > startMs) series.push({ startMs, endMs, pricePerKwh, source });
   }
 
-  for (const { start, end, pricePerMwh, currency } of points) {
+  for (const { startMs, endMs, pricePerMwh, currency } of prices) {
     // `exchangeRate` does not apply to a currency that the zone used earlier.
     if (currency !== zoneCurrency) continue;
-    extendSeries(Date.parse(start), tariff.fixedTariff, 'fallback');
-    extendSeries(
-      Date.parse(end),
-      calculateImportPrice(pricePerMwh, tariff),
-      'entsoe',
-    );
+    extendSeries(startMs, tariff.fixedTariff, 'fallback');
+    extendSeries(endMs, calculateImportPrice(pricePerMwh, tariff), 'entsoe');
   }
   extendSeries(span.endMs, tariff.fixedTariff, 'fallback');
   return series;

@@ -1,7 +1,9 @@
 import { union } from 'es-toolkit';
 
 import type { IsoDate } from '@/domain/entities/primitives';
+import { listGaps } from '@/domain/sync/dateRanges';
 import { listCurrentPriceDates, planPriceStep } from '@/domain/sync/pricePlan';
+import { addDays } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
 import { selectIsOnline } from '@/slices/runtime';
 import { selectSite } from '@/slices/sites';
@@ -98,9 +100,15 @@ export function syncPastPrices(
       return;
 
     const today = getLocalDate(clock.getNowMs(), site.timeZone);
-    const attemptedDates = Object.keys(
-      selectSyncProgress(getState(), siteId).priceAttemptsMs,
-    );
+    const progress = selectSyncProgress(getState(), siteId);
+    const pastDates = {
+      from: progress.readings[0]?.from ?? site.installDate,
+      to: addDays(today, -1),
+    };
+    // Most syncs end here, before `listReadingDates` scans every key.
+    if (listGaps(progress.prices, pastDates).length === 0) return;
+
+    const attemptedDates = Object.keys(progress.priceAttemptsMs);
     const dates = union(database.listReadingDates(siteId), attemptedDates)
       .filter(date => date < today)
       .sort();

@@ -1,16 +1,23 @@
+import { memoize } from 'es-toolkit';
 import { FixedOffsetZone, IANAZone } from 'luxon';
 
 import type { Reading } from '@/domain/entities/energy';
-import { MINUTE_MS } from '@/domain/time/durations';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { toIsoDateTime } from '@/domain/time/isoDate';
 
-const LOCAL_TIME_LENGTH = 'yyyy-MM-ddTHH:mm:ss'.length;
+const HOUR_PREFIX_LENGTH = 'yyyy-MM-ddTHH:'.length;
 
+/** Formatting a date is slow, so the times of one hour share it. They are whole minutes. */
 function formatWithOffset(timesMs: number[], offsetMin: number): string[] {
   const suffix = FixedOffsetZone.instance(offsetMin).formatOffset(0, 'short');
+  const formatHour = memoize((hourStartMs: number) =>
+    toIsoDateTime(hourStartMs).slice(0, HOUR_PREFIX_LENGTH),
+  );
   return timesMs.map(timeMs => {
-    const localTime = toIsoDateTime(timeMs + offsetMin * MINUTE_MS);
-    return localTime.slice(0, LOCAL_TIME_LENGTH) + suffix;
+    const localMs = timeMs + offsetMin * MINUTE_MS;
+    const hourStartMs = Math.floor(localMs / HOUR_MS) * HOUR_MS;
+    const minute = String((localMs - hourStartMs) / MINUTE_MS).padStart(2, '0');
+    return `${formatHour(hourStartMs)}${minute}:00${suffix}`;
   });
 }
 
