@@ -33,6 +33,12 @@ export function createFieldSchemas(t: TFunction, formatters: Formatters) {
         decimal: formatDecimal(result.decimalValue, allowsGrouping ? 2 : 3),
       });
     }
+    if (result.status === 'invalid') {
+      return t('common.field.numberOnly', {
+        min: formatDecimal(range.min),
+        max: formatDecimal(range.max),
+      });
+    }
     const message = t('common.field.range', {
       min: formatDecimal(range.min),
       max: joinQuantity({ value: formatDecimal(range.max), unit: units[0] }),
