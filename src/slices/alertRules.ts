@@ -18,6 +18,13 @@ export const alertRulesSlice = createSlice({
       ),
       rule,
     ],
+    /** The default applies again, which derives from the site's tariff. */
+    resetPriceThreshold: (state, { payload: siteId }: PayloadAction<string>) =>
+      state.map(rule =>
+        rule.siteId === siteId && rule.type === 'price_spike'
+          ? { ...rule, threshold: null }
+          : rule,
+      ),
   },
   extraReducers: builder =>
     builder.addCase(removeSite, (state, { payload: siteId }) =>
@@ -28,5 +35,5 @@ export const alertRulesSlice = createSlice({
   },
 });
 
-export const { setAlertRule } = alertRulesSlice.actions;
+export const { setAlertRule, resetPriceThreshold } = alertRulesSlice.actions;
 export const { selectAlertRules } = alertRulesSlice.selectors;

@@ -1,5 +1,12 @@
+import { selectAlertRules } from '@/slices/alertRules';
 import { selectSites } from '@/slices/sites';
-import { buildDailyTotal, buildReading, TEST_SITE_ID } from '@test/builders';
+import { saveAlertRule } from '@/workflows/alerts/saveAlertRule';
+import {
+  buildDailyTotal,
+  buildReading,
+  buildSite,
+  TEST_SITE_ID,
+} from '@test/builders';
 import { createSyncStore } from '@test/createSyncStore';
 
 import { editSite } from './editSite';
@@ -64,6 +71,25 @@ it('extends backfill to an earlier install date', async () => {
 
   expect(readTotal(DATE).productionKwh).toBe(20);
 });
+
+it.each([
+  [{ currency: 'SEK' }, null],
+  [{ name: 'Barn' }, 0.5],
+])(
+  'after the change %j, the price threshold is %s',
+  async (changes, expected) => {
+    const { store } = await createSyncStore();
+    store.dispatch(
+      saveAlertRule(buildSite(), 'price_spike', { threshold: 0.5 }),
+    );
+
+    await store.dispatch(editSite(TEST_SITE_ID, changes));
+
+    expect(selectAlertRules(store.getState())).toMatchObject([
+      { threshold: expected },
+    ]);
+  },
+);
 
 it('leaves the site unchanged on a full disk', async () => {
   const { store, services } = await createSyncStore();

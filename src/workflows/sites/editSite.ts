@@ -1,5 +1,6 @@
 import type { Tariff } from '@/domain/entities/site';
 import { siteSchema } from '@/domain/entities/site';
+import { resetPriceThreshold } from '@/slices/alertRules';
 import { requestRecalculation } from '@/slices/recalculations';
 import { selectSite } from '@/slices/sites';
 import { resetPriceProgress } from '@/slices/syncProgress';
@@ -35,6 +36,7 @@ export function editSite(
     }
     if (hasChanged('timeZone')) dispatch(resetPriceProgress(siteId));
     await dispatch(storeSiteChanges(previousSite, site));
+    if (hasChanged('currency')) dispatch(resetPriceThreshold(siteId));
 
     await dispatch(recalculateTotals(siteId));
     if (hasChanged('installDate') || hasChanged('timeZone'))
