@@ -5,7 +5,7 @@ import { useActiveSite } from '@/hooks/useActiveSite';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLiveReading } from '@/slices/liveReadings';
 
-/** With a battery, a day's self-supplied energy and export do not sum to its production. */
+/** With a battery, self-supplied energy and export do not sum to production. */
 export function BatteryNote() {
   const { t } = useTranslation();
   const site = useActiveSite();

@@ -96,9 +96,7 @@ export function EnergyCard({ history, onOpenBar }: EnergyCardProps) {
       <PeriodChart history={history} onOpenBar={onOpenBar} />
       <Divider bold />
       <EnergyLegend energy={energy} valueLength={valueLength} />
-      {history.period.unit === 'day' && energy.selfSuppliedKwh !== null && (
-        <BatteryNote />
-      )}
+      {energy.selfSuppliedKwh !== null && <BatteryNote />}
     </Card>
   );
 }

@@ -102,15 +102,18 @@ describe('day', () => {
     ).toBeOnTheScreen();
   });
 
-  it('explains when battery energy counts as self-used', async () => {
-    await renderHistory({
-      liveReading: buildLiveReading({ batteryPowerW: 0 }),
-    });
+  it.each(['Day', 'Month'])(
+    'explains when battery energy counts as self-used in the %s view',
+    async unit => {
+      await renderHistory({
+        liveReading: buildLiveReading({ batteryPowerW: 0 }),
+      });
 
-    await selectOption('Day');
+      await selectOption(unit);
 
-    expect(screen.getByText(/^Battery energy counts/)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(/^Battery energy counts/)).toBeOnTheScreen();
+    },
+  );
 
   it('shows the totals but no hourly chart without readings', async () => {
     await renderHistory();
