@@ -1,16 +1,14 @@
 import { memoize, range, sum } from 'es-toolkit';
 
-import { READING_INTERVAL_MS } from '@/domain/entities/energy';
-import type { PvSystem } from '@/domain/forecast/estimateMonthlyYield';
+import { INTERVALS_PER_HOUR } from '@/domain/energy/readingTime';
+import type { PvSystem } from '@/domain/entities/site';
 import { calculatePanelNormal } from '@/domain/forecast/panelPower';
 import type { Direction } from '@/domain/forecast/solarGeometry';
 import {
   calculateDayGeometry,
   calculateSunDirection,
 } from '@/domain/forecast/solarGeometry';
-import { HOUR_MS } from '@/domain/time/durations';
 
-export const INTERVALS_PER_HOUR = HOUR_MS / READING_INTERVAL_MS;
 export const INTERVALS_PER_DAY = 24 * INTERVALS_PER_HOUR;
 
 const SOLAR_CONSTANT_W_PER_M2 = 1353;

@@ -1,7 +1,8 @@
+import { INTERVALS_PER_HOUR } from '@/domain/energy/readingTime';
 import { calculateYearAngleRad } from '@/domain/forecast/solarGeometry';
 
 import { calculatePeak, sampleNoise, sampleSmoothNoise } from '../noise';
-import { INTERVALS_PER_DAY, INTERVALS_PER_HOUR } from './clearSky';
+import { INTERVALS_PER_DAY } from './clearSky';
 
 const OCCUPANCY_SEED = 11;
 const ACTIVITY_SEED = 12;

@@ -1,5 +1,6 @@
 import { clamp, round, sumBy } from 'es-toolkit';
 
+import { INTERVALS_PER_HOUR } from '@/domain/energy/readingTime';
 import type {
   EnergyTotals,
   LiveReading,
@@ -7,7 +8,6 @@ import type {
 } from '@/domain/entities/energy';
 import { toIsoDateTime } from '@/domain/time/isoDate';
 
-import { INTERVALS_PER_HOUR } from './clearSky';
 import type { FakePlant } from './plants';
 import type { PowerFlow } from './simulateDay';
 

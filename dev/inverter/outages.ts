@@ -1,7 +1,7 @@
+import { INTERVALS_PER_HOUR } from '@/domain/energy/readingTime';
 import type { IsoDate } from '@/domain/entities/primitives';
 
 import { getEpochDay } from '../noise';
-import { INTERVALS_PER_HOUR } from './clearSky';
 import type { PowerFlow } from './simulateDay';
 
 const OUTAGE_PERIOD_DAYS = 41;

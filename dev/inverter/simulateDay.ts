@@ -1,11 +1,11 @@
 import { clamp, range } from 'es-toolkit';
 import { DateTime } from 'luxon';
 
+import { INTERVALS_PER_HOUR } from '@/domain/energy/readingTime';
 import { READING_INTERVAL_MS } from '@/domain/entities/energy';
 import type { IsoDate } from '@/domain/entities/primitives';
 
 import { getEpochDay } from '../noise';
-import { INTERVALS_PER_HOUR } from './clearSky';
 import { createLoadCurve } from './householdLoad';
 import type { FakePlant } from './plants';
 import type { WeatherModel } from './weather';

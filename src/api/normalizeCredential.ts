@@ -1,6 +1,5 @@
 import { ProviderError } from './ProviderError';
-
-const VISIBLE_ASCII_PATTERN = /^[!-~]+$/;
+import { HEADER_VALUE_PATTERN } from './sendRequest';
 
 /**
  * Trims a pasted key. A key that no HTTP header can carry is an `auth` error,
@@ -11,7 +10,7 @@ export function normalizeCredential(
   fieldName: string,
 ): string {
   const credential = value?.trim() ?? '';
-  if (!VISIBLE_ASCII_PATTERN.test(credential)) {
+  if (!HEADER_VALUE_PATTERN.test(credential)) {
     throw new ProviderError(
       'auth',
       `Credential ${fieldName} is empty or has characters outside visible ASCII`,

@@ -1,11 +1,15 @@
 import axios from 'axios';
 
+import type { ProviderErrorKind } from './ProviderError';
 import { ProviderError } from './ProviderError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The largest valid response, 14 days of prices, has about 0.5 million. */
 const MAX_RESPONSE_CHARACTERS = 4_000_000;
+
+/** Visible ASCII, which every HTTP client accepts in a header. */
+export const HEADER_VALUE_PATTERN = /^[!-~]+$/;
 
 interface HttpRequest {
   method: 'GET' | 'POST';
@@ -21,6 +25,13 @@ export interface HttpResponse {
   text: string;
   /** The server's clock from the Date header; null when it is absent. */
   serverTimeMs: number | null;
+}
+
+/** The usual meaning of an HTTP error status. */
+export function getStatusErrorKind(status: number): ProviderErrorKind {
+  if (status === 401) return 'auth';
+  if (status === 429) return 'rate_limited';
+  return status >= 500 ? 'unreachable' : 'invalid_response';
 }
 
 /** Resolves for every HTTP status, since each service gives them its own meaning. */

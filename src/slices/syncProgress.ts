@@ -9,7 +9,7 @@ import {
   isoDateTimeSchema,
 } from '@/domain/entities/primitives';
 import type { BackfillStep } from '@/domain/sync/backfillPlan';
-import { addDateRange, removeDateRange } from '@/domain/sync/dateRanges';
+import { addDateRange, removeDateRange } from '@/domain/time/dateSet';
 
 import { removeSite } from './sites';
 

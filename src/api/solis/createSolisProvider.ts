@@ -9,6 +9,7 @@ import type {
   ProviderOptions,
 } from '@/api/InverterProvider';
 import { ProviderError } from '@/api/ProviderError';
+import { isReadingInSpan } from '@/domain/energy/readingTime';
 import type { DailyEnergy, Reading } from '@/domain/entities/energy';
 import type { IsoDate } from '@/domain/entities/primitives';
 import {
@@ -17,7 +18,7 @@ import {
   listDates,
   listMonths,
 } from '@/domain/time/isoDate';
-import { getDaySpan, getLocalDate } from '@/domain/time/localTime';
+import { getLocalDate, getRangeSpan } from '@/domain/time/localTime';
 
 import { createSolisClient } from './createSolisClient';
 import { isGenericFailure } from './envelope';
@@ -107,14 +108,13 @@ export function createSolisProvider(
 
     async fetchHistory(request, from, to) {
       const { credentials, plantId, hasMeter, since } = request;
-      const { startMs } = getDaySpan(from, request.timeZone);
-      const { endMs } = getDaySpan(to, request.timeZone);
+      const span = getRangeSpan({ from, to }, request.timeZone);
       const station = stationsByPlantId.get(plantId);
       const timeZone = station?.timeZone ?? request.timeZone;
       const portalDates = listDates({
-        from: getLocalDate(since ? Date.parse(since) : startMs, timeZone),
+        from: getLocalDate(since ? Date.parse(since) : span.startMs, timeZone),
         to: getLocalDate(
-          Math.min(endMs - 1, station?.dataTimeMs ?? Infinity),
+          Math.min(span.endMs - 1, station?.dataTimeMs ?? Infinity),
           timeZone,
         ),
       });
@@ -127,9 +127,7 @@ export function createSolisProvider(
         });
         readings.push(...parseStationDay(body, { date, timeZone, hasMeter }));
       }
-      return readings.filter(
-        ({ ts }) => Date.parse(ts) >= startMs && Date.parse(ts) < endMs,
-      );
+      return readings.filter(reading => isReadingInSpan(reading, span));
     },
 
     async fetchDailyTotals(request, from, to) {

@@ -8,6 +8,7 @@ import {
 } from '@/api/parseResponse';
 import type { ProviderErrorKind } from '@/api/ProviderError';
 import { ProviderError } from '@/api/ProviderError';
+import { getStatusErrorKind } from '@/api/sendRequest';
 import { HOUR_MS } from '@/domain/time/durations';
 
 const SUCCESS_CODE = '0';
@@ -26,10 +27,8 @@ const ERROR_KINDS_BY_CODE = new Map<string, ProviderErrorKind>([
 ]);
 
 const ERROR_KINDS_BY_STATUS = new Map<number, ProviderErrorKind>([
-  [401, 'auth'],
   [403, 'auth'],
   [408, 'clock_skew'],
-  [429, 'rate_limited'],
 ]);
 
 /** Omits `success`, which is also true in error responses. */
@@ -80,9 +79,8 @@ function readHttpErrorMessage(text: string): string | undefined {
 }
 
 export function createHttpError(status: number, text: string): ProviderError {
-  const defaultKind = status >= 500 ? 'unreachable' : 'invalid_response';
   return new ProviderError(
-    ERROR_KINDS_BY_STATUS.get(status) ?? defaultKind,
+    ERROR_KINDS_BY_STATUS.get(status) ?? getStatusErrorKind(status),
     `Solis returned HTTP ${status}`,
     { providerMessage: sanitizeProviderMessage(readHttpErrorMessage(text)) },
   );

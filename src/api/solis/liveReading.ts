@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 import { parseWithSchema } from '@/api/parseResponse';
+import { clampToNonNegative } from '@/domain/energy/energyTotals';
 import type { LiveReading } from '@/domain/entities/energy';
 import { toIsoDateTime } from '@/domain/time/isoDate';
 
@@ -71,7 +72,7 @@ function readMeterPower(station: Station, hasMeter: boolean) {
   const loadPowerW = readQuantity(station, 'totalLoadPower', WATTS);
   const exportPowerW = readQuantity(station, 'psum', WATTS);
   return {
-    loadPowerW: loadPowerW === null ? null : Math.max(0, loadPowerW),
+    loadPowerW: clampToNonNegative(loadPowerW),
     // A subtraction, because negating 0 gives -0.
     gridPowerW: exportPowerW === null ? null : 0 - exportPowerW,
   };

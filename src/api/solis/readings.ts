@@ -2,17 +2,18 @@ import { groupBy, isNotNil, mean, meanBy, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { parseWithSchema } from '@/api/parseResponse';
+import { clampToNonNegative } from '@/domain/energy/energyTotals';
+import {
+  getIntervalStartMs,
+  INTERVALS_PER_HOUR,
+} from '@/domain/energy/readingTime';
 import type { Reading } from '@/domain/entities/energy';
-import { READING_INTERVAL_MS } from '@/domain/entities/energy';
 import type { IsoDate, IsoDateTime } from '@/domain/entities/primitives';
-import { HOUR_MS } from '@/domain/time/durations';
 import { toIsoDateTime } from '@/domain/time/isoDate';
 
 import type { SolisRecord } from './quantities';
 import { readQuantity, readRequiredQuantity, WATTS } from './quantities';
 import { createWallClockResolver } from './wallClock';
-
-const INTERVALS_PER_HOUR = HOUR_MS / READING_INTERVAL_MS;
 
 /** Omits `time`, which encodes the wall-clock time as if it were UTC+8. */
 const dayPointsSchema = z.array(z.looseObject({ timeStr: z.iso.time() }));
@@ -34,7 +35,7 @@ function readPowerSample(point: SolisRecord, hasMeter: boolean) {
 
   return {
     productionW: Math.max(0, readRequiredQuantity(point, 'power', WATTS)),
-    loadW: loadW === null ? null : Math.max(0, loadW),
+    loadW: clampToNonNegative(loadW),
     importW: netExportW === null ? null : Math.max(0, -netExportW),
     exportW: netExportW === null ? null : Math.max(0, netExportW),
   };
@@ -58,10 +59,6 @@ function createReading(ts: IsoDateTime, samples: PowerSample[]): Reading {
   };
 }
 
-function getIntervalStart(timeMs: number): IsoDateTime {
-  return toIsoDateTime(timeMs - (timeMs % READING_INTERVAL_MS));
-}
-
 /**
  * Converts the `data` of a `stationDay` response. Points within the same
  * 5-minute interval are averaged.
@@ -77,7 +74,7 @@ export function readDayReadings(
     const timeMs = resolveTimeMs(point.timeStr);
     if (timeMs === null) return [];
     return {
-      ts: getIntervalStart(timeMs),
+      ts: toIsoDateTime(getIntervalStartMs(timeMs)),
       ...readPowerSample(point, hasMeter),
     };
   });

@@ -2,8 +2,9 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { parseWithSchema } from '@/api/parseResponse';
+import { clampToNonNegative } from '@/domain/energy/energyTotals';
 import type { DailyEnergy, EnergyTotals } from '@/domain/entities/energy';
-import { liveReadingSchema } from '@/domain/entities/energy';
+import { energyTotalsSchema } from '@/domain/entities/energy';
 
 import type { SolisRecord } from './quantities';
 import {
@@ -26,13 +27,11 @@ const monthRowsSchema = z.array(z.looseObject({ dateStr: z.iso.date() }));
  * derives it from rounded battery totals, so it can be slightly negative.
  */
 export function createEnergyTotals(counters: EnergyTotals): EnergyTotals {
-  const { consumptionKwh } = counters;
   return parseWithSchema(
-    liveReadingSchema.shape.todayTotals,
+    energyTotalsSchema,
     {
       ...counters,
-      consumptionKwh:
-        consumptionKwh === null ? null : Math.max(0, consumptionKwh),
+      consumptionKwh: clampToNonNegative(counters.consumptionKwh),
     },
     'Solis energy totals',
   );

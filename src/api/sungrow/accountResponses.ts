@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Plant } from '@/api/InverterProvider';
 import { parseWithSchema, sanitizeProviderMessage } from '@/api/parseResponse';
 import { ProviderError } from '@/api/ProviderError';
+import { HEADER_VALUE_PATTERN } from '@/api/sendRequest';
 
 import { parseResultData } from './envelope';
 import { parseUtcOffsetMinutes } from './plantTime';
@@ -42,8 +43,7 @@ const loginSchema = z.object({
   msg: z.unknown().optional(),
 });
 
-/** An HTTP header carries the token, and accepts only printable ASCII. */
-const tokenSchema = z.string().regex(/^[!-~]+$/);
+const tokenSchema = z.string().regex(HEADER_VALUE_PATTERN);
 
 const capacitySchema = z.object({ unit: z.string(), value: z.unknown() });
 

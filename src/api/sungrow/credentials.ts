@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Credentials } from '@/api/InverterProvider';
 import { ProviderError } from '@/api/ProviderError';
+import { HEADER_VALUE_PATTERN } from '@/api/sendRequest';
 
 export const REGIONS = [
   'europe',
@@ -14,11 +15,7 @@ export const REGIONS = [
 const credentialsSchema = z.object({
   region: z.enum(REGIONS),
   appKey: z.string().trim().min(1),
-  // An HTTP header carries it, and accepts only printable ASCII.
-  secretKey: z
-    .string()
-    .trim()
-    .regex(/^[!-~]+$/),
+  secretKey: z.string().trim().regex(HEADER_VALUE_PATTERN),
   account: z.string().trim().min(1),
   password: z.string().min(1),
   /** Empty selects plaintext requests. */

@@ -1,10 +1,13 @@
 import { DateTime } from 'luxon';
 
 import type { HistoryRequest } from '@/api/InverterProvider';
+import {
+  getIntervalStartMs,
+  isReadingInSpan,
+} from '@/domain/energy/readingTime';
 import type { Reading } from '@/domain/entities/energy';
-import { READING_INTERVAL_MS } from '@/domain/entities/energy';
 import type { DateRange } from '@/domain/entities/primitives';
-import { getDaySpan } from '@/domain/time/localTime';
+import { getRangeSpan } from '@/domain/time/localTime';
 
 import { isParameterRejected } from './envelope';
 import type { MinuteRow } from './historyResponses';
@@ -59,22 +62,17 @@ async function fetchMinuteRows(
 export async function fetchHistory(
   context: PlantContext,
   { timeZone, hasMeter, since }: HistoryRequest,
-  { from, to }: DateRange,
+  dateRange: DateRange,
 ): Promise<Reading[]> {
-  const startMs = since
-    ? Date.parse(since)
-    : getDaySpan(from, timeZone).startMs;
-  const { endMs } = getDaySpan(to, timeZone);
-  const { nowMs } = context;
-  const latestRowMs = nowMs - (nowMs % READING_INTERVAL_MS);
-
+  const span = getRangeSpan(dateRange, timeZone);
+  const startMs = since ? Date.parse(since) : span.startMs;
+  const latestRowMs = getIntervalStartMs(context.nowMs);
   const rows = await fetchMinuteRows(
     context,
     startMs,
-    Math.min(endMs, latestRowMs),
+    Math.min(span.endMs, latestRowMs),
   );
-  return convertToReadings(rows, hasMeter).filter(({ ts }) => {
-    const timeMs = Date.parse(ts);
-    return timeMs >= startMs && timeMs < endMs;
-  });
+  return convertToReadings(rows, hasMeter).filter(reading =>
+    isReadingInSpan(reading, { ...span, startMs }),
+  );
 }

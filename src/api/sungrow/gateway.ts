@@ -2,12 +2,11 @@ import { attempt } from 'es-toolkit';
 
 import type { ProviderOptions } from '@/api/InverterProvider';
 import { parseJsonText } from '@/api/parseResponse';
-import type { ProviderErrorKind } from '@/api/ProviderError';
 import { ProviderError } from '@/api/ProviderError';
 import type { RequestPriority } from '@/api/requestQueue';
 import { createRequestQueue } from '@/api/requestQueue';
 import type { HttpResponse } from '@/api/sendRequest';
-import { sendRequest } from '@/api/sendRequest';
+import { getStatusErrorKind, sendRequest } from '@/api/sendRequest';
 
 import type { SungrowCredentials } from './credentials';
 import type { Envelope } from './envelope';
@@ -50,12 +49,6 @@ interface GatewayRequest extends EndpointRequest {
 export interface Gateway {
   /** Also resolves with error responses, except for an exhausted quota. */
   postRequest(request: GatewayRequest): Promise<Envelope>;
-}
-
-function getStatusErrorKind(status: number): ProviderErrorKind {
-  if (status === 401) return 'auth';
-  if (status === 429) return 'rate_limited';
-  return status >= 500 ? 'unreachable' : 'invalid_response';
 }
 
 function readEnvelope(

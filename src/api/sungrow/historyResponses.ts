@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { READING_INTERVAL_MS } from '@/domain/entities/energy';
+import { getIntervalStartMs } from '@/domain/energy/readingTime';
 import type { IsoDate } from '@/domain/entities/primitives';
 import { isoDateSchema } from '@/domain/entities/primitives';
 
@@ -75,7 +75,7 @@ export function parseMinuteHistory(
     if (instantMs === undefined) return [];
 
     return {
-      timeMs: instantMs - (instantMs % READING_INTERVAL_MS),
+      timeMs: getIntervalStartMs(instantMs),
       plantDate: timestamp.slice(0, 8),
       values,
     };

@@ -1,5 +1,6 @@
 import { isNotNil } from 'es-toolkit';
 
+import { clampToNonNegative } from '@/domain/energy/energyTotals';
 import type { EnergyTotals } from '@/domain/entities/energy';
 
 import { parseMeasurement } from './values';
@@ -95,8 +96,7 @@ export function readPowerW(
   values: PointValues,
   quantity: 'power' | 'loadPower',
 ): number | null {
-  const powerW = readQuantity(values, quantity);
-  return powerW === null ? null : Math.max(0, powerW);
+  return clampToNonNegative(readQuantity(values, quantity));
 }
 
 /** A negative counter counts as no value. */

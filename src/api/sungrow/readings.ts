@@ -1,5 +1,6 @@
 import { groupBy, range, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
+import { INTERVALS_PER_HOUR } from '@/domain/energy/readingTime';
 import type { Reading } from '@/domain/entities/energy';
 import { READING_INTERVAL_MS } from '@/domain/entities/energy';
 import { toIsoDateTime } from '@/domain/time/isoDate';
@@ -8,8 +9,6 @@ import { calculateIntervalEnergies } from './counters';
 import type { MinuteRow } from './historyResponses';
 import type { DailyCounter } from './points';
 import { DAILY_COUNTERS, readCounterWh, readPowerW } from './points';
-
-const INTERVALS_PER_HOUR = 12;
 
 /** Rows up to this far apart are interpolated. A longer gap is missing data. */
 const MAX_INTERPOLATED_GAP_MS = 3 * READING_INTERVAL_MS;

@@ -1,5 +1,7 @@
 import { difference, sortBy } from 'es-toolkit';
 
+import type { AlertType } from '@/domain/entities/alertRule';
+
 import type { Alert, SiteSnapshot } from './alert';
 import { getAlertId } from './alert';
 import type { AlertRecord } from './alertLog';
@@ -12,7 +14,6 @@ import {
 import { planLowProduction, planSummaries } from './dailyAlerts';
 import { planOfflineAlert } from './offlineAlert';
 import { planPriceSpikes } from './priceSpikes';
-import type { AlertType } from './siteRules';
 
 /** The limit of iOS. */
 const MAX_PENDING_COUNT = 64;

@@ -1,6 +1,6 @@
 import { round } from 'es-toolkit';
 
-import type { AlertRule } from '@/domain/entities/alertRule';
+import type { AlertRule, AlertType } from '@/domain/entities/alertRule';
 import { alertRuleSchema } from '@/domain/entities/alertRule';
 import type { Site } from '@/domain/entities/site';
 
@@ -9,8 +9,6 @@ const DEFAULT_SUMMARY_TIME = '20:00';
 const DEFAULT_LOW_PRODUCTION_PCT = 15;
 /** The default price threshold, as a multiple of the site's fixed tariff. */
 const DEFAULT_SPIKE_FACTOR = 1.5;
-
-export type AlertType = AlertRule['type'];
 
 /** The rules of one site, with a default for every value that is not set. */
 export interface SiteRules {

@@ -6,8 +6,8 @@ import type {
   Reading,
 } from '@/domain/entities/energy';
 import { READING_INTERVAL_MS } from '@/domain/entities/energy';
+import type { SiteLocation } from '@/domain/entities/site';
 import { isDaylight } from '@/domain/sun/sunPosition';
-import type { SiteLocation } from '@/domain/sun/sunTimes';
 import { getDaySpan } from '@/domain/time/localTime';
 
 import { hasEnergy } from './energyTotals';

@@ -1,6 +1,8 @@
 import type { DailyTotal } from '@/domain/entities/energy';
 import type { IsoDate } from '@/domain/entities/primitives';
 
+import { hasEnergy } from './energyTotals';
+
 /** `blank`: before the install date, in the future, or not loaded yet. */
 export type DayStatus = 'measured' | 'missing' | 'in_progress' | 'blank';
 
@@ -28,4 +30,26 @@ export function filterMeasuredDays(
   return totals.filter(
     total => getDayStatus(total.date, total, bounds) === 'measured',
   );
+}
+
+export function isMissingDay(
+  total: DailyTotal,
+  bounds: HistoryBounds,
+): boolean {
+  return getDayStatus(total.date, total, bounds) === 'missing';
+}
+
+/** True when `totals` has at least one day, and only missing days. */
+export function isMissingPeriod(
+  totals: DailyTotal[],
+  bounds: HistoryBounds,
+): boolean {
+  return (
+    totals.length > 0 && totals.every(total => isMissingDay(total, bounds))
+  );
+}
+
+/** False for a missing day without energy, whose zeros are not measurements. */
+export function isRecordedDay(total: DailyTotal): boolean {
+  return !total.missing || hasEnergy(total);
 }

@@ -37,6 +37,11 @@ export function sumMeasured(values: (number | null)[]): number | null {
   return measuredValues.length === 0 ? null : sum(measuredValues);
 }
 
+/** Raises a negative value to 0, and keeps null. */
+export function clampToNonNegative(value: number | null): number | null {
+  return value === null ? null : Math.max(0, value);
+}
+
 export function sumEnergyTotals(items: EnergyTotals[]): EnergyTotals {
   return {
     productionKwh: sumBy(items, item => item.productionKwh),

@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
 
 import type { EnergyTotals, LiveReading } from '@/domain/entities/energy';
-import type { SiteLocation } from '@/domain/sun/sunTimes';
+import type { SiteLocation } from '@/domain/entities/site';
 import { calculateDaylightMs } from '@/domain/sun/sunTimes';
 import { HOUR_MS } from '@/domain/time/durations';
 import { getDaySpan, getLocalDate } from '@/domain/time/localTime';

@@ -5,6 +5,7 @@ import type {
   DailyTotal,
   EnergyTotals,
   MoneyTotals,
+  PriceBasis,
   Reading,
 } from '@/domain/entities/energy';
 import type { Site } from '@/domain/entities/site';
@@ -13,6 +14,7 @@ import { calculateMeanPrice } from '@/domain/tariff/importPrices';
 import { getTariffOnDate } from '@/domain/tariff/tariffHistory';
 
 import { getReadingEnergy } from './energyTotals';
+import { estimateSelfSuppliedKwh, splitProduction } from './productionSplit';
 import { calculateSelfSuppliedKwh } from './ratios';
 
 type DayMoney = MoneyTotals & Pick<DailyTotal, 'priceBasis'>;
@@ -25,7 +27,8 @@ interface DayInput {
   prices: ImportPrice[];
 }
 
-interface Valuation extends Pick<DailyTotal, 'priceBasis'> {
+interface Valuation {
+  priceBasis: PriceBasis;
   /** The value at import prices of the quantity that `getKwh` selects. */
   calculateValue(getKwh: (energy: EnergyTotals) => number): number;
 }
@@ -86,16 +89,10 @@ export function calculateDayMoney(site: Site, day: DayInput): DayMoney {
 
   function getSelfSuppliedKwh(totals: EnergyTotals): number {
     const measuredKwh = isEstimated ? null : calculateSelfSuppliedKwh(totals);
-    return (
-      measuredKwh ??
-      (totals.productionKwh * site.assumedSelfConsumptionPct) / 100
-    );
+    return measuredKwh ?? estimateSelfSuppliedKwh(totals, site);
   }
 
-  const exportKwh =
-    energy.exportKwh ??
-    Math.max(0, energy.productionKwh - getSelfSuppliedKwh(energy));
-  const feedInIncome = exportKwh * feedInTariff;
+  const feedInIncome = splitProduction(energy, site).exportKwh * feedInTariff;
   return {
     savings: calculateValue(getSelfSuppliedKwh) + feedInIncome,
     feedInIncome,

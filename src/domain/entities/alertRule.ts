@@ -14,3 +14,4 @@ export const alertRuleSchema = z.object({
 });
 
 export type AlertRule = z.infer<typeof alertRuleSchema>;
+export type AlertType = AlertRule['type'];

@@ -8,7 +8,7 @@ export const READING_INTERVAL_MS = 5 * 60_000;
 const energyKwhSchema = z.number().nonnegative();
 
 /** Consumption, import and export are null where they are not measured. */
-const energyTotalsSchema = z.object({
+export const energyTotalsSchema = z.object({
   productionKwh: energyKwhSchema,
   consumptionKwh: energyKwhSchema.nullable(),
   importKwh: energyKwhSchema.nullable(),

@@ -71,3 +71,8 @@ export type Tariff = z.infer<typeof tariffSchema>;
 export type Site = z.infer<typeof siteSchema>;
 export type Coordinates = Pick<Site, 'lat' | 'lon'>;
 export type PanelOrientation = Pick<Site, 'tiltDeg' | 'azimuthDeg'>;
+export type SiteLocation = Pick<Site, 'lat' | 'lon' | 'timeZone'>;
+export type PvSystem = Pick<
+  Site,
+  'lat' | 'lon' | 'capacityKwp' | 'tiltDeg' | 'azimuthDeg'
+>;

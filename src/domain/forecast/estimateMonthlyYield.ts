@@ -1,12 +1,7 @@
-import type { Site } from '@/domain/entities/site';
+import type { PvSystem } from '@/domain/entities/site';
 
 import { createClimateLookup } from './climate';
 import { calculateMonthKwhPerKwp, synthesizeYearWeather } from './typicalYear';
-
-export type PvSystem = Pick<
-  Site,
-  'lat' | 'lon' | 'capacityKwp' | 'tiltDeg' | 'azimuthDeg'
->;
 
 /** Returns kWh per month of a typical 365-day year, January first. */
 export function estimateMonthlyYield(system: PvSystem): number[] {

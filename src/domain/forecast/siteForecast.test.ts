@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import {
   addDays,
   getMonthRange,
+  getYearRange,
   listDates,
   listMonths,
 } from '@/domain/time/isoDate';
@@ -45,7 +46,7 @@ describe('energy of a period', () => {
   });
 
   it('returns the kWh of a year', () => {
-    expect(forecast.getYearKwh(2026)).toBeCloseTo(9880, -2);
+    expect(forecast.getRangeKwh(getYearRange(2026))).toBeCloseTo(9880, -2);
   });
 
   it.each(['2026-02', '2028-02', '2028-12'])(

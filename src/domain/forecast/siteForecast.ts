@@ -5,13 +5,12 @@ import type {
   IsoDate,
   IsoMonth,
 } from '@/domain/entities/primitives';
-import type { SiteLocation } from '@/domain/sun/sunTimes';
+import type { PvSystem, SiteLocation } from '@/domain/entities/site';
 import { getSunTimes } from '@/domain/sun/sunTimes';
 import {
+  clampDateRange,
   countDays,
   getDayOfMonth,
-  getEarlierDate,
-  getLaterDate,
   getMonth,
   getMonthNumber,
   getMonthRange,
@@ -20,7 +19,6 @@ import {
 } from '@/domain/time/isoDate';
 
 import { createClimateLookup } from './climate';
-import type { PvSystem } from './estimateMonthlyYield';
 import { synthesizeDayWeather } from './irradiance';
 import { calculateDayKwhPerKwp } from './panelPower';
 import type { PowerPoint } from './powerCurve';
@@ -43,7 +41,6 @@ export interface SiteForecast {
   getMeanDayKwh: (monthNumber: number) => number;
   /** Equals the sum of its days, including 29 February. */
   getMonthKwh: (month: IsoMonth) => number;
-  getYearKwh: (year: number) => number;
   /** Returns 0 when `to` precedes `from`. */
   getRangeKwh: (dateRange: DateRange) => number;
   /** From sunrise to sunset; integrates to `getDayKwh(date)`. Empty in polar night. */
@@ -100,8 +97,7 @@ export function createSiteForecast(
 
   function getOverlapKwh(month: IsoMonth, dateRange: DateRange): number {
     const monthRange = getMonthRange(month);
-    const from = getLaterDate(monthRange.from, dateRange.from);
-    const to = getEarlierDate(monthRange.to, dateRange.to);
+    const { from, to } = clampDateRange(monthRange, dateRange);
     const isWholeMonth = from === monthRange.from && to === monthRange.to;
     return isWholeMonth
       ? getMonthKwh(month)
@@ -128,8 +124,6 @@ export function createSiteForecast(
       integratePowerKwh(getPowerCurve(date), untilMs),
     getMeanDayKwh,
     getMonthKwh,
-    getYearKwh: year =>
-      getRangeKwh({ from: `${year}-01-01`, to: `${year}-12-31` }),
     getRangeKwh,
     getPowerCurve,
   };

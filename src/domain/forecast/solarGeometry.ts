@@ -1,10 +1,10 @@
 import { clamp } from 'es-toolkit';
 
 import { toRadians } from '@/domain/angles';
+import { DAYS_PER_YEAR } from '@/domain/time/durations';
 
 const SOLAR_CONSTANT_KW_PER_M2 = 1.367;
 const OBLIQUITY_RAD = toRadians(23.45);
-const DAYS_PER_COMMON_YEAR = 365;
 
 export const HOURS_PER_RADIAN = 12 / Math.PI;
 
@@ -27,7 +27,7 @@ export interface Direction {
 }
 
 export function calculateYearAngleRad(dayOfYear: number): number {
-  return (2 * Math.PI * dayOfYear) / DAYS_PER_COMMON_YEAR;
+  return (2 * Math.PI * dayOfYear) / DAYS_PER_YEAR;
 }
 
 /** Cooper (1969). */

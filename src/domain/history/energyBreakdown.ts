@@ -1,6 +1,10 @@
 import { sumBy } from 'es-toolkit';
 
-import { sumEnergyTotals, sumMeasured } from '@/domain/energy/energyTotals';
+import {
+  clampToNonNegative,
+  sumEnergyTotals,
+  sumMeasured,
+} from '@/domain/energy/energyTotals';
 import { calculateSelfSuppliedKwh } from '@/domain/energy/ratios';
 import type { EnergyTotals } from '@/domain/entities/energy';
 
@@ -23,8 +27,7 @@ export function calculateEnergyBreakdown(
   const selfSuppliedKwh = sumMeasured(items.map(calculateSelfSuppliedKwh));
   return {
     ...sumEnergyTotals(items),
-    selfSuppliedKwh:
-      selfSuppliedKwh === null ? null : Math.max(0, selfSuppliedKwh),
+    selfSuppliedKwh: clampToNonNegative(selfSuppliedKwh),
     unmeteredKwh: sumBy(items, calculateUnmeteredKwh),
   };
 }

@@ -1,12 +1,12 @@
 import { groupBy, range } from 'es-toolkit';
 
 import type { HistoryBounds } from '@/domain/energy/dayStatus';
-import { getDayStatus } from '@/domain/energy/dayStatus';
-import { getReadingEnergy, hasEnergy } from '@/domain/energy/energyTotals';
+import { isMissingPeriod, isRecordedDay } from '@/domain/energy/dayStatus';
+import { getReadingEnergy } from '@/domain/energy/energyTotals';
 import type { DailyTotal, Reading } from '@/domain/entities/energy';
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
+import type { SiteLocation } from '@/domain/entities/site';
 import { isDaylight } from '@/domain/sun/sunPosition';
-import type { SiteLocation } from '@/domain/sun/sunTimes';
 import { HOUR_MS } from '@/domain/time/durations';
 import { getMonth, listDates, listMonths } from '@/domain/time/isoDate';
 import { getDaySpan } from '@/domain/time/localTime';
@@ -29,26 +29,15 @@ export interface HourBucket extends EnergyBucket {
   startMs: number;
 }
 
-/** False for a missing day without energy, whose zeros are not measurements. */
-export function isRecordedDay(total: DailyTotal): boolean {
-  return !total.missing || hasEnergy(total);
-}
-
-function createDateBucket(
-  date: IsoDate,
+export function createEnergyBucket(
   totals: DailyTotal[],
   bounds: HistoryBounds,
-): DateBucket {
+): EnergyBucket {
   const recordedDays = totals.filter(isRecordedDay);
   return {
-    date,
     energy:
       recordedDays.length > 0 ? calculateEnergyBreakdown(recordedDays) : null,
-    isMissing:
-      totals.length > 0 &&
-      totals.every(
-        total => getDayStatus(total.date, total, bounds) === 'missing',
-      ),
+    isMissing: isMissingPeriod(totals, bounds),
   };
 }
 
@@ -58,9 +47,10 @@ export function listDayBuckets(
   bounds: HistoryBounds,
 ): DateBucket[] {
   const totalsByDate = groupBy(totals, total => total.date);
-  return listDates(dateRange).map(date =>
-    createDateBucket(date, totalsByDate[date] ?? [], bounds),
-  );
+  return listDates(dateRange).map(date => ({
+    date,
+    ...createEnergyBucket(totalsByDate[date] ?? [], bounds),
+  }));
 }
 
 /** A month is missing when all of its stored days are. */
@@ -70,9 +60,10 @@ export function listMonthBuckets(
   bounds: HistoryBounds,
 ): DateBucket[] {
   const totalsByMonth = groupBy(totals, total => getMonth(total.date));
-  return listMonths(dateRange).map(month =>
-    createDateBucket(`${month}-01`, totalsByMonth[month] ?? [], bounds),
-  );
+  return listMonths(dateRange).map(month => ({
+    date: `${month}-01`,
+    ...createEnergyBucket(totalsByMonth[month] ?? [], bounds),
+  }));
 }
 
 interface DayReadings {

@@ -1,15 +1,14 @@
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
+import { DAYS_PER_WEEK } from '@/domain/time/durations';
 import {
   addDays,
-  getEarlierDate,
-  getLaterDate,
   getMonth,
   getMonthRange,
   getWeekday,
   getYear,
+  getYearRange,
 } from '@/domain/time/isoDate';
 
-export const DAYS_PER_WEEK = 7;
 export const PERIOD_UNITS = ['day', 'week', 'month', 'year'] as const;
 
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
@@ -19,10 +18,6 @@ export interface Period {
   unit: PeriodUnit;
   date: IsoDate;
   range: DateRange;
-}
-
-export function getYearRange(year: number): DateRange {
-  return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
 
 /** `firstWeekday` is 1 for Monday and 7 for Sunday. */
@@ -45,15 +40,4 @@ export function getPeriodRange(
     case 'year':
       return getYearRange(getYear(date));
   }
-}
-
-export function clampDate(date: IsoDate, { from, to }: DateRange): IsoDate {
-  return getEarlierDate(getLaterDate(date, from), to);
-}
-
-export function clampDateRange(
-  { from, to }: DateRange,
-  bounds: DateRange,
-): DateRange {
-  return { from: clampDate(from, bounds), to: clampDate(to, bounds) };
 }

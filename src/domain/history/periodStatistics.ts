@@ -1,7 +1,7 @@
 import { maxBy, meanBy, minBy } from 'es-toolkit';
 
 import type { HistoryBounds } from '@/domain/energy/dayStatus';
-import { filterMeasuredDays, getDayStatus } from '@/domain/energy/dayStatus';
+import { filterMeasuredDays, isMissingDay } from '@/domain/energy/dayStatus';
 import type { DailyTotal } from '@/domain/entities/energy';
 
 /** The average and both records cover measured days only, and are null without one. */
@@ -22,9 +22,7 @@ export function calculatePeriodStatistics(
   bounds: HistoryBounds,
 ): PeriodStatistics {
   const measuredDays = filterMeasuredDays(totals, bounds);
-  const missingDays = totals.filter(
-    total => getDayStatus(total.date, total, bounds) === 'missing',
-  );
+  const missingDays = totals.filter(total => isMissingDay(total, bounds));
 
   return {
     measuredDayCount: measuredDays.length,

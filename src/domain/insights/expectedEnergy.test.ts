@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { createSiteForecast } from '@/domain/forecast/siteForecast';
+import { getYearRange } from '@/domain/time/isoDate';
 import { buildSite } from '@test/builders';
 import { buildRecentDays } from '@test/dailySeries';
 
@@ -8,7 +9,7 @@ import { estimateMonthlyEnergy } from './expectedEnergy';
 
 const site = buildSite();
 const forecast = createSiteForecast(site);
-const forecastKwh = forecast.getYearKwh(2026);
+const forecastKwh = forecast.getRangeKwh(getYearRange(2026));
 
 function estimateYearKwh(days, field) {
   return sumBy(

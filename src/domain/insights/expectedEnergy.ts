@@ -1,8 +1,10 @@
 import { clamp, groupBy, meanBy, sumBy } from 'es-toolkit';
 
 import { NO_ENERGY } from '@/domain/energy/energyTotals';
+import type { ProductionSplit } from '@/domain/energy/productionSplit';
+import { splitProduction } from '@/domain/energy/productionSplit';
 import { calculateSelfSuppliedKwh } from '@/domain/energy/ratios';
-import type { DailyEnergy, EnergyTotals } from '@/domain/entities/energy';
+import type { DailyEnergy } from '@/domain/entities/energy';
 import type { Site } from '@/domain/entities/site';
 import type { SiteForecast } from '@/domain/forecast/siteForecast';
 import { TYPICAL_MONTHS } from '@/domain/forecast/typicalYear';
@@ -10,27 +12,6 @@ import { getMonthNumber } from '@/domain/time/isoDate';
 
 /** The forecast weighs as much as one mean month of measurements. */
 const FORECAST_WEIGHT = 1 / 12;
-
-export interface ProductionSplit {
-  productionKwh: number;
-  selfSuppliedKwh: number;
-  exportKwh: number;
-}
-
-/** Uses the assumed self-consumption where `energy` is unmetered. */
-export function splitProduction(
-  energy: EnergyTotals,
-  site: Site,
-): ProductionSplit {
-  const { productionKwh } = energy;
-  const selfSuppliedKwh =
-    calculateSelfSuppliedKwh(energy) ??
-    (productionKwh * site.assumedSelfConsumptionPct) / 100;
-  const exportKwh =
-    energy.exportKwh ?? Math.max(0, productionKwh - selfSuppliedKwh);
-
-  return { productionKwh, selfSuppliedKwh, exportKwh };
-}
 
 function sumTypicalYearKwh(forecast: SiteForecast): number {
   return sumBy(

@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit';
 
-import type { DailyTotal } from '@/domain/entities/energy';
+import { splitProduction } from '@/domain/energy/productionSplit';
+import type { DailyTotal, PriceBasis } from '@/domain/entities/energy';
 import type { Site } from '@/domain/entities/site';
 
-import { splitProduction } from './expectedEnergy';
 import { MIN_SAMPLE_DAY_COUNT } from './recentYear';
 
 /** In the site's currency per kWh. */
@@ -13,7 +13,7 @@ export interface ExpectedPrices {
   /** The mean import price at the times when the site imports. */
   importPrice: number;
   feedInTariff: number;
-  priceBasis: DailyTotal['priceBasis'];
+  priceBasis: PriceBasis;
 }
 
 function listCurrentMarketDays(site: Site, days: DailyTotal[]): DailyTotal[] {

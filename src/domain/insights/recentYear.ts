@@ -1,7 +1,6 @@
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
+import { DAYS_PER_YEAR } from '@/domain/time/durations';
 import { addDays } from '@/domain/time/isoDate';
-
-export const DAYS_PER_YEAR = 365;
 
 /** With fewer days, one day's weather or prices would dominate a mean. */
 export const MIN_SAMPLE_DAY_COUNT = 7;

@@ -1,17 +1,16 @@
 import type { MonthlyTotal } from '@/domain/entities/energy';
 import type { IsoDate, IsoMonth } from '@/domain/entities/primitives';
 import { MAX_PAYBACK_YEARS } from '@/domain/entities/scenario';
+import { MONTHS_PER_YEAR } from '@/domain/time/durations';
 import {
   addMonths,
   countDays,
+  countMonthsBetween,
   getDayOfMonth,
   getMonth,
   getMonthNumber,
   getMonthRange,
-  getYear,
 } from '@/domain/time/isoDate';
-
-const MONTHS_PER_YEAR = 12;
 
 export interface SavingsPoint {
   /** Months since the start of `firstMonth`, so 1 is the end of that month. */
@@ -46,14 +45,6 @@ export function getOffsetMonth(
   monthOffset: number,
 ): IsoMonth {
   return addMonths(firstMonth, Math.max(0, Math.ceil(monthOffset) - 1));
-}
-
-function countMonthsBetween(from: IsoMonth, to: IsoMonth): number {
-  return (
-    (getYear(to) - getYear(from)) * MONTHS_PER_YEAR +
-    getMonthNumber(to) -
-    getMonthNumber(from)
-  );
 }
 
 function projectSavings(

@@ -1,11 +1,16 @@
 import { groupBy, sumBy } from 'es-toolkit';
 
 import type { HistoryBounds } from '@/domain/energy/dayStatus';
-import { getDayStatus } from '@/domain/energy/dayStatus';
+import { isMissingPeriod } from '@/domain/energy/dayStatus';
 import type { DailyTotal } from '@/domain/entities/energy';
 import type { IsoMonth } from '@/domain/entities/primitives';
 import type { SiteForecast } from '@/domain/forecast/siteForecast';
-import { getMonth, getYear, listMonths } from '@/domain/time/isoDate';
+import {
+  getMonth,
+  getYear,
+  getYearRange,
+  listMonths,
+} from '@/domain/time/isoDate';
 
 export interface YearMonth {
   month: IsoMonth;
@@ -28,19 +33,13 @@ export function listYearMonths(
     ({ date }) => getMonth(date),
   );
 
-  return listMonths({ from: `${year}-01-01`, to: `${year}-12-31` }).map(
-    month => {
-      const days = daysByMonth[month];
-
-      return {
-        month,
-        forecastKwh: forecast.getMonthKwh(month),
-        productionKwh: days ? sumBy(days, day => day.productionKwh) : null,
-        isMissing:
-          days?.every(
-            day => getDayStatus(day.date, day, bounds) === 'missing',
-          ) ?? false,
-      };
-    },
-  );
+  return listMonths(getYearRange(year)).map(month => {
+    const days = daysByMonth[month];
+    return {
+      month,
+      forecastKwh: forecast.getMonthKwh(month),
+      productionKwh: days ? sumBy(days, day => day.productionKwh) : null,
+      isMissing: isMissingPeriod(days ?? [], bounds),
+    };
+  });
 }

@@ -1,4 +1,5 @@
 import { createSiteForecast } from '@/domain/forecast/siteForecast';
+import { getYearRange } from '@/domain/time/isoDate';
 import { buildSite, TEST_DATE } from '@test/builders';
 import { buildRecentDays, UNMETERED } from '@test/dailySeries';
 
@@ -17,7 +18,9 @@ it('uses a metered year as recorded', () => {
 it("annualizes a short history with the forecast's monthly shares", () => {
   const forecast = createSiteForecast(site);
   const yearShare =
-    forecast.getMonthKwh('2026-06') / 3 / forecast.getYearKwh(2026);
+    forecast.getMonthKwh('2026-06') /
+    3 /
+    forecast.getRangeKwh(getYearRange(2026));
 
   const { yearlyExportKwh } = createBaseline(
     site,

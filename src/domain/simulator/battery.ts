@@ -1,6 +1,6 @@
 import { meanBy } from 'es-toolkit';
 
-import { DAYS_PER_YEAR } from '@/domain/insights/recentYear';
+import { DAYS_PER_YEAR } from '@/domain/time/durations';
 
 import type { GridDay } from './baseline';
 

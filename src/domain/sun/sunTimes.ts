@@ -1,12 +1,10 @@
 import { getTimes } from 'suncalc';
 
 import type { IsoDate } from '@/domain/entities/primitives';
-import type { Coordinates, Site } from '@/domain/entities/site';
+import type { Coordinates, SiteLocation } from '@/domain/entities/site';
 import { DAY_MS } from '@/domain/time/durations';
 import type { TimeSpan } from '@/domain/time/localTime';
 import { getLocalTimeMs } from '@/domain/time/localTime';
-
-export type SiteLocation = Pick<Site, 'lat' | 'lon' | 'timeZone'>;
 
 /** Epoch milliseconds. Sunrise and sunset are null in polar day and polar night. */
 export interface SunTimes {

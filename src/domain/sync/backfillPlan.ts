@@ -6,6 +6,7 @@ import type {
   IsoDateTime,
 } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
+import { listGaps } from '@/domain/time/dateSet';
 import { HOUR_MS } from '@/domain/time/durations';
 import {
   addDays,
@@ -16,8 +17,6 @@ import {
   getMonthRange,
 } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
-
-import { listGaps } from './dateRanges';
 
 const RECENT_DAY_COUNT = 90;
 

@@ -3,11 +3,10 @@ import { takeRightWhile } from 'es-toolkit';
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { getTariffOnDate } from '@/domain/tariff/tariffHistory';
+import { includesDate } from '@/domain/time/dateSet';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { addDays, isDateInRange } from '@/domain/time/isoDate';
 import { getLocalDate, getLocalTimeMs } from '@/domain/time/localTime';
-
-import { includesDate } from './dateRanges';
 
 const DAYS_PER_REQUEST = 14;
 

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { Site, Tariff } from '@/domain/entities/site';
@@ -14,6 +14,13 @@ export function getTariffOnDate(history: TariffHistory, date: IsoDate): Tariff {
     ({ lastDate }) => date <= lastDate,
   );
   return pick<Tariff, keyof Tariff>(earlierTariff ?? history, TARIFF_FIELDS);
+}
+
+/** The EIC codes of the current and all earlier market tariffs. */
+export function listUsedPriceZones(history: TariffHistory): string[] {
+  return compact(
+    [history, ...history.earlierTariffs].map(tariff => tariff.priceZone),
+  );
 }
 
 /** Splits `dateRange` at each tariff change. */

@@ -1,8 +1,10 @@
 import {
   addDays,
   addMonths,
+  clampDateRange,
   getMonthRange,
   getWeekday,
+  getYearRange,
   listDates,
   listMonths,
 } from './isoDate';
@@ -43,4 +45,10 @@ it('lists the months that a range overlaps', () => {
     '2026-01',
     '2026-02',
   ]);
+});
+
+it('limits both ends of a range to the bounds', () => {
+  const bounds = { from: '2026-03-10', to: '2026-06-15' };
+
+  expect(clampDateRange(getYearRange(2026), bounds)).toEqual(bounds);
 });

@@ -9,7 +9,7 @@ import type {
   IsoMonth,
 } from '@/domain/entities/primitives';
 
-import { DAY_MS } from './durations';
+import { DAY_MS, MONTHS_PER_YEAR } from './durations';
 
 export function toIsoDateTime(timeMs: number): IsoDateTime {
   return new Date(timeMs).toISOString();
@@ -62,6 +62,21 @@ export function getMonthRange(month: IsoMonth): DateRange {
   return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
+export function getYearRange(year: number): DateRange {
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
+export function clampDate(date: IsoDate, { from, to }: DateRange): IsoDate {
+  return getEarlierDate(getLaterDate(date, from), to);
+}
+
+export function clampDateRange(
+  { from, to }: DateRange,
+  bounds: DateRange,
+): DateRange {
+  return { from: clampDate(from, bounds), to: clampDate(to, bounds) };
+}
+
 export function isDateInRange(date: IsoDate, { from, to }: DateRange): boolean {
   return date >= from && date <= to;
 }
@@ -77,12 +92,19 @@ export function listDates(dateRange: DateRange): IsoDate[] {
   );
 }
 
+export function countMonthsBetween(
+  from: IsoDate | IsoMonth,
+  to: IsoDate | IsoMonth,
+): number {
+  return (
+    (getYear(to) - getYear(from)) * MONTHS_PER_YEAR +
+    getMonthNumber(to) -
+    getMonthNumber(from)
+  );
+}
+
 /** Every month that overlaps the range. */
 export function listMonths({ from, to }: DateRange): IsoMonth[] {
-  const monthCount =
-    (getYear(to) - getYear(from)) * 12 +
-    getMonthNumber(to) -
-    getMonthNumber(from) +
-    1;
+  const monthCount = countMonthsBetween(from, to) + 1;
   return range(monthCount).map(index => addMonths(getMonth(from), index));
 }

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-import type { IsoDate } from '@/domain/entities/primitives';
+import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 
 import { addDays } from './isoDate';
 
@@ -27,10 +27,18 @@ export function getLocalTimeMs(
   return DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toMillis();
 }
 
+/** From the local midnight that starts `from` to the one that ends `to`. */
+export function getRangeSpan(
+  { from, to }: DateRange,
+  timeZone: string,
+): TimeSpan {
+  return {
+    startMs: getLocalTimeMs(from, '00:00', timeZone),
+    endMs: getLocalTimeMs(addDays(to, 1), '00:00', timeZone),
+  };
+}
+
 /** From local midnight to the next, which is 23 or 25 hours at a DST change. */
 export function getDaySpan(date: IsoDate, timeZone: string): TimeSpan {
-  return {
-    startMs: getLocalTimeMs(date, '00:00', timeZone),
-    endMs: getLocalTimeMs(addDays(date, 1), '00:00', timeZone),
-  };
+  return getRangeSpan({ from: date, to: date }, timeZone);
 }

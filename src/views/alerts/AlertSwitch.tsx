@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/Icon';
 import { SwitchRow } from '@/components/ListRow';
-import type { AlertType } from '@/domain/alerts/siteRules';
+import type { AlertType } from '@/domain/entities/alertRule';
 import type { Site } from '@/domain/entities/site';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';

@@ -1,4 +1,4 @@
-import type { AlertType } from '@/domain/alerts/siteRules';
+import type { AlertType } from '@/domain/entities/alertRule';
 import type { Site } from '@/domain/entities/site';
 import { selectSiteLink } from '@/slices/links';
 import type { RootState } from '@/slices/rootReducer';

@@ -2,7 +2,8 @@ import { chunk, keyBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { DAYS_PER_WEEK, getPeriodRange } from '@/domain/history/period';
+import { getPeriodRange } from '@/domain/history/period';
+import { DAYS_PER_WEEK } from '@/domain/time/durations';
 import { listDates } from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';

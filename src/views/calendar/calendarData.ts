@@ -3,13 +3,11 @@ import { keyBy, sumBy } from 'es-toolkit';
 
 import type { DatabaseReader } from '@/database/createDatabase';
 import type { DayStatus } from '@/domain/energy/dayStatus';
-import { getDayStatus } from '@/domain/energy/dayStatus';
+import { getDayStatus, isRecordedDay } from '@/domain/energy/dayStatus';
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
-import { isRecordedDay } from '@/domain/history/energyBuckets';
-import { clampDateRange } from '@/domain/history/period';
 import { calculatePeriodStatistics } from '@/domain/history/periodStatistics';
-import { listDates } from '@/domain/time/isoDate';
+import { clampDateRange, listDates } from '@/domain/time/isoDate';
 
 /** The upper end of the colour scale in a month without production. */
 const DEFAULT_SCALE_MAX_KWH = 1;

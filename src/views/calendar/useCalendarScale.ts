@@ -1,7 +1,7 @@
 import { scaleQuantize } from 'd3-scale';
 import { useWindowDimensions } from 'react-native';
 
-import { DAYS_PER_WEEK } from '@/domain/history/period';
+import { DAYS_PER_WEEK } from '@/domain/time/durations';
 import { useFormatters } from '@/hooks/useFormatters';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { LabeledIconButton } from '@/components/LabeledIconButton';
-import { clampDateRange } from '@/domain/history/period';
+import { clampDateRange } from '@/domain/time/isoDate';
 
 import type { PeriodProps } from './usePeriod';
 

@@ -1,17 +1,17 @@
 import type { DatabaseReader } from '@/database/createDatabase';
+import { isRecordedDay } from '@/domain/energy/dayStatus';
 import { sumDailyTotals } from '@/domain/energy/periodTotals';
 import type { DateRange } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { calculateEnergyBreakdown } from '@/domain/history/energyBreakdown';
 import {
-  isRecordedDay,
   listDayBuckets,
   listHourBuckets,
   listMonthBuckets,
 } from '@/domain/history/energyBuckets';
 import type { Period } from '@/domain/history/period';
-import { clampDateRange } from '@/domain/history/period';
 import { calculatePeriodStatistics } from '@/domain/history/periodStatistics';
+import { clampDateRange } from '@/domain/time/isoDate';
 
 export type HistoryData = ReturnType<typeof loadHistory>;
 

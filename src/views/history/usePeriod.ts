@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { Period, PeriodUnit } from '@/domain/history/period';
-import { clampDate, getPeriodRange } from '@/domain/history/period';
+import { getPeriodRange } from '@/domain/history/period';
+import { clampDate } from '@/domain/time/isoDate';
 import { useActiveSite } from '@/hooks/useActiveSite';
 import { useServices } from '@/hooks/useServices';
 

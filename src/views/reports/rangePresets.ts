@@ -1,11 +1,12 @@
 import type { DateRange } from '@/domain/entities/primitives';
-import { clampDateRange, getYearRange } from '@/domain/history/period';
 import {
   addDays,
   addMonths,
+  clampDateRange,
   getMonth,
   getMonthRange,
   getYear,
+  getYearRange,
 } from '@/domain/time/isoDate';
 
 export const PRESET_NAMES = [

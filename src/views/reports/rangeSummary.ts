@@ -1,9 +1,9 @@
 import type { DatabaseReader } from '@/database/createDatabase';
+import { isRecordedDay } from '@/domain/energy/dayStatus';
 import type { PeriodTotals } from '@/domain/energy/periodTotals';
 import { sumDailyTotals } from '@/domain/energy/periodTotals';
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
-import { isRecordedDay } from '@/domain/history/energyBuckets';
 import { calculatePeriodStatistics } from '@/domain/history/periodStatistics';
 import { isDateInRange } from '@/domain/time/isoDate';
 

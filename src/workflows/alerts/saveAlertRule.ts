@@ -1,6 +1,5 @@
-import type { AlertType } from '@/domain/alerts/siteRules';
 import { findRule, resolveSiteRules } from '@/domain/alerts/siteRules';
-import type { AlertRule } from '@/domain/entities/alertRule';
+import type { AlertRule, AlertType } from '@/domain/entities/alertRule';
 import type { Site } from '@/domain/entities/site';
 import { selectAlertRules, setAlertRule } from '@/slices/alertRules';
 import type { AppThunk } from '@/store';

@@ -1,9 +1,10 @@
-import { compact, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import type { Database, DatabaseQuery } from '@/database/createDatabase';
 import { encodeDailyTotal } from '@/database/dailyTotalRow';
 import type { IsoDate, IsoMonth } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
+import { listUsedPriceZones } from '@/domain/tariff/tariffHistory';
 import { getMonthRange } from '@/domain/time/isoDate';
 
 import type { SeriesRecord } from './backupFormat';
@@ -41,8 +42,7 @@ export function listRecordReaders(
   database: Database,
   sites: Site[],
 ): RecordReader[] {
-  const tariffs = sites.flatMap(site => [site, ...site.earlierTariffs]);
-  const zones = uniq(compact(tariffs.map(tariff => tariff.priceZone)));
+  const zones = uniq(sites.flatMap(listUsedPriceZones));
 
   return [
     ...sites.flatMap(({ id }) => [

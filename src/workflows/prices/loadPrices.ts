@@ -7,7 +7,7 @@ import type { Site } from '@/domain/entities/site';
 import type { PriceStep } from '@/domain/sync/pricePlan';
 import { canPricesStillAppear } from '@/domain/sync/pricePlan';
 import { toIsoDateTime } from '@/domain/time/isoDate';
-import { getDaySpan, getLocalDate } from '@/domain/time/localTime';
+import { getLocalDate, getRangeSpan } from '@/domain/time/localTime';
 import { selectSite } from '@/slices/sites';
 import { clearSyncFailure } from '@/slices/syncFailures';
 import { recordPriceAttempt } from '@/slices/syncProgress';
@@ -37,13 +37,12 @@ export function loadPrices(
     const { id: siteId, timeZone } = site;
 
     if (dates.some(date => lacksPrices(database, site, date))) {
-      const start = toIsoDateTime(getDaySpan(dateRange.from, timeZone).startMs);
-      const end = toIsoDateTime(getDaySpan(dateRange.to, timeZone).endMs);
+      const { startMs, endMs } = getRangeSpan(dateRange, timeZone);
       const points = await priceProvider.fetchPrices({
         token,
         zone,
-        start,
-        end,
+        start: toIsoDateTime(startMs),
+        end: toIsoDateTime(endMs),
       });
       if (selectSite(getState(), siteId) !== site) return;
       database.upsertPrices(zone, points);

@@ -1,8 +1,9 @@
 import { union } from 'es-toolkit';
 
 import type { IsoDate } from '@/domain/entities/primitives';
-import { listGaps } from '@/domain/sync/dateRanges';
 import { listCurrentPriceDates, planPriceStep } from '@/domain/sync/pricePlan';
+import { listUsedPriceZones } from '@/domain/tariff/tariffHistory';
+import { listGaps } from '@/domain/time/dateSet';
 import { addDays } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
 import { selectIsOnline } from '@/slices/runtime';
@@ -24,7 +25,7 @@ function loadDuePrices(
   signal?: AbortSignal,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { clock }) => {
-    function planWork() {
+    function planNextStep() {
       const site = selectSite(getState(), siteId);
       if (!site || signal?.aborted || !selectIsOnline(getState())) return null;
       const step = planPriceStep(
@@ -37,17 +38,17 @@ function loadDuePrices(
     }
 
     try {
-      while (planWork()) {
+      while (planNextStep()) {
         const token = await dispatch(readPriceToken());
-        const work = planWork();
-        if (token === null || !work) break;
+        const plan = planNextStep();
+        if (token === null || !plan) break;
         try {
-          await dispatch(loadPrices(work.site, work.step, token));
+          await dispatch(loadPrices(plan.site, plan.step, token));
         } catch (error) {
           // The refusal of a replaced token must not pause its successor.
           if ((await dispatch(readPriceToken())) === token) throw error;
         }
-        if (planWork()) await yieldToUi();
+        if (planNextStep()) await yieldToUi();
       }
       return true;
     } catch (error) {
@@ -92,12 +93,7 @@ export function syncPastPrices(
   return async (dispatch, getState, { clock, database }) => {
     const site = selectSite(getState(), siteId);
     if (!site || dispatch(isPriceSyncPaused(siteId))) return;
-    if (
-      [site, ...site.earlierTariffs].every(
-        ({ priceZone }) => priceZone === null,
-      )
-    )
-      return;
+    if (listUsedPriceZones(site).length === 0) return;
 
     const today = getLocalDate(clock.getNowMs(), site.timeZone);
     const progress = selectSyncProgress(getState(), siteId);

@@ -1,17 +1,18 @@
 import { memoize, sumBy } from 'es-toolkit';
 
 import type { DatabaseReader } from '@/database/createDatabase';
+import { isRecordedDay } from '@/domain/energy/dayStatus';
 import { sumDailyTotals } from '@/domain/energy/periodTotals';
 import type { DailyTotal } from '@/domain/entities/energy';
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import type { SiteForecast } from '@/domain/forecast/siteForecast';
 import { createSiteForecast } from '@/domain/forecast/siteForecast';
-import { isRecordedDay, listHourBuckets } from '@/domain/history/energyBuckets';
-import { clampDateRange } from '@/domain/history/period';
+import { listHourBuckets } from '@/domain/history/energyBuckets';
 import { calculatePeriodStatistics } from '@/domain/history/periodStatistics';
 import { calculateRoiPct } from '@/domain/insights/roi';
 import {
+  clampDateRange,
   countDays,
   getMonthRange,
   listDates,

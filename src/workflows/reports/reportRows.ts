@@ -1,7 +1,11 @@
 import { sumBy } from 'es-toolkit';
 
 import type { HistoryBounds } from '@/domain/energy/dayStatus';
-import { filterMeasuredDays } from '@/domain/energy/dayStatus';
+import {
+  filterMeasuredDays,
+  isMissingDay,
+  isRecordedDay,
+} from '@/domain/energy/dayStatus';
 import type { DailyTotal } from '@/domain/entities/energy';
 import type {
   DateRange,
@@ -11,10 +15,8 @@ import type {
 import type { PowerPoint } from '@/domain/forecast/powerCurve';
 import { integratePowerKwh } from '@/domain/forecast/powerCurve';
 import type { SiteForecast } from '@/domain/forecast/siteForecast';
-import { calculateEnergyBreakdown } from '@/domain/history/energyBreakdown';
 import type { EnergyBucket, HourBucket } from '@/domain/history/energyBuckets';
-import { isRecordedDay } from '@/domain/history/energyBuckets';
-import { calculatePeriodStatistics } from '@/domain/history/periodStatistics';
+import { createEnergyBucket } from '@/domain/history/energyBuckets';
 import { calculatePerformanceRatioPct } from '@/domain/insights/performanceRatio';
 import { HOUR_MS } from '@/domain/time/durations';
 import { isDateInRange, toIsoDateTime } from '@/domain/time/isoDate';
@@ -40,14 +42,12 @@ export function createPeriodRow(
   const days = dailyTotals.filter(day => isDateInRange(day.date, period));
   const recordedDays = days.filter(isRecordedDay);
   const hasData = recordedDays.length > 0;
-  const { missingDayCount } = calculatePeriodStatistics(days, bounds);
 
   return {
     start: period.from,
-    energy: hasData ? calculateEnergyBreakdown(recordedDays) : null,
-    isMissing: days.length > 0 && missingDayCount === days.length,
+    ...createEnergyBucket(days, bounds),
     isInProgress: isDateInRange(bounds.today, period),
-    missingDayCount,
+    missingDayCount: days.filter(day => isMissingDay(day, bounds)).length,
     forecastKwh: forecast.getRangeKwh(period),
     performancePct: calculatePerformanceRatioPct(
       filterMeasuredDays(days, bounds),

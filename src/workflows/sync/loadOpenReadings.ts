@@ -1,11 +1,11 @@
+import { getReadingDate } from '@/domain/energy/readingTime';
 import type { LiveReading, Reading } from '@/domain/entities/energy';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { getFinalDates } from '@/domain/sync/backfillPlan';
-import { includesDate } from '@/domain/sync/dateRanges';
+import { includesDate } from '@/domain/time/dateSet';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { addDays } from '@/domain/time/isoDate';
-import { getLocalDate } from '@/domain/time/localTime';
 import { selectLiveReading } from '@/slices/liveReadings';
 import type { SyncProgress } from '@/slices/syncProgress';
 import { selectSyncProgress, updateSyncProgress } from '@/slices/syncProgress';
@@ -46,7 +46,7 @@ export function loadOpenReadings(
     if (!liveReading || !isFetchDue(lastFetch, liveReading, nowMs, isManual))
       return;
 
-    const liveDate = getLocalDate(Date.parse(liveReading.ts), request.timeZone);
+    const liveDate = getReadingDate(liveReading, request.timeZone);
     const lastFinalDate = getFinalDates(
       requireSite(),
       liveReading.ts,
@@ -88,10 +88,7 @@ export function storeOpenReadings(
     );
 
     const liveReading = selectLiveReading(getState(), site.id);
-    if (
-      liveReading &&
-      getLocalDate(Date.parse(liveReading.ts), site.timeZone) === date
-    ) {
+    if (liveReading && getReadingDate(liveReading, site.timeZone) === date) {
       storeLiveTotal(database, site, liveReading);
     } else {
       updateTotalFromReadings(database, site, date, { isConfirmed: false });

@@ -1,7 +1,6 @@
 import {
+  clampDateRange,
   countDays,
-  getEarlierDate,
-  getLaterDate,
   getMonthRange,
   listMonths,
 } from '@/domain/time/isoDate';
@@ -19,16 +18,11 @@ export function markLostTotals({
   requireSite,
 }: SyncSession): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
-    const loadedMonthRanges = selectSyncProgress(
-      getState(),
-      siteId,
-    ).totals.flatMap(loaded =>
-      listMonths(loaded)
-        .map(getMonthRange)
-        .map(({ from, to }) => ({
-          from: getLaterDate(from, loaded.from),
-          to: getEarlierDate(to, loaded.to),
-        })),
+    const loadedRanges = selectSyncProgress(getState(), siteId).totals;
+    const loadedMonthRanges = loadedRanges.flatMap(loadedRange =>
+      listMonths(loadedRange).map(month =>
+        clampDateRange(getMonthRange(month), loadedRange),
+      ),
     );
 
     await processInBatches(

@@ -5,7 +5,7 @@ import {
 import type { LiveReading } from '@/domain/entities/energy';
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { BackfillStep } from '@/domain/sync/backfillPlan';
-import { includesDate } from '@/domain/sync/dateRanges';
+import { includesDate } from '@/domain/time/dateSet';
 import { isDateInRange } from '@/domain/time/isoDate';
 import { selectLiveReading } from '@/slices/liveReadings';
 import type { SyncFailure } from '@/slices/syncFailures';

@@ -1,8 +1,9 @@
 import { parseWithSchema } from '@/api/parseResponse';
 import { clearUnmeasuredLiveValues } from '@/domain/energy/meterOutage';
+import { getReadingDate } from '@/domain/energy/readingTime';
 import type { LiveReading } from '@/domain/entities/energy';
 import { liveReadingSchema } from '@/domain/entities/energy';
-import { includesDate } from '@/domain/sync/dateRanges';
+import { includesDate } from '@/domain/time/dateSet';
 import { addDays } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
 import { setLiveReading } from '@/slices/liveReadings';
@@ -28,7 +29,7 @@ export function storeLiveReading(
     dispatch(setLiveReading({ siteId, reading }));
 
     // A stale response or a changed time zone can reopen a final date.
-    const date = getLocalDate(Date.parse(reading.ts), site.timeZone);
+    const date = getReadingDate(reading, site.timeZone);
     if (includesDate(selectSyncProgress(getState(), siteId).totals, date)) {
       const dateRange = { from: date, to: date };
       dispatch(markDatesAbsent({ siteId, series: 'totals', dateRange }));

@@ -9,6 +9,7 @@ import {
   getLargerEnergy,
   resolveLiveCounters,
 } from '@/domain/energy/liveCounters';
+import { getReadingDate } from '@/domain/energy/readingTime';
 import type {
   DailyEnergy,
   DailyTotal,
@@ -18,7 +19,6 @@ import type {
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { addDays, getLaterDate, listDates } from '@/domain/time/isoDate';
-import { getLocalDate } from '@/domain/time/localTime';
 import { deriveDailyTotal } from '@/workflows/totals/deriveDailyTotal';
 
 function indexByDate<Day extends DailyEnergy>(days: Day[]): Map<IsoDate, Day> {
@@ -43,7 +43,7 @@ export function storeLiveTotal(
   site: Site,
   liveReading: LiveReading,
 ): void {
-  const date = getLocalDate(Date.parse(liveReading.ts), site.timeZone);
+  const date = getReadingDate(liveReading, site.timeZone);
   const previousDate = addDays(date, -1);
   const storedTotals = indexByDate(
     database.readDailyTotals(site.id, { from: previousDate, to: date }),

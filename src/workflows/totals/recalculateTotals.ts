@@ -2,10 +2,11 @@ import { groupBy, partition } from 'es-toolkit';
 
 import type { Database } from '@/database/createDatabase';
 import { encodeReadingDay } from '@/database/readingDay';
+import { getReadingDate, isReadingInSpan } from '@/domain/energy/readingTime';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { getMonth, getMonthRange } from '@/domain/time/isoDate';
-import { getDaySpan, getLocalDate } from '@/domain/time/localTime';
+import { getDaySpan } from '@/domain/time/localTime';
 import { logError } from '@/log';
 import type { Recalculation } from '@/slices/recalculations';
 import {
@@ -22,16 +23,16 @@ import { deriveDailyTotal, repriceDailyTotal } from './deriveDailyTotal';
 
 /** Moves the readings that the site's time zone assigns to another date. */
 function regroupReadings(database: Database, site: Site, date: IsoDate): void {
-  const { startMs, endMs } = getDaySpan(date, site.timeZone);
+  const daySpan = getDaySpan(date, site.timeZone);
   const [retained, moved] = partition(
     database.readReadings(site.id, date),
-    ({ ts }) => Date.parse(ts) >= startMs && Date.parse(ts) < endMs,
+    reading => isReadingInSpan(reading, daySpan),
   );
   if (moved.length === 0) return;
 
   // The copy precedes the removal, so an interruption loses no reading.
-  const movedByDate = groupBy(moved, ({ ts }) =>
-    getLocalDate(Date.parse(ts), site.timeZone),
+  const movedByDate = groupBy(moved, reading =>
+    getReadingDate(reading, site.timeZone),
   );
   for (const [targetDate, readings] of Object.entries(movedByDate)) {
     database.upsertReadings(site.id, targetDate, readings);

@@ -2,7 +2,7 @@ import type { AxisLabel } from '@/components/charts/chartTypes';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { DateBucket } from '@/domain/history/energyBuckets';
 import type { Period } from '@/domain/history/period';
-import { DAYS_PER_WEEK } from '@/domain/history/period';
+import { DAYS_PER_WEEK } from '@/domain/time/durations';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { EnergyChart } from './EnergyChart';

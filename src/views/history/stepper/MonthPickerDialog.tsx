@@ -6,8 +6,12 @@ import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import type { DateRange, IsoMonth } from '@/domain/entities/primitives';
-import { getYearRange } from '@/domain/history/period';
-import { getMonth, getYear, listMonths } from '@/domain/time/isoDate';
+import {
+  getMonth,
+  getYear,
+  getYearRange,
+  listMonths,
+} from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';

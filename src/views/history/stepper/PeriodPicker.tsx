@@ -4,8 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
 import { DatePickerDialog } from '@/components/dialogs/DatePickerDialog';
 import type { IsoDate } from '@/domain/entities/primitives';
-import { getYearRange } from '@/domain/history/period';
-import { getMonth, getMonthRange, getYear } from '@/domain/time/isoDate';
+import {
+  getMonth,
+  getMonthRange,
+  getYear,
+  getYearRange,
+} from '@/domain/time/isoDate';
 import type { PeriodProps } from '@/views/history/usePeriod';
 
 import { MonthPickerDialog } from './MonthPickerDialog';

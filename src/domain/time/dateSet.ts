@@ -2,12 +2,13 @@
 import { sortBy } from 'es-toolkit';
 
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
+
 import {
   addDays,
   getEarlierDate,
   getLaterDate,
   isDateInRange,
-} from '@/domain/time/isoDate';
+} from './isoDate';
 
 export function includesDate(dateSet: DateRange[], date: IsoDate): boolean {
   return dateSet.some(dateRange => isDateInRange(date, dateRange));

@@ -1,4 +1,4 @@
-import { addDateRange, listGaps, removeDateRange } from './dateRanges';
+import { addDateRange, listGaps, removeDateRange } from './dateSet';
 
 const JANUARY = { from: '2026-01-01', to: '2026-01-31' };
 const FEBRUARY = { from: '2026-02-01', to: '2026-02-28' };
