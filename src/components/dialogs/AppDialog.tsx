@@ -1,15 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -21,9 +12,7 @@ import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
 import { useDialogQueue } from './useDialogQueue';
 
-// The Modal itself is not animated: while one animates out, iOS cannot present
-// the next dialog or a share sheet.
-const ENTERING_ANIMATION = FadeIn.duration(150);
+import { DialogModal } from './DialogModal';
 
 export interface DialogProps {
   visible: boolean;
@@ -60,7 +49,6 @@ export function AppDialog({
 }: AppDialogProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const backdrop = useBackgroundStyle('backdrop');
   const surface = useBackgroundStyle('surface');
   const { colors } = useAppTheme();
   const isPresented = useDialogQueue(visible);
@@ -82,73 +70,51 @@ export function AppDialog({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
+    <DialogModal
+      title={title}
+      onDismiss={onDismiss}
+      onBackdropPress={dismissOnBackdrop ? onDismiss : () => Keyboard.dismiss()}
+      style={styles.container}
     >
-      <Animated.View
-        entering={ENTERING_ANIMATION}
-        style={[styles.fill, backdrop]}
+      <View
+        testID="dialog"
+        style={[styles.dialog, surface, border, dialogInsets]}
       >
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => {
-              if (dismissOnBackdrop) onDismiss();
-              else Keyboard.dismiss();
-            }}
-            style={StyleSheet.absoluteFill}
-          />
-          <View
-            testID="dialog"
-            onAccessibilityEscape={onDismiss}
-            style={[styles.dialog, surface, border, dialogInsets]}
+        {scrollable ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
           >
-            {scrollable ? (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                style={styles.scrollView}
-              >
-                {content}
-              </ScrollView>
-            ) : (
-              content
-            )}
-            <View style={styles.buttons}>
-              <PillButton
-                variant="tonal"
-                size="small"
-                label={
-                  dismissLabel ?? t(action ? 'common.cancel' : 'common.close')
-                }
-                onPress={onDismiss}
-                style={styles.button}
-              />
-              {action && (
-                <PillButton
-                  {...action}
-                  variant={action.destructive ? 'danger' : 'primary'}
-                  size="small"
-                  style={styles.button}
-                />
-              )}
-            </View>
-          </View>
-        </KeyboardAvoidingView>
-      </Animated.View>
-    </Modal>
+            {content}
+          </ScrollView>
+        ) : (
+          content
+        )}
+        <View style={styles.buttons}>
+          <PillButton
+            variant="tonal"
+            size="small"
+            label={dismissLabel ?? t(action ? 'common.cancel' : 'common.close')}
+            onPress={onDismiss}
+            style={styles.button}
+          />
+          {action && (
+            <PillButton
+              {...action}
+              variant={action.destructive ? 'danger' : 'primary'}
+              size="small"
+              style={styles.button}
+            />
+          )}
+        </View>
+      </View>
+    </DialogModal>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   container: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,

@@ -1,33 +1,27 @@
-import { DateTime } from 'luxon';
-import { useMemo } from 'react';
-import { DatePickerModal } from 'react-native-paper-dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LabeledIconButton } from '@/components/LabeledIconButton';
+import { PillButton } from '@/components/PillButton';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import type { IsoDate } from '@/domain/entities/primitives';
-import { useServices } from '@/hooks/useServices';
+import { RADII, SPACING } from '@/theme/tokens';
+import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
 import type { DialogProps } from './AppDialog';
-import { usePickerLocale } from './usePickerLocale';
-
-const MONDAY = 1;
-
-export interface DateLimits {
-  minDate?: IsoDate;
-  maxDate?: IsoDate;
-}
+import type { DateLimits } from './DateCalendar';
+import { DateCalendar } from './DateCalendar';
+import { DialogModal } from './DialogModal';
 
 interface DatePickerDialogProps extends DialogProps, DateLimits {
-  value: IsoDate | null;
+  value: IsoDate;
   /** A confirmation calls `onDismiss` first, then `onSelect`. */
   onSelect: (date: IsoDate) => void;
 }
 
-/** The picker represents a calendar day as a Date in the phone's time zone. */
-function toPickerDate(date: IsoDate | null | undefined): Date | undefined {
-  return date ? DateTime.fromISO(date).toJSDate() : undefined;
-}
-
-export function DatePickerDialog({
-  visible,
+function VisibleDialog({
   title,
   value,
   minDate,
@@ -35,34 +29,59 @@ export function DatePickerDialog({
   onSelect,
   onDismiss,
 }: DatePickerDialogProps) {
-  const locale = usePickerLocale();
-  const { device } = useServices();
-  // The picker resets its selection whenever it receives a new Date object.
-  const initialDate = useMemo(() => toPickerDate(value), [value]);
-  if (!visible) return null;
+  const { t } = useTranslation();
+  const surface = useBackgroundStyle('surface');
+  const safeArea = { paddingBottom: useSafeAreaInsets().bottom };
+  const [date, setDate] = useState(value);
 
-  function confirmDate({ date }: { date: Date | undefined }) {
-    const selectedDate = date && DateTime.fromJSDate(date).toISODate();
+  function confirmDate() {
     onDismiss();
-    if (selectedDate) onSelect(selectedDate);
+    onSelect(date);
   }
 
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale={locale}
-      label={title}
-      date={initialDate}
-      validRange={{
-        startDate: toPickerDate(minDate),
-        endDate: toPickerDate(maxDate),
-      }}
-      startWeekOnMonday={device.getLocale().firstWeekday === MONDAY}
-      allowEditing={false}
-      inputEnabled={false}
-      onConfirm={confirmDate}
-      onDismiss={onDismiss}
-    />
+    <DialogModal title={title} onDismiss={onDismiss} style={styles.container}>
+      <View testID="dialog" style={[styles.sheet, surface, safeArea]}>
+        <ScreenHeader
+          title={title}
+          backButton={
+            <LabeledIconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onDismiss}
+            />
+          }
+          actions={
+            <PillButton
+              size="small"
+              label={t('common.done')}
+              onPress={confirmDate}
+            />
+          }
+        />
+        <DateCalendar
+          value={date}
+          minDate={minDate}
+          maxDate={maxDate}
+          onChange={setDate}
+        />
+      </View>
+    </DialogModal>
   );
 }
+
+/** A bottom sheet, because seven days need the whole width of a small phone. */
+export function DatePickerDialog(props: DatePickerDialogProps) {
+  return props.visible ? <VisibleDialog {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: {
+    width: '100%',
+    maxWidth: 440,
+    paddingTop: SPACING.xs,
+    borderTopLeftRadius: RADII.hero,
+    borderTopRightRadius: RADII.hero,
+  },
+});

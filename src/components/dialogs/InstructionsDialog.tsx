@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     minHeight: SPACING.xl,
     borderRadius: RADII.pill,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -60,7 +60,6 @@ function VisibleDialog({ value, onSelect, ...dialog }: TimePickerDialogProps) {
         <Adjustable
           label={dialog.title}
           valueText={formatClockTime(time)}
-          fraction={dateTime.hour / 24}
           onStep={stepTime}
         >
           <TimePicker

@@ -15,9 +15,6 @@ export function usePickerLocale(): string {
   registerTranslation(locale, {
     // The remaining strings belong to picker modes that the app does not use.
     ...enGB,
-    selectSingle: t('common.picker.selectDate'),
-    save: t('common.done'),
-    close: t('common.close'),
     previous: t('common.previous'),
     next: t('common.next'),
   });

@@ -6,8 +6,6 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface AdjustableProps {
   label: string;
   valueText: string;
-  /** The position of the value in its range, from 0 to 1. */
-  fraction: number;
   onStep: (direction: 1 | -1) => void;
   children: ReactNode;
 }
@@ -16,7 +14,6 @@ interface AdjustableProps {
 export function Adjustable({
   label,
   valueText,
-  fraction,
   onStep,
   children,
 }: AdjustableProps) {
@@ -27,10 +24,6 @@ export function Adjustable({
       accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
-      // The native range holds integers only.
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(100 * fraction)}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => {
         onStep(nativeEvent.actionName === 'increment' ? 1 : -1);

@@ -45,7 +45,6 @@ export function AppSlider({
     <Adjustable
       label={label}
       valueText={joinQuantity(quantity)}
-      fraction={(thumbValue - min) / (max - min)}
       onStep={direction => moveThumb(thumbValue + direction * step)}
     >
       <Slider

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import type { DateLimits } from '@/components/dialogs/DatePickerDialog';
+import type { DateLimits } from '@/components/dialogs/DateCalendar';
 import { DatePickerDialog } from '@/components/dialogs/DatePickerDialog';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -42,7 +42,7 @@ export function DateField<Values extends FieldValues, Output>({
       <DatePickerDialog
         visible={isOpen}
         title={label}
-        value={value || (maxDate ?? null)}
+        value={value || maxDate}
         minDate={minDate}
         maxDate={maxDate}
         onSelect={onChangeText}

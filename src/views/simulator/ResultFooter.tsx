@@ -16,6 +16,9 @@ import { usePaybackText } from './usePaybackText';
 /** Only the result of the last keystroke or slider step is announced. */
 const ANNOUNCEMENT_DEBOUNCE_MS = 1000;
 
+/** The footer does not scroll, so its text must leave room for the form. */
+const MAX_FONT_SCALE = 1.3;
+
 interface ResultFooterProps {
   simulation: Simulation;
   currency: string;
@@ -59,8 +62,12 @@ export function ResultFooter({
       <View accessible style={styles.result}>
         {isValid ? (
           <>
-            <AppText variant="cardTitle">{paybackText}</AppText>
-            <AppText variant="caption">{savingsText}</AppText>
+            <AppText variant="cardTitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {paybackText}
+            </AppText>
+            <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {savingsText}
+            </AppText>
           </>
         ) : (
           <AppText variant="captionStrong" color="error">

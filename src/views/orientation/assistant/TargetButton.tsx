@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    paddingVertical: SPACING.sm,
   },
   chip: {
     flexDirection: 'row',
