@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-
-import { renderWithProviders } from '@test/renderWithProviders';
-import { pressButton } from '@test/formActions';
 import { useState } from 'react';
+
+import { pressButton } from '@test/formActions';
+import { renderWithProviders } from '@test/renderWithProviders';
 
 import { AppDialog } from './AppDialog';
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -10,9 +11,8 @@ import { RADII, SPACING } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
-import { useDialogQueue } from './useDialogQueue';
-
 import { DialogModal } from './DialogModal';
+import { useDialogQueue } from './useDialogQueue';
 
 export interface DialogProps {
   visible: boolean;
@@ -74,50 +74,55 @@ export function AppDialog({
       title={title}
       onDismiss={onDismiss}
       onBackdropPress={dismissOnBackdrop ? onDismiss : () => Keyboard.dismiss()}
-      style={styles.container}
     >
-      <View
-        testID="dialog"
-        style={[styles.dialog, surface, border, dialogInsets]}
-      >
-        {scrollable ? (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-          >
-            {content}
-          </ScrollView>
-        ) : (
-          content
-        )}
-        <View style={styles.buttons}>
-          <PillButton
-            variant="tonal"
-            size="small"
-            label={dismissLabel ?? t(action ? 'common.cancel' : 'common.close')}
-            onPress={onDismiss}
-            style={styles.button}
-          />
-          {action && (
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View
+          testID="dialog"
+          style={[styles.dialog, surface, border, dialogInsets]}
+        >
+          {scrollable ? (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              style={styles.scrollView}
+            >
+              {content}
+            </ScrollView>
+          ) : (
+            content
+          )}
+          <View style={styles.buttons}>
             <PillButton
-              {...action}
-              variant={action.destructive ? 'danger' : 'primary'}
+              variant="tonal"
               size="small"
+              label={
+                dismissLabel ?? t(action ? 'common.cancel' : 'common.close')
+              }
+              onPress={onDismiss}
               style={styles.button}
             />
-          )}
+            {action && (
+              <PillButton
+                {...action}
+                variant={action.destructive ? 'danger' : 'primary'}
+                size="small"
+                style={styles.button}
+              />
+            )}
+          </View>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </DialogModal>
   );
 }
 
 const styles = StyleSheet.create({
   container: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
+    pointerEvents: 'box-none',
   },
   dialog: {
     flexShrink: 1,
