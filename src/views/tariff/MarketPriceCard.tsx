@@ -35,6 +35,7 @@ export function MarketPriceCard({ control }: Pick<TariffForm, 'control'>) {
         control={control}
         name="priceZone"
         label={t('tariff.priceZone')}
+        hint={t('tariff.priceZoneHint')}
         options={zoneOptions}
       />
       {foreignCurrency && (
