@@ -84,7 +84,6 @@ export function AppDialog({
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              style={styles.scrollView}
             >
               {content}
             </ScrollView>
@@ -132,8 +131,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.hero,
   },
-  // Unlike a browser, Yoga stretches a parent around a child that can grow.
-  scrollView: { flexGrow: 0 },
   content: {
     flexShrink: 1,
     gap: SPACING.md,
