@@ -105,6 +105,8 @@ const styles = StyleSheet.create({
   dial: {
     width: '100%',
     maxWidth: DIAL_SIZE,
+    // Yoga applies aspectRatio before maxWidth.
+    maxHeight: DIAL_SIZE,
     aspectRatio: 1,
     marginBottom: -SPACING.sm,
     alignItems: 'center',

@@ -19,6 +19,8 @@ export function Drawing({
   const size = {
     width: '100%',
     maxWidth: width,
+    // Yoga applies aspectRatio before maxWidth.
+    maxHeight: height,
     aspectRatio: width / height,
   } as const;
   return (
