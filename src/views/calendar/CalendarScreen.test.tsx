@@ -62,6 +62,16 @@ it('shows an incomplete today with its value so far', async () => {
   ).toBeOnTheScreen();
 });
 
+it('does not label today as missing before its first reading', async () => {
+  await renderCalendar({
+    dailyTotals: [buildDailyTotal({ date: '2026-06-14' })],
+  });
+
+  expect(
+    screen.getByRole('button', { name: '15 June, Today, No reading yet' }),
+  ).toBeOnTheScreen();
+});
+
 it('leaves future dates and dates that are not loaded blank', async () => {
   await renderCalendar();
 

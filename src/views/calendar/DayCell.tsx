@@ -99,10 +99,14 @@ export function DayCell({ day, scale }: DayCellProps) {
       </View>
     );
 
+  const isToday = status === 'in_progress';
+  const emptyText = t(
+    isToday ? 'dashboard.header.noReading' : 'calendar.noData',
+  );
   const label = joinLabel([
     formatDayMonth(date, 'long'),
-    status === 'in_progress' ? t('calendar.today') : undefined,
-    productionKwh === null ? t('calendar.noData') : formatEnergy(productionKwh),
+    isToday ? t('calendar.today') : undefined,
+    productionKwh === null ? emptyText : formatEnergy(productionKwh),
   ]);
   return (
     <AppPressable
