@@ -6,9 +6,9 @@ import { setAlertRule } from '@/slices/alertRules';
 import { upsertScenario } from '@/slices/scenarios';
 import { BackupError } from '@/workflows/backup/BackupError';
 import { createBackup } from '@/workflows/backup/createBackup';
-import type { ProgressOptions } from '@/workflows/backup/processRecords';
 import { readBackup } from '@/workflows/backup/readBackup';
 import { restoreBackup } from '@/workflows/backup/restoreBackup';
+import type { ProgressOptions } from '@/workflows/processInBatches';
 
 import {
   buildAlertRule,

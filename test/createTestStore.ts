@@ -1,6 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { groupBy } from 'es-toolkit';
 
+import { getReadingDate } from '@/domain/energy/readingTime';
 import type {
   DailyTotal,
   LiveReading,
@@ -57,8 +58,8 @@ function seedActiveSite(
       dispatch(setLiveReading({ siteId: site.id, reading: liveReading }));
 
     database.upsertDailyTotals(site.id, dailyTotals);
-    const readingsByDate = groupBy(readings, ({ ts }) =>
-      getLocalDate(Date.parse(ts), site.timeZone),
+    const readingsByDate = groupBy(readings, reading =>
+      getReadingDate(reading, site.timeZone),
     );
     for (const [date, dayReadings] of Object.entries(readingsByDate)) {
       database.upsertReadings(site.id, date, dayReadings);

@@ -1,13 +1,13 @@
 import type { InverterProvider, Plant } from '@/api/InverterProvider';
 import type { ProviderErrorKind } from '@/api/ProviderError';
 import { ProviderError } from '@/api/ProviderError';
+import { getReadingDate } from '@/domain/energy/readingTime';
 import type {
   DailyEnergy,
   LiveReading,
   Reading,
 } from '@/domain/entities/energy';
 import { isDateInRange } from '@/domain/time/isoDate';
-import { getLocalDate } from '@/domain/time/localTime';
 
 import { buildInverterLink, buildLiveReading } from './builders';
 
@@ -42,8 +42,8 @@ export function createFakeInverterProvider() {
     fetchCurrent: () => sendResponse(data.liveReading),
     fetchHistory: ({ timeZone }, from, to) =>
       sendResponse(
-        data.readings.filter(({ ts }) =>
-          isDateInRange(getLocalDate(Date.parse(ts), timeZone), { from, to }),
+        data.readings.filter(reading =>
+          isDateInRange(getReadingDate(reading, timeZone), { from, to }),
         ),
       ),
     fetchDailyTotals: (_request, from, to) =>

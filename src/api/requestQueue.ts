@@ -9,7 +9,7 @@ export interface RequestQueue {
   enqueueRequest<Result>(
     accountKey: string,
     priority: RequestPriority,
-    send: () => Promise<Result>,
+    startRequest: () => Promise<Result>,
   ): Promise<Result>;
 }
 
@@ -36,9 +36,9 @@ export function createRequestQueue(intervalMs: number): RequestQueue {
   }
 
   return {
-    async enqueueRequest(accountKey, priority, send) {
+    async enqueueRequest(accountKey, priority, startRequest) {
       await acquireSlot(accountKey, priority);
-      return send();
+      return startRequest();
     },
   };
 }

@@ -99,6 +99,16 @@ export const syncProgressSlice = createSlice({
       const progress = ensureProgress(state, siteId);
       progress[series] = removeDateRange(progress[series], dateRange);
     },
+    /** Makes backfill reload the total and the readings of `date`. */
+    reopenDate(
+      state,
+      { payload: { siteId, date } }: SiteAction<{ date: IsoDate }>,
+    ) {
+      const progress = ensureProgress(state, siteId);
+      const dateRange = { from: date, to: date };
+      progress.totals = removeDateRange(progress.totals, dateRange);
+      progress.readings = removeDateRange(progress.readings, dateRange);
+    },
     deferStep(
       state,
       { payload: { siteId, ...step } }: SiteAction<BackfillStep>,
@@ -148,6 +158,7 @@ export const {
   updateSyncProgress,
   markDatesLoaded,
   markDatesAbsent,
+  reopenDate,
   deferStep,
   recordPriceAttempt,
   resetPriceProgress,

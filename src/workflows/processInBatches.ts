@@ -1,12 +1,15 @@
 import { chunk, delay } from 'es-toolkit';
 
-interface BatchOptions {
-  /** The number of items that take about one frame to process. */
-  batchSize: number;
+export interface ProgressOptions {
   /** Receives the processed share, from 0 to 1, after each batch. */
   onProgress?: (progress: number) => void;
   /** Aborting rejects with an `AbortError` before the next batch. */
   signal?: AbortSignal;
+}
+
+interface BatchOptions extends ProgressOptions {
+  /** The number of items that take about one frame to process. */
+  batchSize: number;
 }
 
 /** Uses a timer, because a resolved promise would run before rendering and input. */

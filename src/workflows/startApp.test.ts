@@ -1,11 +1,12 @@
-import { buildSite } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
-
 import { selectStorageStatus } from '@/slices/runtime';
 import { updateSettings } from '@/slices/settings';
 import { selectSites } from '@/slices/sites';
+import { buildSite } from '@test/builders';
+import { createTestStore } from '@test/createTestStore';
 
 import { startApp } from './startApp';
+
+jest.mock('@/log');
 
 const FAULTS = [
   ['a lost key', 'key_lost', storage => storage.setOpenResult('key_lost')],

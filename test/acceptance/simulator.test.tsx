@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSite } from '@test/builders';
-import { buildRecentDays } from '@test/dailySeries';
 import { findFigure } from '@test/findFigure';
 import {
   dragSlider,
@@ -10,6 +9,7 @@ import {
   selectTab,
 } from '@test/formActions';
 import { renderApp } from '@test/renderApp';
+import { buildRecentDays } from '@test/timeSeries';
 
 it('check 7: a battery of 0 kWh saves nothing and lengthens the payback', async () => {
   await renderApp({ sites: [buildSite()], dailyTotals: buildRecentDays(365) });

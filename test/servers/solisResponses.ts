@@ -3,7 +3,6 @@
 import { TEST_NOW } from '@test/builders';
 
 export const SOLIS_PLANT_ID = '1298491919455500077';
-export const SOLIS_PLANT_NAME = 'Barn roof';
 
 export type SolisFields = Record<string, unknown>;
 
@@ -19,7 +18,7 @@ export function buildSolisErrorBody(code: string, msg: string) {
 export function buildSolisStation(overrides: SolisFields = {}): SolisFields {
   return {
     id: SOLIS_PLANT_ID,
-    stationName: SOLIS_PLANT_NAME,
+    stationName: 'Barn roof',
     stationTypeNew: 4,
     capacity: 9.8,
     capacityStr: 'kWp',

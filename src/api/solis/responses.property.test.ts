@@ -2,7 +2,10 @@ import * as fc from 'fast-check';
 import { z } from 'zod';
 
 import { ProviderError } from '@/api/ProviderError';
-import { liveReadingSchema } from '@/domain/entities/energy';
+import {
+  energyTotalsSchema,
+  liveReadingSchema,
+} from '@/domain/entities/energy';
 import { catchProviderError } from '@test/catchProviderError';
 import { mutateJson } from '@test/mutateJson';
 import {
@@ -64,9 +67,7 @@ it.each([
     endpoint: 'stationMonth',
     data: [buildSolisMonthRow()],
     parse: (body: unknown) => parseStationMonth(body, OPTIONS),
-    schema: z.array(
-      liveReadingSchema.shape.todayTotals.extend({ date: z.iso.date() }),
-    ),
+    schema: z.array(energyTotalsSchema.extend({ date: z.iso.date() })),
   },
 ])(
   'parses a mutated $endpoint into a valid value or a ProviderError',

@@ -1,7 +1,7 @@
 import type { BrandDefinition } from '@/api/InverterProvider';
 
+import { createSungrowProvider } from './createSungrowProvider';
 import { REGIONS } from './credentials';
-import { createSungrowProvider } from './provider';
 
 export const sungrowBrand = {
   displayName: 'Sungrow',

@@ -41,7 +41,7 @@ export function parseEnvelope(body: unknown): Envelope {
   return parseWithSchema(envelopeSchema, body, 'Sungrow response');
 }
 
-export function isSuccess(envelope: Envelope): boolean {
+export function hasSuccessCode(envelope: Envelope): boolean {
   return envelope.result_code === SUCCESS_CODE;
 }
 
@@ -92,7 +92,7 @@ export function parseResultData<Schema extends z.ZodType>(
   description: string,
 ): z.output<Schema> {
   const envelope = parseEnvelope(body);
-  if (!isSuccess(envelope)) throw createResultError(envelope);
+  if (!hasSuccessCode(envelope)) throw createResultError(envelope);
   return parseWithSchema(
     schema,
     envelope.result_data,

@@ -56,7 +56,7 @@ function combineDeviceTotals(
 ): EnergyTotals | undefined {
   if (deviceTotals.length <= 1) return deviceTotals[0];
 
-  function findMaximum(field: 'importKwh' | 'exportKwh') {
+  function findMaximumKwh(field: 'importKwh' | 'exportKwh') {
     const energiesKwh = deviceTotals
       .map(totals => totals[field])
       .filter(isNotNil);
@@ -69,8 +69,8 @@ function combineDeviceTotals(
       3,
     ),
     consumptionKwh: null,
-    importKwh: findMaximum('importKwh'),
-    exportKwh: findMaximum('exportKwh'),
+    importKwh: findMaximumKwh('importKwh'),
+    exportKwh: findMaximumKwh('exportKwh'),
   };
 }
 

@@ -13,7 +13,7 @@ import type { Envelope } from './envelope';
 import {
   assertWithinQuota,
   CLOCK_SKEW_CODE,
-  isSuccess,
+  hasSuccessCode,
   parseEnvelope,
   REUSED_NONCE_CODE,
 } from './envelope';
@@ -60,7 +60,7 @@ function readEnvelope(
 
   // A result code is more specific than the HTTP status.
   const [, envelope] = attempt(parseBody);
-  if (envelope && !isSuccess(envelope)) return envelope;
+  if (envelope && !hasSuccessCode(envelope)) return envelope;
   throw new ProviderError(
     getStatusErrorKind(status),
     `Sungrow returned HTTP status ${status}`,

@@ -3,7 +3,7 @@ import { ProviderError } from '@/api/ProviderError';
 
 import type { Device, Page, SungrowPlant } from './accountResponses';
 import { parseDevicePage, parsePlantPage } from './accountResponses';
-import type { SungrowClient } from './client';
+import type { SungrowClient } from './createSungrowClient';
 
 const PAGE_SIZE = 100;
 

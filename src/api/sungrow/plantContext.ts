@@ -4,7 +4,7 @@ import { HOUR_MS } from '@/domain/time/durations';
 import type { Clock } from '@/services';
 
 import type { Device } from './accountResponses';
-import type { SungrowClient } from './client';
+import type { SungrowClient } from './createSungrowClient';
 import { getCredentialsKey } from './credentials';
 import type { Envelope } from './envelope';
 import type { EndpointRequest } from './gateway';

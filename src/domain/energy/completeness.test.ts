@@ -1,8 +1,5 @@
-import { range } from 'es-toolkit';
-
-import { READING_INTERVAL_MS } from '@/domain/entities/energy';
-import { toIsoDateTime } from '@/domain/time/isoDate';
-import { buildEnergyTotals, buildReading, buildSite } from '@test/builders';
+import { buildEnergyTotals, buildSite } from '@test/builders';
+import { buildReadings } from '@test/timeSeries';
 
 import { assessCompleteness } from './completeness';
 import { NO_ENERGY } from './energyTotals';
@@ -11,11 +8,10 @@ const MUNICH = buildSite();
 const TROMSO = { lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' };
 
 function assessReadings(date, start, end, location) {
-  const readings = range(
-    Date.parse(start),
-    Date.parse(end),
-    READING_INTERVAL_MS,
-  ).map(timeMs => buildReading({ ts: toIsoDateTime(timeMs) }));
+  const readings = buildReadings({
+    startMs: Date.parse(start),
+    endMs: Date.parse(end),
+  });
   return assessCompleteness(
     { ...buildEnergyTotals(), date },
     readings,

@@ -1,13 +1,9 @@
 import { buildDailyTotal } from '@test/builders';
+import { UNMETERED } from '@test/timeSeries';
 
 import { sumDailyTotals } from './periodTotals';
 
-const UNMETERED_DAY = buildDailyTotal({
-  consumptionKwh: null,
-  importKwh: null,
-  exportKwh: null,
-  gridCost: null,
-});
+const UNMETERED_DAY = buildDailyTotal(UNMETERED);
 
 it('counts the recorded energy and money of a missing day', () => {
   const days = [buildDailyTotal(), buildDailyTotal({ missing: true })];

@@ -1,4 +1,5 @@
 import { buildEnergyTotals } from '@test/builders';
+import { UNMETERED } from '@test/timeSeries';
 
 import {
   calculateSelfConsumptionPct,
@@ -6,11 +7,7 @@ import {
   calculateSelfSuppliedKwh,
 } from './ratios';
 
-const UNMETERED = buildEnergyTotals({
-  consumptionKwh: null,
-  importKwh: null,
-  exportKwh: null,
-});
+const UNMETERED_TOTALS = buildEnergyTotals(UNMETERED);
 
 describe('calculateSelfSuppliedKwh', () => {
   it('excludes the energy that is still in a battery', () => {
@@ -43,7 +40,7 @@ describe('calculateSelfConsumptionPct', () => {
       0,
     ],
     ['null without production', buildEnergyTotals({ productionKwh: 0 }), null],
-    ['null without a meter', UNMETERED, null],
+    ['null without a meter', UNMETERED_TOTALS, null],
   ])('returns %s', (_title, totals, expected) => {
     expect(calculateSelfConsumptionPct(totals)).toBe(expected);
   });
@@ -67,7 +64,7 @@ describe('calculateSelfSufficiencyPct', () => {
       buildEnergyTotals({ consumptionKwh: 0 }),
       null,
     ],
-    ['null without a meter', UNMETERED, null],
+    ['null without a meter', UNMETERED_TOTALS, null],
   ])('returns %s', (_title, totals, expected) => {
     expect(calculateSelfSufficiencyPct(totals)).toBe(expected);
   });

@@ -47,12 +47,18 @@ export function calculateErbsDiffuseFraction(
   clearnessIndex: number,
   sunsetHourAngleRad: number,
 ): number {
-  const squared = clearnessIndex ** 2;
-  const cubed = clearnessIndex ** 3;
+  const indexSquared = clearnessIndex ** 2;
+  const indexCubed = clearnessIndex ** 3;
   const diffuseFraction =
     sunsetHourAngleRad <= ERBS_SHORT_DAY_LIMIT_RAD
-      ? 1.391 - 3.56 * clearnessIndex + 4.189 * squared - 2.137 * cubed
-      : 1.311 - 3.022 * clearnessIndex + 3.427 * squared - 1.821 * cubed;
+      ? 1.391 -
+        3.56 * clearnessIndex +
+        4.189 * indexSquared -
+        2.137 * indexCubed
+      : 1.311 -
+        3.022 * clearnessIndex +
+        3.427 * indexSquared -
+        1.821 * indexCubed;
   return clamp(diffuseFraction, 0, 1);
 }
 

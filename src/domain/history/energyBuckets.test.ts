@@ -1,8 +1,4 @@
-import { range } from 'es-toolkit';
-
 import { NO_ENERGY } from '@/domain/energy/energyTotals';
-import { READING_INTERVAL_MS } from '@/domain/entities/energy';
-import { toIsoDateTime } from '@/domain/time/isoDate';
 import { getDaySpan } from '@/domain/time/localTime';
 import {
   buildDailyTotal,
@@ -10,6 +6,7 @@ import {
   buildSite,
   TEST_DATE,
 } from '@test/builders';
+import { buildReadings } from '@test/timeSeries';
 
 import {
   listDayBuckets,
@@ -34,10 +31,7 @@ describe('listHourBuckets', () => {
     ['2026-06-14', 24],
     ['2025-10-26', 25],
   ])('divides the readings of %s into %i full hours', (date, hourCount) => {
-    const { startMs, endMs } = getDaySpan(date, SITE.timeZone);
-    const readings = range(startMs, endMs, READING_INTERVAL_MS).map(timeMs =>
-      buildReading({ ts: toIsoDateTime(timeMs), productionWh: 500 }),
-    );
+    const readings = buildReadings(getDaySpan(date, SITE.timeZone));
 
     const buckets = listHourBuckets(
       { date, readings, isInProgress: false },

@@ -86,8 +86,8 @@ export function parseNumberInput(
       : { status: 'unexpected_grouping' };
   }
 
-  // Both readings exist for one separator before three digits, as in "15.000".
-  // The field's usual reading applies unless the locale suggests the other.
+  // Both values exist for one separator before three digits, as in "15.000".
+  // The field's usual notation applies unless the locale suggests the other.
   const isAmbiguous = allowsGrouping
     ? digits.includes(separators.decimal)
     : digits.includes(separators.group) && grouped <= maxValue;

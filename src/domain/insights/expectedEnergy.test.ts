@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { createSiteForecast } from '@/domain/forecast/siteForecast';
 import { getYearRange } from '@/domain/time/isoDate';
 import { buildSite } from '@test/builders';
-import { buildRecentDays } from '@test/dailySeries';
+import { buildRecentDays } from '@test/timeSeries';
 
 import { estimateMonthlyEnergy } from './expectedEnergy';
 

@@ -95,7 +95,7 @@ export function estimateMonthlyEnergy(
   forecast: SiteForecast,
 ): ProductionSplit[] {
   const yieldFactor = estimateYieldFactor(measuredDays, forecast);
-  const modelDay = createDayModel(site, measuredDays);
+  const splitModelledDay = createDayModel(site, measuredDays);
   const daysByMonthNumber = groupBy(measuredDays, day =>
     getMonthNumber(day.date),
   );
@@ -104,7 +104,7 @@ export function estimateMonthlyEnergy(
     const days = (daysByMonthNumber[index + 1] ?? []).map(day =>
       splitProduction(day, site),
     );
-    const modelledDay = modelDay(
+    const modelledDay = splitModelledDay(
       forecast.getMeanDayKwh(index + 1) * yieldFactor,
     );
     const sumField = (field: keyof ProductionSplit) =>

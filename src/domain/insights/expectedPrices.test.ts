@@ -1,5 +1,5 @@
 import { buildSite, TEST_PRICE_ZONE } from '@test/builders';
-import { buildRecentDays } from '@test/dailySeries';
+import { buildRecentDays } from '@test/timeSeries';
 
 import { estimatePrices } from './expectedPrices';
 

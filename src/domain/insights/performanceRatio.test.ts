@@ -1,4 +1,4 @@
-import { buildRecentDays } from '@test/dailySeries';
+import { buildRecentDays } from '@test/timeSeries';
 
 import { calculatePerformanceRatioPct } from './performanceRatio';
 

@@ -14,7 +14,10 @@ import { createNorthAcquisition } from './session/northAcquisition';
 import type { Observation } from './session/observation';
 import { createObserver } from './session/observation';
 import type { HoldStatus } from './session/readingHold';
-import { createReadingHold, isComplete } from './session/readingHold';
+import {
+  createReadingHold,
+  isObservationComplete,
+} from './session/readingHold';
 import { hasDirection } from './vectors';
 
 /** While a reading is held, the observation is the held one. */
@@ -72,7 +75,10 @@ export function createMeasurementSession({
       ...observation,
       holdStatus: hold.getStatus(),
       alignment: alignmentTracker.trackAlignment(
-        { reading: observation.reading, isSteady: isComplete(observation) },
+        {
+          reading: observation.reading,
+          isSteady: isObservationComplete(observation),
+        },
         target,
         intervalSeconds,
       ),

@@ -1,7 +1,7 @@
 import { createSiteForecast } from '@/domain/forecast/siteForecast';
 import { getYearRange } from '@/domain/time/isoDate';
 import { buildSite, TEST_DATE } from '@test/builders';
-import { buildRecentDays, UNMETERED } from '@test/dailySeries';
+import { buildRecentDays, UNMETERED } from '@test/timeSeries';
 
 import { createBaseline } from './baseline';
 

@@ -70,9 +70,11 @@ export function planPriceStep(
   const zone = to && getZone(to);
   if (!to || !zone) return null;
 
-  const window = { from: addDays(to, 1 - DAYS_PER_REQUEST), to };
+  const requestRange = { from: addDays(to, 1 - DAYS_PER_REQUEST), to };
   const dates = takeRightWhile(
-    candidateDates.filter(date => isDateInRange(date, window) && isDue(date)),
+    candidateDates.filter(
+      date => isDateInRange(date, requestRange) && isDue(date),
+    ),
     date => getZone(date) === zone,
   );
   return { zone, dates, dateRange: { from: dates[0] ?? to, to } };

@@ -9,10 +9,10 @@ import {
   TEST_DATE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { buildRecentDays, UNMETERED } from '@test/dailySeries';
 import { findFigure } from '@test/findFigure';
 import { pressButton } from '@test/formActions';
 import { renderWithProviders } from '@test/renderWithProviders';
+import { buildRecentDays, UNMETERED } from '@test/timeSeries';
 
 import { InsightsScreen } from './InsightsScreen';
 

@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import { createSiteForecast } from '@/domain/forecast/siteForecast';
 import { buildDailyTotal, buildSite, TEST_DATE } from '@test/builders';
 import { createTestStore } from '@test/createTestStore';
-import { buildRecentDays } from '@test/dailySeries';
+import { buildRecentDays } from '@test/timeSeries';
 
 import { calculateInsights } from './calculateInsights';
 

@@ -13,7 +13,7 @@ import { RestoreBackupButton } from '@/views/backup/RestoreBackupButton';
 import { startApp } from '@/workflows/startApp';
 import {
   eraseUnreadableData,
-  isErasable,
+  isStorageErasable,
 } from '@/workflows/storage/eraseUnreadableData';
 
 interface RecoveryScreenProps {
@@ -29,7 +29,7 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
 
   // A lock is normally temporary, so it takes a failed retry to offer erasing.
   const cause = status === 'locked' && hasRetryFailed ? 'still_locked' : status;
-  const canErase = isErasable(status) && cause !== 'locked';
+  const canErase = isStorageErasable(status) && cause !== 'locked';
 
   async function retryStart() {
     if ((await dispatch(startApp())) === 'ready') return;

@@ -8,8 +8,8 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSites } from '@/slices/sites';
 import type { StackProps } from '@/views/navigation/routes';
-import type { DeletionStep } from '@/workflows/settings/deleteAllData';
-import { deleteAllData } from '@/workflows/settings/deleteAllData';
+import type { DeletionStep } from '@/workflows/storage/deleteAllData';
+import { deleteAllData } from '@/workflows/storage/deleteAllData';
 
 import { DeletionFailureDialog } from './DeletionFailureDialog';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { AppDialog } from '@/components/dialogs/AppDialog';
-import type { DeletionStep } from '@/workflows/settings/deleteAllData';
+import type { DeletionStep } from '@/workflows/storage/deleteAllData';
 
 interface DeletionFailureDialogProps {
   /** The dialog is visible unless this is empty. */

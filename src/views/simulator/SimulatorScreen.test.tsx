@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { upsertScenario } from '@/slices/scenarios';
 import { buildScenario, buildSite } from '@test/builders';
-import { buildRecentDays } from '@test/dailySeries';
 import { findFigure } from '@test/findFigure';
 import { dragSlider, fillFields, pressButton } from '@test/formActions';
 import { renderWithProviders } from '@test/renderWithProviders';
+import { buildRecentDays } from '@test/timeSeries';
 
 import { SimulatorScreen } from './SimulatorScreen';
 

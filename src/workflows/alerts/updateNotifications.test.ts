@@ -1,3 +1,5 @@
+import { asyncNoop } from 'es-toolkit';
+
 import { setAlertRule } from '@/slices/alertRules';
 import { createStore } from '@/store';
 import { deleteSite } from '@/workflows/sites/deleteSite';
@@ -96,7 +98,7 @@ describe('the low-production alert', () => {
 
 it.each([
   ['the rule is disabled', setAlertRule(buildAlertRule({ enabled: false }))],
-  ['all data is replaced', replaceAllData({})],
+  ['all data is replaced', replaceAllData({}, asyncNoop)],
 ])('cancels everything when %s', async (_description, action) => {
   const { store, notifier, runUpdate } = await createAlertStore();
   await runUpdate();

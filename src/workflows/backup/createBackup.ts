@@ -4,8 +4,9 @@ import { logError } from '@/log';
 import type { ExportFile } from '@/services';
 import { selectActiveSite, selectSites } from '@/slices/sites';
 import type { AppThunk } from '@/store';
+import type { ProgressOptions } from '@/workflows/processInBatches';
 import { yieldToUi } from '@/workflows/processInBatches';
-import { recalculateTotals } from '@/workflows/totals/recalculateTotals';
+import { requireCurrentTotals } from '@/workflows/totals/recalculateTotals';
 import { writeExportFile } from '@/workflows/writeExportFile';
 
 import { selectBackupEntities } from './backupEntities';
@@ -16,24 +17,12 @@ import { createSeriesParser } from './createSeriesParser';
 import type { RecordReader } from './listRecordReaders';
 import { listRecordReaders } from './listRecordReaders';
 import { parseBackupDocument } from './parseBackupDocument';
-import type { ProgressOptions } from './processRecords';
 import { processRecords } from './processRecords';
 
 export interface CreatedBackup {
   uri: string;
   /** The number of corrupt database values, which the file omits. */
   skippedRecordCount: number;
-}
-
-/** Until a site's edit is applied, its readings can lie outside their dates. */
-function finishRecalculations(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    for (const { id } of selectSites(getState())) {
-      if (!(await dispatch(recalculateTotals(id)))) {
-        throw new Error(`The recalculation of site ${id} failed`);
-      }
-    }
-  };
 }
 
 /** Applies the checks of `readBackup` to all that it writes. Resolves with the number of skipped records. */
@@ -88,7 +77,10 @@ export function createBackup(
   options: ProgressOptions = {},
 ): AppThunk<Promise<CreatedBackup>> {
   return async (dispatch, getState, { clock, files }) => {
-    await dispatch(finishRecalculations());
+    // Until a site's edit is applied, its readings can lie outside their dates.
+    for (const { id } of selectSites(getState())) {
+      await dispatch(requireCurrentTotals(id));
+    }
     await yieldToUi(options.signal);
 
     const timeZone = selectActiveSite(getState())?.timeZone ?? 'UTC';

@@ -1,12 +1,7 @@
+import type { ProgressOptions } from '@/workflows/processInBatches';
 import { processInBatches } from '@/workflows/processInBatches';
 
 const RECORDS_PER_BATCH = 24;
-
-export interface ProgressOptions {
-  /** Receives the processed share, from 0 to 1. */
-  onProgress?: (progress: number) => void;
-  signal?: AbortSignal;
-}
 
 export function processRecords<Item>(
   records: Item[],

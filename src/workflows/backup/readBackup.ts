@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { logError } from '@/log';
 import type { PickedFile } from '@/services';
+import type { ProgressOptions } from '@/workflows/processInBatches';
 
 import { BackupError } from './BackupError';
 import type { Backup, SeriesRecord } from './backupFormat';
 import { APP_ID, BACKUP_VERSION, MAX_BACKUP_BYTES } from './backupFormat';
 import { createSeriesParser } from './createSeriesParser';
 import { parseBackupDocument } from './parseBackupDocument';
-import type { ProgressOptions } from './processRecords';
 import { processRecords } from './processRecords';
 
 type BackupFile = Pick<PickedFile, 'sizeBytes' | 'readText'>;

@@ -2,12 +2,12 @@ import type { Database } from '@/database/createDatabase';
 import { decodeDailyTotal } from '@/database/dailyTotalRow';
 import type { AppThunk } from '@/store';
 import { updateNotifications } from '@/workflows/alerts/updateNotifications';
+import type { ProgressOptions } from '@/workflows/processInBatches';
 import { eraseUnreadableData } from '@/workflows/storage/eraseUnreadableData';
 import { replaceAllData } from '@/workflows/storage/replaceAllData';
 
 import { createRestoredState } from './backupEntities';
 import type { Backup, SeriesRecord } from './backupFormat';
-import type { ProgressOptions } from './processRecords';
 import { processRecords } from './processRecords';
 
 function writeRecord(database: Database, record: SeriesRecord): void {

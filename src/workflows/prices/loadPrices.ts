@@ -14,7 +14,7 @@ import { recordPriceAttempt } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
 import { repriceDailyTotal } from '@/workflows/totals/deriveDailyTotal';
 
-function lacksPrices(
+function hasFallbackPrices(
   reader: DatabaseReader,
   site: Site,
   date: IsoDate,
@@ -36,7 +36,7 @@ export function loadPrices(
   return async (dispatch, getState, { clock, database, priceProvider }) => {
     const { id: siteId, timeZone } = site;
 
-    if (dates.some(date => lacksPrices(database, site, date))) {
+    if (dates.some(date => hasFallbackPrices(database, site, date))) {
       const { startMs, endMs } = getRangeSpan(dateRange, timeZone);
       const points = await priceProvider.fetchPrices({
         token,
@@ -59,7 +59,8 @@ export function loadPrices(
     const today = getLocalDate(nowMs, timeZone);
     const retryDates = dates.filter(
       date =>
-        canPricesStillAppear(date, today) && lacksPrices(database, site, date),
+        canPricesStillAppear(date, today) &&
+        hasFallbackPrices(database, site, date),
     );
     dispatch(
       recordPriceAttempt({

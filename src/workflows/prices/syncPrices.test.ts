@@ -58,15 +58,28 @@ it('does not request stored prices again', async () => {
   expect(fetchPrices).toHaveBeenCalledTimes(1);
 });
 
-it('prices the past days that have readings, 14 days a request', async () => {
-  const { runSync, readTotal, fetchPrices } = await createMarketPriceStore({
+it('prices the past days that have readings', async () => {
+  const { runSync, readTotal } = await createMarketPriceStore({
+    installDate: '2026-06-13',
+  });
+
+  await runSync();
+
+  expect(readTotal('2026-06-13').priceBasis).toBe('market');
+});
+
+it('requests past prices 14 days at a time, newest first', async () => {
+  const { runSync, fetchPrices } = await createMarketPriceStore({
     installDate: '2026-05-31',
   });
 
   await runSync();
 
-  expect(readTotal('2026-05-31').priceBasis).toBe('market');
-  expect(fetchPrices).toHaveBeenCalledTimes(3);
+  expect(fetchPrices.mock.calls.map(([{ start }]) => start)).toEqual([
+    '2026-06-14T22:00:00.000Z',
+    '2026-05-31T22:00:00.000Z',
+    '2026-05-30T22:00:00.000Z',
+  ]);
 });
 
 it('sends no request for a fixed price', async () => {

@@ -7,22 +7,11 @@ import {
   TEST_SITE_ID,
 } from '@test/builders';
 import { createTestStore } from '@test/createTestStore';
+import { UNMETERED, ZERO_ENERGY } from '@test/timeSeries';
 
 import { exportPdf } from './exportPdf';
 
 const TEN_DAYS = { from: '2026-06-01', to: '2026-06-10' };
-const UNMETERED = {
-  consumptionKwh: null,
-  importKwh: null,
-  exportKwh: null,
-  gridCost: null,
-};
-const ZERO_ENERGY = {
-  productionKwh: 0,
-  consumptionKwh: 0,
-  importKwh: 0,
-  exportKwh: 0,
-};
 
 /** Every date of `range` has the same daily total, with the overrides of `day`. */
 async function printHtml({

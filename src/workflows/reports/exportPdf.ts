@@ -2,7 +2,7 @@ import { selectSettings } from '@/slices/settings';
 import type { AppThunk } from '@/store';
 import { getLocalization } from '@/translations/localization';
 import { yieldToUi } from '@/workflows/processInBatches';
-import { recalculateTotals } from '@/workflows/totals/recalculateTotals';
+import { requireCurrentTotals } from '@/workflows/totals/recalculateTotals';
 
 import { createReportFileName } from './createReportFileName';
 import { loadReport } from './loadReport';
@@ -22,9 +22,7 @@ export function exportPdf(request: ReportRequest): AppThunk<Promise<string>> {
     { clock, database, device, pdfPrinter },
   ) => {
     // After a tariff change, the stored savings are outdated until this finishes.
-    const isRecalculated = await dispatch(recalculateTotals(site.id));
-    if (!isRecalculated)
-      throw new Error(`The totals of site ${site.id} are outdated`);
+    await dispatch(requireCurrentTotals(site.id));
 
     const report = await loadReport(database, clock.getNowMs(), {
       ...request,

@@ -4,6 +4,8 @@ import { createTestStore } from '@test/createTestStore';
 
 import { saveScenario } from './saveScenario';
 
+jest.mock('@/log');
+
 const original = buildScenario();
 
 it('keeps a scenario across a restart', async () => {

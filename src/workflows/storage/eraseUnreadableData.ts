@@ -7,7 +7,7 @@ import { startApp } from '@/workflows/startApp';
  * A broken Android keystore stays `locked`. In the other states the data opens
  * after an update or with more free space.
  */
-export function isErasable(status: StorageStatus): boolean {
+export function isStorageErasable(status: StorageStatus): boolean {
   return status === 'key_lost' || status === 'corrupt' || status === 'locked';
 }
 
@@ -17,7 +17,7 @@ export function isErasable(status: StorageStatus): boolean {
  */
 export function eraseUnreadableData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage, credentialStore }) => {
-    if (isErasable(await dispatch(startApp()))) {
+    if (isStorageErasable(await dispatch(startApp()))) {
       await storage.eraseStorage();
       await credentialStore.deleteAllSecrets();
       // An undecryptable index hides its secrets. Only this key is used again.

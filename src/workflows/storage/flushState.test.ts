@@ -3,6 +3,8 @@ import { createTestStore } from '@test/createTestStore';
 
 import { flushState } from './flushState';
 
+jest.mock('@/log');
+
 async function changeThemeOnFullDisk() {
   const { store, services } = await createTestStore();
   services.storage.failWritesFrom(1);

@@ -15,7 +15,7 @@ import { markSecretsObsolete } from './obsoleteSecrets';
  */
 export function replaceAllData(
   state: PersistedState,
-  writeTimeSeries?: (database: Database) => Promise<void>,
+  writeTimeSeries: (database: Database) => Promise<void>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, dependencies) => {
     const { database, generations } = dependencies;
@@ -25,7 +25,7 @@ export function replaceAllData(
     try {
       await persistor.flush();
       generations.beginReplacement();
-      await writeTimeSeries?.(createDatabase(generations.nextStorage));
+      await writeTimeSeries(createDatabase(generations.nextStorage));
       writePersistedState(generations.nextStorage, state);
       markSecretsObsolete(generations.nextStorage);
       generations.activateNextGeneration();

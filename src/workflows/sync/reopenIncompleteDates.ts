@@ -1,6 +1,6 @@
 import type { IsoDate } from '@/domain/entities/primitives';
 import { addDays } from '@/domain/time/isoDate';
-import { markDatesAbsent, selectSyncProgress } from '@/slices/syncProgress';
+import { reopenDate, selectSyncProgress } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
 
 /** After an outage of its own, a cloud can supply a day's data this late. */
@@ -19,10 +19,8 @@ export function reopenIncompleteDates(
     });
 
     for (const { date, missing } of totals) {
-      if (!missing && !unconfirmedDates.includes(date)) continue;
-      const dateRange = { from: date, to: date };
-      dispatch(markDatesAbsent({ siteId, series: 'totals', dateRange }));
-      dispatch(markDatesAbsent({ siteId, series: 'readings', dateRange }));
+      if (missing || unconfirmedDates.includes(date))
+        dispatch(reopenDate({ siteId, date }));
     }
   };
 }

@@ -8,7 +8,7 @@ import { addDays } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
 import { setLiveReading } from '@/slices/liveReadings';
 import { selectSite } from '@/slices/sites';
-import { markDatesAbsent, selectSyncProgress } from '@/slices/syncProgress';
+import { reopenDate, selectSyncProgress } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
 
 import { storeLiveTotal, storeUnreportedDays } from './storeTotals';
@@ -31,9 +31,7 @@ export function storeLiveReading(
     // A stale response or a changed time zone can reopen a final date.
     const date = getReadingDate(reading, site.timeZone);
     if (includesDate(selectSyncProgress(getState(), siteId).totals, date)) {
-      const dateRange = { from: date, to: date };
-      dispatch(markDatesAbsent({ siteId, series: 'totals', dateRange }));
-      dispatch(markDatesAbsent({ siteId, series: 'readings', dateRange }));
+      dispatch(reopenDate({ siteId, date }));
     }
 
     storeLiveTotal(database, site, reading);

@@ -6,16 +6,11 @@ import {
   TEST_PRICE_ZONE,
 } from '@test/builders';
 import { createSyncStore, simulateClouds } from '@test/createSyncStore';
+import { ZERO_ENERGY } from '@test/timeSeries';
 
 jest.mock('@/log');
 
 const NEXT_NOON = '2026-06-16T10:00:00.000Z';
-const ZERO_COUNTERS = {
-  productionKwh: 0,
-  consumptionKwh: 0,
-  importKwh: 0,
-  exportKwh: 0,
-};
 
 function buildProviderTotal(date, productionKwh) {
   return { ...buildEnergyTotals({ productionKwh }), date };
@@ -26,7 +21,7 @@ async function createSyncedStore(site) {
   const app = await createSyncStore(site);
   await app.runSync();
 
-  function syncAtTime(ts, todayTotals = ZERO_COUNTERS) {
+  function syncAtTime(ts, todayTotals = ZERO_ENERGY) {
     app.services.clock.setNow(ts);
     app.inverter.setData({
       liveReading: buildLiveReading({ ts, todayTotals }),
@@ -53,7 +48,7 @@ it.each([
   async (_title, productionWh, expectedKwh) => {
     const { syncAtTime, inverter, readTotal } = await createSyncedStore();
     inverter.setData({
-      dailyTotals: [{ ...ZERO_COUNTERS, date: TEST_DATE }],
+      dailyTotals: [{ ...ZERO_ENERGY, date: TEST_DATE }],
       readings: [buildReading({ productionWh })],
     });
 
@@ -118,7 +113,7 @@ it("does not count yesterday's total again at dawn", async () => {
   inverter.setData({ dailyTotals: [buildProviderTotal(TEST_DATE, 41.5)] });
 
   await syncAtTime('2026-06-16T03:20:00.000Z', {
-    ...ZERO_COUNTERS,
+    ...ZERO_ENERGY,
     productionKwh: 41.5,
   });
 

@@ -100,13 +100,13 @@ export function storeFinalTotals(
   );
 
   const totals = listDates(dateRange).map(date => {
-    const final = finalTotals.get(date);
+    const finalTotal = finalTotals.get(date);
     const stored = storedTotals.get(date);
-    if (!final)
+    if (!finalTotal)
       return deriveUnconfirmedTotal(database, site, date, stored ?? NO_ENERGY);
-    return stored && isSameEnergy(stored, final)
+    return stored && isSameEnergy(stored, finalTotal)
       ? stored
-      : deriveDailyTotal(database, site, final);
+      : deriveDailyTotal(database, site, finalTotal);
   });
   database.upsertDailyTotals(site.id, totals);
 

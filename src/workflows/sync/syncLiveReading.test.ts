@@ -1,3 +1,5 @@
+import { asyncNoop } from 'es-toolkit';
+
 import { ProviderError } from '@/api/ProviderError';
 import { selectLinks, setLink } from '@/slices/links';
 import { selectLiveReading } from '@/slices/liveReadings';
@@ -64,7 +66,10 @@ it('reports that it is refreshing until the response arrives', async () => {
 it.each([
   ['deletion', () => deleteSite(TEST_SITE_ID)],
   ['relink', () => setLink(buildInverterLink({ id: 'other-link' }))],
-  ['restore', ({ sites, links }) => replaceAllData({ sites, links })],
+  [
+    'restore',
+    ({ sites, links }) => replaceAllData({ sites, links }, asyncNoop),
+  ],
 ])(
   'discards a response that arrives after a %s',
   async (_title, createAction) => {
@@ -154,13 +159,21 @@ it('keeps the link status while the keychain is locked', async () => {
   expect(getFailure('live').kind).toBe('storage');
 });
 
-it('reports a full disk and still shows the live reading', async () => {
-  const { store, runSync, services, getFailure } = await createSyncStore();
+it('records a full disk as a storage failure', async () => {
+  const { runSync, services, getFailure } = await createSyncStore();
   services.storage.failWritesFrom(1);
 
   await runSync();
 
   expect(getFailure('live').kind).toBe('storage');
+});
+
+it('keeps the live reading in the state on a full disk', async () => {
+  const { store, runSync, services } = await createSyncStore();
+  services.storage.failWritesFrom(1);
+
+  await runSync();
+
   expect(selectLiveReading(store.getState(), TEST_SITE_ID).powerW).toBe(6400);
 });
 

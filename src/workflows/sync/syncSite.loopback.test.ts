@@ -3,6 +3,7 @@ import { createLoopbackStore } from '@test/createLoopbackStore';
 import { closeLoopbackServers } from '@test/servers/loopbackServer';
 import { buildSolisErrorBody } from '@test/servers/solisResponses';
 import { buildSungrowError } from '@test/servers/sungrowResponses';
+import { UNMETERED } from '@test/timeSeries';
 
 import { refreshSite } from './syncSite';
 
@@ -20,8 +21,6 @@ const FULL_DAY = {
   completeness: 1,
   priceBasis: 'market',
 };
-
-const UNMETERED = { consumptionKwh: null, importKwh: null, exportKwh: null };
 
 function getProductionW({ hour }) {
   return hour >= 8 && hour < 16 ? 3600 : 0;

@@ -118,3 +118,12 @@ export function recalculateTotals(siteId: string): AppThunk<Promise<boolean>> {
     );
   };
 }
+
+/** Like `recalculateTotals`, but rejects after a failure. */
+export function requireCurrentTotals(siteId: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    if (!(await dispatch(recalculateTotals(siteId)))) {
+      throw new Error(`The totals of site ${siteId} are outdated`);
+    }
+  };
+}

@@ -33,13 +33,16 @@ const MIN_THICKNESS_RATIO = 0.25;
 /** Residual over radius. Soft iron and noise give phones 2.5-3.6%. */
 const MAX_RESIDUAL_RATIO = { good: 0.04, fair: 0.07 };
 
-function judgeSweep(pointsUt: Vector3[], expectedNormUt: number): SweepState {
-  const reject = (reason: SweepRejection): SweepState => ({
+function classifySweep(
+  pointsUt: Vector3[],
+  expectedNormUt: number,
+): SweepState {
+  const createRejection = (reason: SweepRejection): SweepState => ({
     status: 'rejected',
     reason,
   });
-  if (pointsUt.length === 0) return reject('noData');
-  if (pointsUt.length < MIN_POINT_COUNT) return reject('incomplete');
+  if (pointsUt.length === 0) return createRejection('noData');
+  if (pointsUt.length < MIN_POINT_COUNT) return createRejection('incomplete');
 
   const { offsetUt, radiusUt, residualUt, thicknessRatio } =
     fitHardIron(pointsUt);
@@ -47,10 +50,12 @@ function judgeSweep(pointsUt: Vector3[], expectedNormUt: number): SweepState {
   const normErrorRatio = Math.abs(radiusUt / expectedNormUt - 1);
   const coverage = calculateSphereCoverage(pointsUt, offsetUt);
 
-  if (thicknessRatio < MIN_THICKNESS_RATIO) return reject('planar');
-  if (residualRatio > MAX_RESIDUAL_RATIO.fair) return reject('distorted');
-  if (coverage < REQUIRED_COVERAGE) return reject('incomplete');
-  if (normErrorRatio > FAIR_TOLERANCE.normRatio) return reject('wrongStrength');
+  if (thicknessRatio < MIN_THICKNESS_RATIO) return createRejection('planar');
+  if (residualRatio > MAX_RESIDUAL_RATIO.fair)
+    return createRejection('distorted');
+  if (coverage < REQUIRED_COVERAGE) return createRejection('incomplete');
+  if (normErrorRatio > FAIR_TOLERANCE.normRatio)
+    return createRejection('wrongStrength');
 
   const quality = residualRatio <= MAX_RESIDUAL_RATIO.good ? 'good' : 'fair';
   return { status: 'accepted', quality, offsetUt };
@@ -101,7 +106,7 @@ export function createCompassSweep(expectedNormUt: number) {
       isIdle ||
       hasNoData;
     return hasEnded
-      ? judgeSweep(pointsUt, expectedNormUt)
+      ? classifySweep(pointsUt, expectedNormUt)
       : { status: 'sweeping', progressPct };
   }
 

@@ -27,7 +27,7 @@ function createFieldValidator(expectedField: FieldProperties) {
 
 /**
  * Chooses between the OS-calibrated field and the raw field minus the stored
- * offset. A sphere fit is often worse than a healthy OS calibration, and offsets
+ * offset. A sphere fit is often worse than a valid OS calibration, and offsets
  * change from day to day, so ours is used only where it validates better.
  */
 export function createFieldSelector(expectedField: FieldProperties) {

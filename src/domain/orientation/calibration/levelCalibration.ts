@@ -32,7 +32,7 @@ const ZERO_RATE_RADPS = createVector();
  * A half turn reverses the surface's slope in device axes but not the phone's
  * own errors, so the mean of both readings is the surface normal.
  */
-function judgeReadings(
+function validateReadingPair(
   firstMps2: Vector3,
   secondMps2: Vector3,
   turnDeg: number | null,
@@ -56,7 +56,7 @@ function judgeReadings(
   return { status: 'accepted', surfaceNormal, correctionDeg };
 }
 
-function judgeFirstReading(firstMps2: Vector3): LevelState {
+function validateFirstReading(firstMps2: Vector3): LevelState {
   return calculateTiltDeg(firstMps2) > MAX_SURFACE_TILT_DEG + MAX_CORRECTION_DEG
     ? { status: 'rejected', reason: 'tooSteep' }
     : { status: 'waiting', readingNumber: 2 };
@@ -82,12 +82,12 @@ export function createLevelCalibration() {
   function completeReading(readingNumber: 1 | 2): LevelState {
     const { meanAccelerationMps2, meanRateRadps } = restDetector;
     if (readingNumber === 2)
-      return judgeReadings(firstMps2, meanAccelerationMps2, turnDeg);
+      return validateReadingPair(firstMps2, meanAccelerationMps2, turnDeg);
 
     vec3.copy(firstMps2, meanAccelerationMps2);
     biasRadps = meanRateRadps[2];
     turnDeg = null;
-    return judgeFirstReading(firstMps2);
+    return validateFirstReading(firstMps2);
   }
 
   function processSample({

@@ -54,7 +54,7 @@ const MAX_REST_CORRECTION_DEG_PER_SECOND = 2 * DRIFT_DEG_PER_SECOND.rest;
 
 /**
  * Detects an east-west disturbance, which changes neither norm nor dip. In motion
- * the limit grows with the drift, or a drifting gyroscope would veto the compass.
+ * the limit grows with the drift, or a drifting gyroscope would reject a valid field.
  */
 function isDeflected(
   { northMode, compassErrorDeg, northDriftDeg }: NorthState,

@@ -51,7 +51,7 @@ function addTiltUncertainty(north: North, tiltDeg: number): North {
   };
 }
 
-/** Judges the filtered angle, so wind and a tap on the screen do not count. */
+/** Tests the filtered angle, so wind and a tap on the screen do not count. */
 function createSteadinessDetector(maxDeviationDeg: number) {
   let meanDeg = 0;
   let steadySeconds = 0;

@@ -16,7 +16,11 @@ const MAX_READING_AGE_SECONDS = 2;
 const MIN_REST_SECONDS = 1;
 
 /** Tilt alone is complete only once the user has chosen to go without north. */
-export function isComplete({ isSteady, reading, north }: Observation): boolean {
+export function isObservationComplete({
+  isSteady,
+  reading,
+  north,
+}: Observation): boolean {
   return isSteady && reading !== null && isNorthResolved(north);
 }
 
@@ -38,7 +42,7 @@ function createPanelReadingTracker() {
     if (!isNorthResolved(north)) isInAcquisitionPose = true;
     else if (north.status !== 'valid' || !isSteady) isInAcquisitionPose = false;
 
-    if (isComplete(observation)) {
+    if (isObservationComplete(observation)) {
       ageSeconds = 0;
       if (isAtRest) restSeconds += intervalSeconds;
       // A hand is steady but not at rest. A flat phone was usually put aside.
@@ -78,14 +82,15 @@ export function createReadingHold() {
       isAtRest,
       intervalSeconds,
     );
-    if (isRequested && isComplete(observation)) heldObservation = observation;
+    if (isRequested && isObservationComplete(observation))
+      heldObservation = observation;
     else if (isLifted) heldObservation = panelObservation;
     return heldObservation ?? observation;
   }
 
   function requestHold(): void {
     isRequested = true;
-    if (liveObservation && isComplete(liveObservation))
+    if (liveObservation && isObservationComplete(liveObservation))
       heldObservation ??= liveObservation;
   }
 

@@ -1,19 +1,10 @@
-import { range } from 'es-toolkit';
 import { DateTime, IANAZone } from 'luxon';
 
-import { READING_INTERVAL_MS } from '@/domain/entities/energy';
-import { toIsoDateTime } from '@/domain/time/isoDate';
 import { getDaySpan } from '@/domain/time/localTime';
 import { buildReading } from '@test/builders';
+import { buildReadings } from '@test/timeSeries';
 
 import { formatTimestamps } from './formatTimestamps';
-
-function buildDayReadings(date, timeZone) {
-  const { startMs, endMs } = getDaySpan(date, timeZone);
-  return range(startMs, endMs, READING_INTERVAL_MS).map(timeMs =>
-    buildReading({ ts: toIsoDateTime(timeMs) }),
-  );
-}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -37,7 +28,7 @@ it.each([
   ['Australia/Lord_Howe', '2026-04-05'],
   ['Asia/Kathmandu', '2026-06-14'],
 ])('equals a lookup per reading in %s on %s', (zone, date) => {
-  const readings = buildDayReadings(date, zone);
+  const readings = buildReadings(getDaySpan(date, zone));
 
   expect(formatTimestamps(readings, zone)).toEqual(
     readings.map(({ ts }) =>
@@ -47,7 +38,7 @@ it.each([
 });
 
 it('looks up two offsets for a day without a DST change', () => {
-  const readings = buildDayReadings('2026-06-14', 'Europe/Berlin');
+  const readings = buildReadings(getDaySpan('2026-06-14', 'Europe/Berlin'));
   const getOffset = jest.spyOn(IANAZone.prototype, 'offset');
 
   formatTimestamps(readings, 'Europe/Berlin');

@@ -1,7 +1,6 @@
 import { selectSettings, updateSettings } from '@/slices/settings';
 import { selectSites } from '@/slices/sites';
 import { PRICE_TOKEN_KEY } from '@/workflows/prices/readPriceToken';
-import { flushState } from '@/workflows/storage/flushState';
 import {
   buildLiveReading,
   buildNotification,
@@ -13,6 +12,7 @@ import {
 import { createSyncStore, deferNextCall } from '@test/createSyncStore';
 
 import { deleteAllData } from './deleteAllData';
+import { flushState } from './flushState';
 
 jest.mock('@/log');
 

@@ -1,6 +1,6 @@
 import type { InverterProvider, ProviderOptions } from '@/api/InverterProvider';
 
-import { createClient } from './client';
+import { createSungrowClient } from './createSungrowClient';
 import { fetchCurrent } from './fetchCurrent';
 import { fetchDailyTotals } from './fetchDailyTotals';
 import { fetchHistory } from './fetchHistory';
@@ -11,7 +11,7 @@ import { createContextLoader } from './plantContext';
 export function createSungrowProvider(
   options: ProviderOptions,
 ): InverterProvider {
-  const client = createClient(createGateway(options));
+  const client = createSungrowClient(createGateway(options));
   const contextLoader = createContextLoader(client, options.clock);
 
   return {

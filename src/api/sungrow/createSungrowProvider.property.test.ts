@@ -3,7 +3,10 @@ import { z } from 'zod';
 
 import type { HistoryRequest, InverterProvider } from '@/api/InverterProvider';
 import { ProviderError } from '@/api/ProviderError';
-import { liveReadingSchema } from '@/domain/entities/energy';
+import {
+  energyTotalsSchema,
+  liveReadingSchema,
+} from '@/domain/entities/energy';
 import { mutateJson } from '@test/mutateJson';
 import { closeLoopbackServers } from '@test/servers/loopbackServer';
 import { connectToSungrowServer } from '@test/servers/sungrowConnection';
@@ -29,9 +32,7 @@ const outcomeSchema = z.instanceof(ProviderError).or(
       }),
     ),
     current: liveReadingSchema,
-    totals: z.array(
-      liveReadingSchema.shape.todayTotals.extend({ date: z.iso.date() }),
-    ),
+    totals: z.array(energyTotalsSchema.extend({ date: z.iso.date() })),
     readings: z.array(
       z.object({
         ts: z.iso.datetime(),

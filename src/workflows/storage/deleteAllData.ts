@@ -2,10 +2,8 @@ import { logError } from '@/log';
 import { replaceState } from '@/slices/rootReducer';
 import type { AppThunk } from '@/store';
 import { updateNotifications } from '@/workflows/alerts/updateNotifications';
-import {
-  deleteObsoleteSecrets,
-  markSecretsObsolete,
-} from '@/workflows/storage/obsoleteSecrets';
+
+import { deleteObsoleteSecrets, markSecretsObsolete } from './obsoleteSecrets';
 
 /** The database is first: replacing it discards the writes of a running sync. */
 const DELETION_STEPS = [

@@ -35,7 +35,7 @@ function isAuthError(error: unknown): error is ProviderError {
   return error instanceof ProviderError && error.kind === 'auth';
 }
 
-export function createClient(gateway: Gateway): SungrowClient {
+export function createSungrowClient(gateway: Gateway): SungrowClient {
   const sessions = new Map<string, Session>();
 
   function getSession(credentials: Credentials): Session {
