@@ -14,6 +14,9 @@ import { TrendChart } from './TrendChart';
 /** Two standard deviations of a month's weather below the forecast. */
 const LOW_RATIO_PCT = 72;
 
+/** A day's energy has up to four decimals in MWh. */
+const MIN_COLUMN_WIDTHS = { kWh: 96, MWh: 120 };
+
 function getRatioAppearance(ratioPct: number) {
   if (ratioPct >= 100) return { tone: 'success', icon: 'trending-up' } as const;
   if (ratioPct >= LOW_RATIO_PCT)
@@ -23,8 +26,13 @@ function getRatioAppearance(ratioPct: number) {
 
 export function TrendCard({ insights }: Pick<InsightsProps, 'insights'>) {
   const { t } = useTranslation();
-  const { formatDayMonth, formatEnergy, formatEnergyParts, formatPercent } =
-    useFormatters();
+  const {
+    energyUnit,
+    formatDayMonth,
+    formatEnergy,
+    formatEnergyParts,
+    formatPercent,
+  } = useFormatters();
   const { trendDays, performanceRatioPct } = insights;
   const { averageKwh, bestDay, worstDay, measuredDayCount } =
     insights.trendStatistics;
@@ -61,7 +69,7 @@ export function TrendCard({ insights }: Pick<InsightsProps, 'insights'>) {
         })}
       />
       <Divider bold />
-      <Columns minColumnWidth={96}>
+      <Columns minColumnWidth={MIN_COLUMN_WIDTHS[energyUnit]}>
         <Figure
           label={t('insights.trend.best')}
           caption={formatDayMonth(bestDay.date)}
