@@ -34,6 +34,11 @@ const sourceRestrictions = [
       'BinaryExpression[left.property.name="OS"][right.value="web"], CallExpression[callee.object.name="Platform"] Property[key.name="web"]',
     message: 'Browser-only code belongs in dev/.',
   },
+  {
+    selector: 'ImportDeclaration[source.value="es-toolkit"]',
+    message:
+      'The package root bundles every function; import es-toolkit/CATEGORY/NAME.',
+  },
 ];
 
 const clockRestriction = {

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import PQueue from 'p-queue';
 
 const PRIORITIES = { current: 1, history: 0 };

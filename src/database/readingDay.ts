@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 import { z } from 'zod';
 
 import type { Reading } from '@/domain/entities/energy';

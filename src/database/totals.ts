@@ -1,4 +1,6 @@
-import { groupBy, range, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 
 import type { DailyTotal, MonthlyTotal } from '@/domain/entities/energy';

@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64, hex } from '@scure/base';
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import PQueue from 'p-queue';
 import type { MMKV } from 'react-native-mmkv';
 import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv';

@@ -1,4 +1,5 @@
-import { chunk, delay } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { delay } from 'es-toolkit/promise/delay';
 
 export interface ProgressOptions {
   /** Receives the processed share, from 0 to 1, after each batch. */

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { normalizeCredential } from '@/api/normalizeCredential';
 import type { PriceProvider, PriceRequest } from '@/api/PriceProvider';

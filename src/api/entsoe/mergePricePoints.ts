@@ -1,4 +1,5 @@
-import { range, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { range } from 'es-toolkit/math/range';
 
 import type { PricePoint } from '@/domain/entities/pricePoint';
 import { MINUTE_MS } from '@/domain/time/durations';

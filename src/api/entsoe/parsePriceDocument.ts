@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 

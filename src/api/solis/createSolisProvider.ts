@@ -1,4 +1,4 @@
-import { differenceBy } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { DateTime } from 'luxon';
 
 import type {

@@ -1,4 +1,8 @@
-import { groupBy, isNotNil, mean, meanBy, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { mean } from 'es-toolkit/math/mean';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 import { z } from 'zod';
 
 import { parseWithSchema } from '@/api/parseResponse';

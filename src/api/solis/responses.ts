@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 

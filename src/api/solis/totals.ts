@@ -1,4 +1,5 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod';
 
 import { parseWithSchema } from '@/api/parseResponse';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { READING_INTERVAL_MS } from '@/domain/entities/energy';
 import { HOUR_MS } from '@/domain/time/durations';

@@ -1,4 +1,9 @@
-import { groupBy, isNotNil, range, round, sortBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { range } from 'es-toolkit/math/range';
+import { round } from 'es-toolkit/math/round';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 
 import type { HistoryRequest } from '@/api/InverterProvider';
 import type { DailyEnergy, EnergyTotals } from '@/domain/entities/energy';

@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import type { ProviderOptions } from '@/api/InverterProvider';
 import { parseJsonText } from '@/api/parseResponse';

@@ -1,4 +1,4 @@
-import { isNotNil } from 'es-toolkit';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 
 import { clampToNonNegative } from '@/domain/energy/energyTotals';
 import type { EnergyTotals } from '@/domain/entities/energy';

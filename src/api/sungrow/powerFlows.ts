@@ -1,4 +1,7 @@
-import { isNotNil, maxBy, round, sum } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { round } from 'es-toolkit/math/round';
+import { sum } from 'es-toolkit/math/sum';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 
 import type { LiveReading } from '@/domain/entities/energy';
 

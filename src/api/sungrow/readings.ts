@@ -1,4 +1,8 @@
-import { groupBy, range, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { INTERVALS_PER_HOUR } from '@/domain/energy/readingTime';
 import type { Reading } from '@/domain/entities/energy';

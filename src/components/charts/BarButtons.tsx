@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useFigureLabel } from '@/components/useFigureLabel';

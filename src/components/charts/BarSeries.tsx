@@ -1,5 +1,5 @@
 import { Group, LinearGradient, Rect } from '@shopify/react-native-skia';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { useEffect } from 'react';
 import {
   Easing,

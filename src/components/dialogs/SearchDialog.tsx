@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import Fuse from 'fuse.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
-import { clamp, round } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 import { StyleSheet } from 'react-native';
 
 import type { NumberRange } from '@/domain/entities/primitives';

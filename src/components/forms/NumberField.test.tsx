@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
@@ -7,6 +6,7 @@ import { z } from 'zod';
 import { PillButton } from '@/components/PillButton';
 import { renderComponent } from '@test/renderComponent';
 
+import { createFormResolver } from './createFormResolver';
 import { NumberField } from './NumberField';
 import { useFieldSchemas } from './useFieldSchemas';
 
@@ -15,7 +15,9 @@ const RANGE = { min: -90, max: 90 };
 function LatitudeForm({ onSave = jest.fn() }) {
   const { createNumberSchema } = useFieldSchemas();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ lat: createNumberSchema(RANGE, '°') })),
+    resolver: createFormResolver(
+      z.object({ lat: createNumberSchema(RANGE, '°') }),
+    ),
     defaultValues: { lat: '' },
   });
   const submitForm = handleSubmit(values => {

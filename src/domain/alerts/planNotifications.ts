@@ -1,4 +1,5 @@
-import { difference, sortBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { AlertType } from '@/domain/entities/alertRule';
 

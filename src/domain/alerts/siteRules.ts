@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import type { AlertRule, AlertType } from '@/domain/entities/alertRule';
 import { alertRuleSchema } from '@/domain/entities/alertRule';

@@ -1,4 +1,6 @@
-import { isNotNil, sum, sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 
 import type { EnergyTotals, Reading } from '@/domain/entities/energy';
 

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import type { EnergyTotals, LiveReading } from '@/domain/entities/energy';
 import type { SiteLocation } from '@/domain/entities/site';

@@ -1,5 +1,6 @@
 import { base64 } from '@scure/base';
-import { memoize, sumBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Coordinates } from '@/domain/entities/site';
 

@@ -1,4 +1,5 @@
-import { clamp, zipWith } from 'es-toolkit';
+import { zipWith } from 'es-toolkit/array/zipWith';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Coordinates } from '@/domain/entities/site';
 

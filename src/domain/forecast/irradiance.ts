@@ -1,4 +1,6 @@
-import { clamp, range, sumBy } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { toRadians } from '@/domain/angles';
 

@@ -1,4 +1,6 @@
-import { clamp, sum, zipWith } from 'es-toolkit';
+import { zipWith } from 'es-toolkit/array/zipWith';
+import { clamp } from 'es-toolkit/math/clamp';
+import { sum } from 'es-toolkit/math/sum';
 
 import type { PanelOrientation } from '@/domain/entities/site';
 import { HOUR_MS } from '@/domain/time/durations';

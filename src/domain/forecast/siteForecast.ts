@@ -1,4 +1,6 @@
-import { memoize, range, sumBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type {
   DateRange,

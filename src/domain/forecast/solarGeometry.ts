@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { toRadians } from '@/domain/angles';
 import { DAYS_PER_YEAR } from '@/domain/time/durations';

@@ -1,4 +1,5 @@
-import { groupBy, range } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { range } from 'es-toolkit/math/range';
 
 import type { HistoryBounds } from '@/domain/energy/dayStatus';
 import { isMissingPeriod, isRecordedDay } from '@/domain/energy/dayStatus';

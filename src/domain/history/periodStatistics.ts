@@ -1,4 +1,6 @@
-import { maxBy, meanBy, minBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
 import type { HistoryBounds } from '@/domain/energy/dayStatus';
 import { filterMeasuredDays, isMissingDay } from '@/domain/energy/dayStatus';

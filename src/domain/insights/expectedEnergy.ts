@@ -1,4 +1,7 @@
-import { clamp, groupBy, meanBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { clamp } from 'es-toolkit/math/clamp';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { NO_ENERGY } from '@/domain/energy/energyTotals';
 import type { ProductionSplit } from '@/domain/energy/productionSplit';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { splitProduction } from '@/domain/energy/productionSplit';
 import type { DailyTotal, PriceBasis } from '@/domain/entities/energy';

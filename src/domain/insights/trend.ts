@@ -1,4 +1,5 @@
-import { keyBy, meanBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
 import type { DayStatus, HistoryBounds } from '@/domain/energy/dayStatus';
 import { filterMeasuredDays, getDayStatus } from '@/domain/energy/dayStatus';

@@ -1,4 +1,5 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { HistoryBounds } from '@/domain/energy/dayStatus';
 import { isMissingPeriod } from '@/domain/energy/dayStatus';

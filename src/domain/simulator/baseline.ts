@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { filterMeasuredDays } from '@/domain/energy/dayStatus';
 import { sumEnergyTotals } from '@/domain/energy/energyTotals';

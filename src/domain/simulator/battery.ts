@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit/math/meanBy';
 
 import { DAYS_PER_YEAR } from '@/domain/time/durations';
 

@@ -1,4 +1,4 @@
-import { takeRightWhile } from 'es-toolkit';
+import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
 
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';

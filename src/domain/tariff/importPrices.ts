@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { PricePoint } from '@/domain/entities/pricePoint';
 import type { Tariff } from '@/domain/entities/site';

@@ -1,4 +1,5 @@
-import { compact, pick } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { pick } from 'es-toolkit/object/pick';
 
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { Site, Tariff } from '@/domain/entities/site';

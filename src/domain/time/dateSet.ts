@@ -1,5 +1,5 @@
 // A date set is a list of ascending ranges that neither overlap nor touch.
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 

@@ -1,6 +1,6 @@
 // Calendar arithmetic needs no time zone, so it runs on UTC epoch values:
 // screens call it once per day of a period, where Luxon would exceed a frame.
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import type {
   DateRange,

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { createFormResolver } from '@/components/forms/createFormResolver';
 import { NumberField } from '@/components/forms/NumberField';
 import { ListRow } from '@/components/ListRow';
 import type { Site } from '@/domain/entities/site';
@@ -29,7 +29,7 @@ function PriceThresholdDialog({ site, onDismiss }: PriceThresholdDialogProps) {
   const { spikePricePerKwh } = useSiteRules(site);
   const createPriceSchema = usePriceSchema();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(
+    resolver: createFormResolver(
       z.object({ threshold: createPriceSchema(site.currency) }),
     ),
     defaultValues: { threshold: formatNumberInput(spikePricePerKwh) },

@@ -1,4 +1,5 @@
-import { chunk, keyBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';

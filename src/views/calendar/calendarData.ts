@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
-import { keyBy, sumBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { DatabaseReader } from '@/database/createDatabase';
 import type { DayStatus } from '@/domain/energy/dayStatus';

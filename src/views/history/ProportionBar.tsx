@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';

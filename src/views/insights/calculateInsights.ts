@@ -1,4 +1,6 @@
-import { dropWhile, sum, sumBy } from 'es-toolkit';
+import { dropWhile } from 'es-toolkit/array/dropWhile';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { DatabaseReader } from '@/database/createDatabase';
 import { filterMeasuredDays } from '@/domain/energy/dayStatus';

@@ -1,11 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { BRANDS } from '@/api/brands';
 import type { CredentialField, Credentials } from '@/api/InverterProvider';
+import { createFormResolver } from '@/components/forms/createFormResolver';
 import type { InverterLink } from '@/domain/entities/inverterLink';
 import { INVERTER_BRANDS } from '@/domain/entities/inverterLink';
 
@@ -75,7 +75,7 @@ export function useLinkForm(
   });
 
   return useForm<LinkFormValues>({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     mode: 'onTouched',
     defaultValues: {
       brand: link?.brand ?? INVERTER_BRANDS[0],

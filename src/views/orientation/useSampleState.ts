@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useState } from 'react';
 
 import type { MotionSample } from '@/domain/entities/motion';

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { createFormResolver } from '@/components/forms/createFormResolver';
 import { TextField } from '@/components/forms/TextField';
 import { useFieldSchemas } from '@/components/forms/useFieldSchemas';
 import { PillButton } from '@/components/PillButton';
@@ -32,7 +32,7 @@ export function SaveScenarioDialog({
   const dispatch = useAppDispatch();
   const { createTextSchema } = useFieldSchemas();
   const form = useForm({
-    resolver: zodResolver(z.object({ name: createTextSchema() })),
+    resolver: createFormResolver(z.object({ name: createTextSchema() })),
     defaultValues: { name: activeScenario?.name ?? '' },
   });
   const saving = useAsyncAction((original: Scenario | null) =>

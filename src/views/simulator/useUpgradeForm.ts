@@ -1,9 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { isEqual, mapValues, round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import { createFormResolver } from '@/components/forms/createFormResolver';
 import type { FieldSchemas } from '@/components/forms/fieldSchemas';
 import { useFieldSchemas } from '@/components/forms/useFieldSchemas';
 import { SCENARIO_RANGES } from '@/domain/entities/scenario';
@@ -71,7 +73,7 @@ export function useUpgradeForm(site: Site) {
   }
 
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     mode: 'onTouched',
     defaultValues: formatFields(upgrade),
   });

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { createFormResolver } from '@/components/forms/createFormResolver';
 import { useFieldSchemas } from '@/components/forms/useFieldSchemas';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
@@ -27,7 +27,7 @@ export function useCostForm(currency: string, today: IsoDate, site?: Site) {
   });
 
   return useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     mode: 'onTouched',
     defaultValues: {
       systemCost: site ? formatCostInput(site.systemCost) : '',

@@ -1,5 +1,5 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 import { useState } from 'react';
 
 import type { Coordinates } from '@/domain/entities/site';

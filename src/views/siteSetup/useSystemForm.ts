@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { IANAZone } from 'luxon';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { createFormResolver } from '@/components/forms/createFormResolver';
 import { useFieldSchemas } from '@/components/forms/useFieldSchemas';
 import type { Site } from '@/domain/entities/site';
 import { SITE_RANGES } from '@/domain/entities/site';
@@ -52,7 +52,7 @@ export function useSystemForm(site?: Site) {
   });
 
   return useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     mode: 'onTouched',
     defaultValues: {
       name: site?.name ?? '',

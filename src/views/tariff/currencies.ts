@@ -1,6 +1,6 @@
 import { getTimezone } from 'countries-and-timezones';
 import countryToCurrency from 'country-to-currency';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { ChoiceOption } from '@/components/dialogs/ChoiceDialog';
 

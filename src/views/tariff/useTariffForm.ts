@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { createFormResolver } from '@/components/forms/createFormResolver';
 import { useFieldSchemas } from '@/components/forms/useFieldSchemas';
 import type { Site, Tariff } from '@/domain/entities/site';
 import {
@@ -132,7 +132,7 @@ export function useTariffForm(site?: Site) {
 
   return useForm<TariffFormValues, unknown, TariffFormOutput>({
     resolver: (values, context, options) =>
-      zodResolver(createSchema(values))(values, context, options),
+      createFormResolver(createSchema(values))(values, context, options),
     mode: 'onTouched',
     defaultValues: site ? toFormValues(site, formatters) : EMPTY_VALUES,
   });

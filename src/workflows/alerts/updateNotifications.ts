@@ -1,4 +1,5 @@
-import { difference, isEqual } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { getAlertId } from '@/domain/alerts/alert';
 import type { NotificationPlan } from '@/domain/alerts/planNotifications';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { Database, DatabaseQuery } from '@/database/createDatabase';
 import { encodeDailyTotal } from '@/database/dailyTotalRow';

@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { DatabaseReader } from '@/database/createDatabase';
 import { readDayPrices } from '@/database/dayPrices';

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 
 import type { IsoDate } from '@/domain/entities/primitives';
 import { listCurrentPriceDates, planPriceStep } from '@/domain/sync/pricePlan';

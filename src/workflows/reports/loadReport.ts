@@ -1,4 +1,5 @@
-import { memoize, sumBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { DatabaseReader } from '@/database/createDatabase';
 import { isRecordedDay } from '@/domain/energy/dayStatus';

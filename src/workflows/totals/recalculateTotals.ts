@@ -1,4 +1,5 @@
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
 
 import type { Database } from '@/database/createDatabase';
 import { encodeReadingDay } from '@/database/readingDay';

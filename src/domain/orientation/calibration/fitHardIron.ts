@@ -1,4 +1,5 @@
-import { mean, meanBy } from 'es-toolkit';
+import { mean } from 'es-toolkit/math/mean';
+import { meanBy } from 'es-toolkit/math/meanBy';
 import { vec3 } from 'gl-matrix';
 import { Matrix, SingularValueDecomposition } from 'ml-matrix';
 

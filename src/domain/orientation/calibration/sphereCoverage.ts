@@ -1,4 +1,5 @@
-import { maxBy, range } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { range } from 'es-toolkit/math/range';
 import { vec3 } from 'gl-matrix';
 
 import type { Vector3 } from '@/domain/entities/motion';

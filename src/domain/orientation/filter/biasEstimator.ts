@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { vec3 } from 'gl-matrix';
 
 import { toRadians } from '@/domain/angles';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { wrapDifferenceDeg } from '@/domain/angles';
 import type { Vector3 } from '@/domain/entities/motion';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import { roundBearingDeg } from '@/domain/angles';
 import type { Measurement } from '@/domain/orientation/measurementSession';

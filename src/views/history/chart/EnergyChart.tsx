@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { rangeRight } from 'es-toolkit';
+import { rangeRight } from 'es-toolkit/math/rangeRight';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { createFormResolver } from '@/components/forms/createFormResolver';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { NumberField } from '@/components/forms/NumberField';
 import { useFieldSchemas } from '@/components/forms/useFieldSchemas';
@@ -37,7 +37,7 @@ export function TargetDialog({
   const { createNumberSchema } = useFieldSchemas();
   const [kind, setKind] = useState(target.kind);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(
+    resolver: createFormResolver(
       z.object({
         tiltDeg: createNumberSchema(SITE_RANGES.tiltDeg, '°'),
         azimuthDeg: createNumberSchema(SITE_RANGES.azimuthDeg, '°'),

@@ -1,4 +1,5 @@
-import { clamp, round } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { round } from 'es-toolkit/math/round';
 
 import { getCompassPoint } from '@/translations/compassPoint';
 import type { Localization } from '@/translations/localization';

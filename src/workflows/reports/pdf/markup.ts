@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit';
+import { escape } from 'es-toolkit/string/escape';
 
 /** HTML or SVG source in which all text is escaped. */
 export interface Markup {

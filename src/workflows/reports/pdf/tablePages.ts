@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import type { Localization } from '@/translations/localization';
 import { getSavingsLabelKey } from '@/workflows/reports/getSavingsLabelKey';
