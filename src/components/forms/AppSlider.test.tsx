@@ -23,9 +23,9 @@ async function renderSlider(value) {
 it('speaks the value with its unit', async () => {
   await renderSlider(0.2);
 
-  expect(
-    screen.getByRole('adjustable', { value: { text: '0.2 kWp' } }),
-  ).toBeVisible();
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+    text: '0.2\u00a0kWp',
+  });
 });
 
 it.each([
