@@ -121,6 +121,17 @@ it('leaves no link, reading or secret on a full disk', async () => {
   expect(services.credentialStore.secrets.size).toBe(0);
 });
 
+it('keeps the live reading when a relink fails on a full disk', async () => {
+  const { store, services, inverter, runSync } = await createSyncStore();
+  await runSync();
+  inverter.setData({ liveReading: buildLiveReading({ powerW: 1 }) });
+  services.storage.fillDisk();
+
+  await expect(store.dispatch(linkSite(REQUEST))).rejects.toThrow('No space');
+
+  expect(selectLiveReading(store.getState(), TEST_SITE_ID)?.powerW).toBe(6400);
+});
+
 it('stores no link while the keychain is locked', async () => {
   const { store, services } = await createUnlinkedStore();
   services.storage.setOpenResult('locked');

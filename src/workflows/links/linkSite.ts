@@ -8,6 +8,7 @@ import {
   setLink,
   updateLink,
 } from '@/slices/links';
+import { selectLiveReading, setLiveReading } from '@/slices/liveReadings';
 import { selectSite } from '@/slices/sites';
 import { resetSyncProgress } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
@@ -71,6 +72,7 @@ function activateLink(
     }
 
     const previousLink = selectSiteLink(getState(), siteId);
+    const previousReading = selectLiveReading(getState(), siteId);
     try {
       dispatch(setLink(link));
       dispatch(storeLiveReading(siteId, reading));
@@ -78,6 +80,8 @@ function activateLink(
     } catch (error) {
       dispatch(removeSiteLink(siteId));
       if (previousLink) dispatch(setLink(previousLink));
+      if (previousReading)
+        dispatch(setLiveReading({ siteId, reading: previousReading }));
       throw error;
     }
     if (previousLink) await deleteLinkSecrets(credentialStore, previousLink);

@@ -1,4 +1,4 @@
-import { selectActiveSite, selectSites } from '@/slices/sites';
+import { selectActiveSite, selectSites, setActiveSite } from '@/slices/sites';
 import { buildSite } from '@test/builders';
 import { createTestStore } from '@test/createTestStore';
 
@@ -24,4 +24,18 @@ it('adds no site on a full disk', async () => {
   );
 
   expect(selectSites(store.getState())).toEqual([]);
+});
+
+it('keeps the active site on a full disk', async () => {
+  const { store, services } = await createTestStore({
+    sites: [buildSite(), buildSite({ id: 'site-2' })],
+    actions: [setActiveSite('site-2')],
+  });
+  services.storage.fillDisk();
+
+  await expect(store.dispatch(createSite(buildSite()))).rejects.toThrow(
+    'No space',
+  );
+
+  expect(selectActiveSite(store.getState()).id).toBe('site-2');
 });
