@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -74,54 +73,49 @@ export function AppDialog({
       title={title}
       onDismiss={onDismiss}
       onBackdropPress={dismissOnBackdrop ? onDismiss : () => Keyboard.dismiss()}
+      style={styles.container}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <View
-          testID="dialog"
-          style={[styles.dialog, surface, border, dialogInsets]}
-        >
-          {scrollable ? (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-            >
-              {content}
-            </ScrollView>
-          ) : (
-            content
-          )}
-          <View style={styles.buttons}>
+      <View
+        testID="dialog"
+        style={[styles.dialog, surface, border, dialogInsets]}
+      >
+        {scrollable ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+          >
+            {content}
+          </ScrollView>
+        ) : (
+          content
+        )}
+        <View style={styles.buttons}>
+          <PillButton
+            variant="tonal"
+            size="small"
+            label={dismissLabel ?? t(action ? 'common.cancel' : 'common.close')}
+            onPress={onDismiss}
+            style={styles.button}
+          />
+          {action && (
             <PillButton
-              variant="tonal"
+              {...action}
+              variant={action.destructive ? 'danger' : 'primary'}
               size="small"
-              label={
-                dismissLabel ?? t(action ? 'common.cancel' : 'common.close')
-              }
-              onPress={onDismiss}
               style={styles.button}
             />
-            {action && (
-              <PillButton
-                {...action}
-                variant={action.destructive ? 'danger' : 'primary'}
-                size="small"
-                style={styles.button}
-              />
-            )}
-          </View>
+          )}
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </DialogModal>
   );
 }
 
 const styles = StyleSheet.create({
   container: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
-    pointerEvents: 'box-none',
   },
   dialog: {
     flexShrink: 1,
