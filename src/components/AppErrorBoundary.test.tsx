@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/screens/renderComponent';
 
 import { AppErrorBoundary } from './AppErrorBoundary';
 

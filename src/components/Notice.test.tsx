@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { listAnnouncements } from '@test/listAnnouncements';
-import { renderComponent } from '@test/renderComponent';
+import { listAnnouncements } from '@test/screens/listAnnouncements';
+import { renderComponent } from '@test/screens/renderComponent';
 
 import { Notice } from './Notice';
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/screens/renderComponent';
 
 import { PillButton } from './PillButton';
 import { SnackbarProvider, useSnackbar } from './SnackbarProvider';

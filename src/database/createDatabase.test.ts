@@ -1,6 +1,6 @@
 import { toWholesalePrice } from '@/domain/tariff/importPrices';
 import { buildDailyTotal, buildPricePoint, buildReading } from '@test/builders';
-import { createFakeStorage } from '@test/fakeStorage';
+import { createFakeStorage } from '@test/fakes/fakeStorage';
 
 import { createDatabase } from './createDatabase';
 

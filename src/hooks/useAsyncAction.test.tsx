@@ -1,8 +1,8 @@
 import { noop } from 'es-toolkit';
 import { Button } from 'react-native';
 
-import { pressButton } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { pressButton } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { useAsyncAction } from './useAsyncAction';
 

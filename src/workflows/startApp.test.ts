@@ -2,7 +2,7 @@ import { selectStorageStatus } from '@/slices/runtime';
 import { updateSettings } from '@/slices/settings';
 import { selectSites } from '@/slices/sites';
 import { buildSite } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { startApp } from './startApp';
 

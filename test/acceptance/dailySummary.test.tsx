@@ -9,10 +9,10 @@ import {
   TEST_DATE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createTestServices } from '@test/createTestServices';
-import { findFigure } from '@test/findFigure';
-import { pressButton, selectTab, setSwitch } from '@test/formActions';
-import { renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/fakes/createTestServices';
+import { findFigure } from '@test/screens/findFigure';
+import { pressButton, selectTab, setSwitch } from '@test/screens/formActions';
+import { renderApp } from '@test/screens/renderApp';
 
 const SITES = [
   buildSite({ installDate: TEST_DATE }),

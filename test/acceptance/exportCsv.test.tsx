@@ -7,8 +7,12 @@ import {
   buildSite,
   TEST_DATE,
 } from '@test/builders';
-import { pressButton, selectOption, selectTab } from '@test/formActions';
-import { renderApp } from '@test/renderApp';
+import {
+  pressButton,
+  selectOption,
+  selectTab,
+} from '@test/screens/formActions';
+import { renderApp } from '@test/screens/renderApp';
 
 const DATES = listDates({ from: '2026-06-09', to: TEST_DATE });
 const TIMESTAMPS = DATES.flatMap(date =>

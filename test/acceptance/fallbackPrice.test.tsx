@@ -9,10 +9,10 @@ import {
   TEST_DATE,
   TEST_PRICE_ZONE,
 } from '@test/builders';
-import { createTestServices } from '@test/createTestServices';
-import { createFakePrices } from '@test/fakePrices';
-import { findFigure } from '@test/findFigure';
-import { renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/fakes/createTestServices';
+import { createFakePrices } from '@test/fakes/fakePrices';
+import { findFigure } from '@test/screens/findFigure';
+import { renderApp } from '@test/screens/renderApp';
 import { buildPriceDocument } from '@test/servers/entsoeDocuments';
 
 /** The inverter reports 12 kWh self-supplied and 8 kWh exported. */

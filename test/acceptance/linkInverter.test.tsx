@@ -7,8 +7,8 @@ import {
   pressButton,
   selectOption,
   selectTab,
-} from '@test/formActions';
-import { renderApp } from '@test/renderApp';
+} from '@test/screens/formActions';
+import { renderApp } from '@test/screens/renderApp';
 import { closeLoopbackServers } from '@test/servers/loopbackServer';
 import { connectToSolisServer } from '@test/servers/solisConnection';
 import { SOLIS_PLANT_ID } from '@test/servers/solisResponses';

@@ -3,9 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { markHelpSeen } from '@/slices/orientation';
 import { selectSites } from '@/slices/sites';
 import { buildSite } from '@test/builders';
-import { createTestServices } from '@test/createTestServices';
-import { fillFields, pressButton, selectTab } from '@test/formActions';
-import { renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/fakes/createTestServices';
+import { fillFields, pressButton, selectTab } from '@test/screens/formActions';
+import { renderApp } from '@test/screens/renderApp';
 
 import { createSimulatedPhone } from '../../dev/motion/simulatedPhone';
 

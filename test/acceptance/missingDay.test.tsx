@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildDailyTotal, buildSite } from '@test/builders';
-import { findFigure } from '@test/findFigure';
-import { selectTab } from '@test/formActions';
-import { renderApp } from '@test/renderApp';
+import { findFigure } from '@test/screens/findFigure';
+import { selectTab } from '@test/screens/formActions';
+import { renderApp } from '@test/screens/renderApp';
 
 async function openCalendar() {
   await renderApp({

@@ -8,9 +8,9 @@ import {
   TEST_DATE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
-import { findFigure } from '@test/findFigure';
-import { renderApp } from '@test/renderApp';
+import { findFigure } from '@test/screens/findFigure';
+import { renderApp } from '@test/screens/renderApp';
+import { createTestStore } from '@test/stores/createTestStore';
 
 /** Syncs once, then restarts the app 53 minutes later without a network. */
 async function openInAirplaneMode() {

@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { darkColors, lightColors } from '@/theme/colors';
-import { getBackupText, OLD_DATA_SEED } from '@test/backups';
-import { pressButton, selectOption, selectTab } from '@test/formActions';
-import { renderApp } from '@test/renderApp';
+import {
+  pressButton,
+  selectOption,
+  selectTab,
+} from '@test/screens/formActions';
+import { renderApp } from '@test/screens/renderApp';
+import { getBackupText, OLD_DATA_SEED } from '@test/stores/backups';
 
 describe('with a dark theme and a backup with a light theme', () => {
   beforeEach(async () => {

@@ -13,11 +13,11 @@ import {
   TEST_PRICE_ZONE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createTestServices } from '@test/createTestServices';
-import { findFigure } from '@test/findFigure';
-import { pressButton } from '@test/formActions';
-import { listAccessibilityViolations } from '@test/listAccessibilityViolations';
-import { renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/fakes/createTestServices';
+import { findFigure } from '@test/screens/findFigure';
+import { pressButton } from '@test/screens/formActions';
+import { listAccessibilityViolations } from '@test/screens/listAccessibilityViolations';
+import { renderApp } from '@test/screens/renderApp';
 
 import { createSimulatedPhone } from '../../dev/motion/simulatedPhone';
 

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSite } from '@test/builders';
-import { findFigure } from '@test/findFigure';
+import { findFigure } from '@test/screens/findFigure';
 import {
   dragSlider,
   fillFields,
   pressButton,
   selectTab,
-} from '@test/formActions';
-import { renderApp } from '@test/renderApp';
+} from '@test/screens/formActions';
+import { renderApp } from '@test/screens/renderApp';
 import { buildRecentDays } from '@test/timeSeries';
 
 it('check 7: a battery of 0 kWh saves nothing and lengthens the payback', async () => {

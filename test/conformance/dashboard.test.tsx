@@ -1,7 +1,7 @@
 import { buildInverterLink, buildSite } from '@test/builders';
-import { createTestServices } from '@test/createTestServices';
-import { findFigure } from '@test/findFigure';
-import { renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/fakes/createTestServices';
+import { findFigure } from '@test/screens/findFigure';
+import { renderApp } from '@test/screens/renderApp';
 import { closeLoopbackServers } from '@test/servers/loopbackServer';
 import { connectToSolisServer } from '@test/servers/solisConnection';
 import { buildSolisBody } from '@test/servers/solisResponses';

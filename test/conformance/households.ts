@@ -8,9 +8,9 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { listDates, toIsoDateTime } from '@/domain/time/isoDate';
 import { getDaySpan } from '@/domain/time/localTime';
 import { storeFinalTotals } from '@/workflows/sync/storeTotals';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { buildSite } from '../builders';
-import { createTestStore } from '../createTestStore';
 import { readSampleText } from './samples';
 
 const HOUSEHOLDS = {

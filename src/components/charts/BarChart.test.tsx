@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/screens/renderComponent';
 
 import { BarChart } from './BarChart';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { pressButton } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { pressButton } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { AppDialog } from './AppDialog';
 

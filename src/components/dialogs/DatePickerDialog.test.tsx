@@ -1,5 +1,5 @@
-import { pressButton, swipeAdjustable } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { pressButton, swipeAdjustable } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { DatePickerDialog } from './DatePickerDialog';
 

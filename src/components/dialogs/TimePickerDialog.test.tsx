@@ -1,5 +1,5 @@
-import { pressButton, swipeAdjustable } from '@test/formActions';
-import { renderComponent } from '@test/renderComponent';
+import { pressButton, swipeAdjustable } from '@test/screens/formActions';
+import { renderComponent } from '@test/screens/renderComponent';
 
 import { TimePickerDialog } from './TimePickerDialog';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { swipeAdjustable } from '@test/formActions';
-import { renderComponent } from '@test/renderComponent';
+import { swipeAdjustable } from '@test/screens/formActions';
+import { renderComponent } from '@test/screens/renderComponent';
 
 import { AppSlider } from './AppSlider';
 

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import { PillButton } from '@/components/PillButton';
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/screens/renderComponent';
 
 import { createFormResolver } from './createFormResolver';
 import { NumberField } from './NumberField';

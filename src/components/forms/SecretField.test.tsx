@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/screens/renderComponent';
 
 import { SecretField } from './SecretField';
 

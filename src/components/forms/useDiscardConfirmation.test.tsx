@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PillButton } from '@/components/PillButton';
 import { StackScreen } from '@/components/StackScreen';
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/screens/renderComponent';
 
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 

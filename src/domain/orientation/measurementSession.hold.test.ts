@@ -1,4 +1,4 @@
-import { startSessionWithNorth } from '@test/startMeasurementSession';
+import { startSessionWithNorth } from '@test/orientation/startMeasurementSession';
 
 describe('hold', () => {
   const HELD_AT_30_DEG = {

@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import {
   startMeasurementSession,
   startSessionWithNorth,
-} from '@test/startMeasurementSession';
+} from '@test/orientation/startMeasurementSession';
 
 const COMPASS_CALIBRATION = { hardIronOffsetUt: [62, -140, 385] };
 

@@ -2,7 +2,7 @@ import { windowed } from 'es-toolkit';
 import * as fc from 'fast-check';
 
 import { wrapDifferenceDeg } from '@/domain/angles';
-import { BERLIN_FIELD, connectPhone } from '@test/motion';
+import { BERLIN_FIELD, connectPhone } from '@test/orientation/connectPhone';
 
 import { createOrientationFilter } from './orientationFilter';
 

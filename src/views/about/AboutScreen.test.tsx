@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { pressButton } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { AboutScreen } from './AboutScreen';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { fillFields, pressButton } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { LicensesScreen } from './LicensesScreen';
 

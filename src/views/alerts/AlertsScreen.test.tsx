@@ -9,14 +9,14 @@ import {
   TEST_PRICE_ZONE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createTestServices } from '@test/createTestServices';
+import { createTestServices } from '@test/fakes/createTestServices';
 import {
   dragSlider,
   fillFields,
   pressButton,
   setSwitch,
-} from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+} from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { AlertsScreen } from './AlertsScreen';
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { BACKUP_SEED } from '@test/backups';
-import { pressButton } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { pressButton } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
+import { BACKUP_SEED } from '@test/stores/backups';
 
 import { BackupScreen } from './BackupScreen';
 

@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { getBackupText, OLD_DATA_SEED, readUserData } from '@test/backups';
-import { pressButton } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { pressButton } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
+import {
+  getBackupText,
+  OLD_DATA_SEED,
+  readUserData,
+} from '@test/stores/backups';
 
 import { RestoreBackupButton } from './RestoreBackupButton';
 

@@ -7,10 +7,10 @@ import {
   buildSite,
   TEST_DATE,
 } from '@test/builders';
-import { createTestServices } from '@test/createTestServices';
-import type { TestStoreOptions } from '@test/createTestStore';
-import { findFigure } from '@test/findFigure';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { createTestServices } from '@test/fakes/createTestServices';
+import { findFigure } from '@test/screens/findFigure';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
+import type { TestStoreOptions } from '@test/stores/createTestStore';
 
 import { CalendarScreen } from './CalendarScreen';
 

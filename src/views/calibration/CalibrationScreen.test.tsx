@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectCalibration } from '@/slices/orientation';
-import { createTestServices } from '@test/createTestServices';
-import { renderOrientation } from '@test/renderOrientation';
+import { createTestServices } from '@test/fakes/createTestServices';
+import { renderOrientation } from '@test/screens/renderOrientation';
 
 async function openCalibration(name, phoneSettings = {}, options = {}) {
   const assistant = await renderOrientation(phoneSettings, options);

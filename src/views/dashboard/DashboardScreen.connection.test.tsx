@@ -8,9 +8,9 @@ import {
   buildSite,
   TEST_SITE_ID,
 } from '@test/builders';
-import { findFigure } from '@test/findFigure';
-import { listAnnouncements } from '@test/listAnnouncements';
-import { renderDashboard } from '@test/renderDashboard';
+import { findFigure } from '@test/screens/findFigure';
+import { listAnnouncements } from '@test/screens/listAnnouncements';
+import { renderDashboard } from '@test/screens/renderDashboard';
 
 function pressRefresh() {
   return userEvent.press(screen.getByRole('button', { name: 'Refresh' }));

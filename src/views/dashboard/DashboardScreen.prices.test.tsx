@@ -3,9 +3,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { setHasPriceToken } from '@/slices/syncActivity';
 import { setSyncFailure } from '@/slices/syncFailures';
 import { buildSite, TEST_PRICE_ZONE, TEST_SITE_ID } from '@test/builders';
-import { createFakePrices } from '@test/fakePrices';
-import { findFigure } from '@test/findFigure';
-import { renderDashboard } from '@test/renderDashboard';
+import { createFakePrices } from '@test/fakes/fakePrices';
+import { findFigure } from '@test/screens/findFigure';
+import { renderDashboard } from '@test/screens/renderDashboard';
 
 const sites = [
   buildSite({ priceZone: TEST_PRICE_ZONE, surchargePerKwh: 0.186, vatPct: 25 }),

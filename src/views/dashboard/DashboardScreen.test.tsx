@@ -7,8 +7,8 @@ import {
   buildSite,
   TEST_DATE,
 } from '@test/builders';
-import { findFigure } from '@test/findFigure';
-import { renderDashboard } from '@test/renderDashboard';
+import { findFigure } from '@test/screens/findFigure';
+import { renderDashboard } from '@test/screens/renderDashboard';
 
 describe('live power', () => {
   it.each([

@@ -5,7 +5,7 @@ import {
   buildSite,
   TEST_DATE,
 } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { loadDashboard } from './dashboardData';
 

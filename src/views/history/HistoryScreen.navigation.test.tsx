@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { buildDailyTotal, buildInverterLink, buildSite } from '@test/builders';
-import { createTestServices } from '@test/createTestServices';
-import { pressButton, selectOption } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { createTestServices } from '@test/fakes/createTestServices';
+import { pressButton, selectOption } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { HistoryScreen } from './HistoryScreen';
 

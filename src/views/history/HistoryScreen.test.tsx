@@ -11,10 +11,10 @@ import {
   TEST_DATE,
   TEST_SITE_ID,
 } from '@test/builders';
-import type { TestStoreOptions } from '@test/createTestStore';
-import { findFigure } from '@test/findFigure';
-import { pressButton, selectOption } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { findFigure } from '@test/screens/findFigure';
+import { pressButton, selectOption } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
+import type { TestStoreOptions } from '@test/stores/createTestStore';
 
 import { HistoryScreen } from './HistoryScreen';
 

@@ -2,7 +2,7 @@ import type { DailyTotal } from '@/domain/entities/energy';
 import type { PeriodUnit } from '@/domain/history/period';
 import { getPeriodRange } from '@/domain/history/period';
 import { buildDailyTotal, buildSite, TEST_DATE } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { loadHistory } from './historyData';
 

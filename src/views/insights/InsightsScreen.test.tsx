@@ -9,9 +9,9 @@ import {
   TEST_DATE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { findFigure } from '@test/findFigure';
-import { pressButton } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { findFigure } from '@test/screens/findFigure';
+import { pressButton } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 import { buildRecentDays, UNMETERED } from '@test/timeSeries';
 
 import { InsightsScreen } from './InsightsScreen';

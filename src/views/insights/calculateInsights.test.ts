@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit';
 
 import { createSiteForecast } from '@/domain/forecast/siteForecast';
 import { buildDailyTotal, buildSite, TEST_DATE } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 import { buildRecentDays } from '@test/timeSeries';
 
 import { calculateInsights } from './calculateInsights';

@@ -13,9 +13,9 @@ import {
   pressButton,
   selectOption,
   selectTab,
-} from '@test/formActions';
-import { renderApp } from '@test/renderApp';
-import { renderWithProviders } from '@test/renderWithProviders';
+} from '@test/screens/formActions';
+import { renderApp } from '@test/screens/renderApp';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { InverterLinkScreen } from './InverterLinkScreen';
 

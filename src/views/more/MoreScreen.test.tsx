@@ -1,6 +1,6 @@
 import { buildInverterLink, buildSite, TEST_SITE_ID } from '@test/builders';
-import { pressButton } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { pressButton } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { MoreScreen } from './MoreScreen';
 

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { selectHasSeenHelp } from '@/slices/orientation';
 import { buildSite } from '@test/builders';
-import { renderOrientation } from '@test/renderOrientation';
+import { renderOrientation } from '@test/screens/renderOrientation';
 
 /** Within the tolerance of the best orientation of the default site. */
 const ON_TARGET = { tiltDeg: 38, azimuthDeg: 181 };

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { renderWithProviders } from '@test/renderWithProviders';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { useSampleState } from './useSampleState';
 

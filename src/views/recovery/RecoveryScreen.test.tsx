@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getBackupText, OLD_DATA_SEED } from '@test/backups';
-import { createTestStore } from '@test/createTestStore';
-import { pressButton } from '@test/formActions';
-import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/screens/formActions';
+import { renderApp } from '@test/screens/renderApp';
+import { getBackupText, OLD_DATA_SEED } from '@test/stores/backups';
+import { createTestStore } from '@test/stores/createTestStore';
 
 jest.mock('@/log');
 

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSite } from '@test/builders';
-import { pressButton, selectOption } from '@test/formActions';
-import { renderReports } from '@test/renderReports';
+import { pressButton, selectOption } from '@test/screens/formActions';
+import { renderReports } from '@test/screens/renderReports';
 
 jest.mock('@/log');
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { selectActiveSite } from '@/slices/sites';
 import { buildDailyTotal, buildSite, TEST_SITE_ID } from '@test/builders';
-import { findFigure } from '@test/findFigure';
-import { pressButton, selectOption } from '@test/formActions';
-import { renderReports } from '@test/renderReports';
+import { findFigure } from '@test/screens/findFigure';
+import { pressButton, selectOption } from '@test/screens/formActions';
+import { renderReports } from '@test/screens/renderReports';
 
 it('summarizes the current month at first', async () => {
   await renderReports();

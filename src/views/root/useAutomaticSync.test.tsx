@@ -8,7 +8,7 @@ import { removeSiteLink } from '@/slices/links';
 import { selectIsOnline } from '@/slices/runtime';
 import { updateSettings } from '@/slices/settings';
 import { TEST_DATE, TEST_SITE_ID } from '@test/builders';
-import { createSyncStore } from '@test/createSyncStore';
+import { createSyncStore } from '@test/stores/createSyncStore';
 
 import { useAutomaticSync } from './useAutomaticSync';
 

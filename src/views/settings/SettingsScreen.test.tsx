@@ -9,8 +9,8 @@ import {
   fillFields,
   pressButton,
   selectOption,
-} from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+} from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { SettingsScreen } from './SettingsScreen';
 

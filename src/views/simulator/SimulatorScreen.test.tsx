@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { upsertScenario } from '@/slices/scenarios';
 import { buildScenario, buildSite } from '@test/builders';
-import { findFigure } from '@test/findFigure';
-import { dragSlider, fillFields, pressButton } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { findFigure } from '@test/screens/findFigure';
+import { dragSlider, fillFields, pressButton } from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 import { buildRecentDays } from '@test/timeSeries';
 
 import { SimulatorScreen } from './SimulatorScreen';

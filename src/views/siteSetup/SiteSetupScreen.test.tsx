@@ -4,8 +4,12 @@ import { screen } from '@testing-library/react-native';
 import { PillButton } from '@/components/PillButton';
 import { selectSites } from '@/slices/sites';
 import { buildSite } from '@test/builders';
-import { fillFields, pressButton, selectOption } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import {
+  fillFields,
+  pressButton,
+  selectOption,
+} from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { SiteSetupScreen } from './SiteSetupScreen';
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { selectSites } from '@/slices/sites';
 import { buildInverterLink, buildSite } from '@test/builders';
-import { pressButton, selectTab } from '@test/formActions';
-import { renderApp } from '@test/renderApp';
-import { renderWithProviders } from '@test/renderWithProviders';
+import { pressButton, selectTab } from '@test/screens/formActions';
+import { renderApp } from '@test/screens/renderApp';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { SitesScreen } from './SitesScreen';
 

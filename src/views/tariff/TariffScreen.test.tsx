@@ -10,8 +10,12 @@ import {
   TEST_PRICE_ZONE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { fillFields, pressButton, selectOption } from '@test/formActions';
-import { renderWithProviders } from '@test/renderWithProviders';
+import {
+  fillFields,
+  pressButton,
+  selectOption,
+} from '@test/screens/formActions';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { TariffScreen } from './TariffScreen';
 

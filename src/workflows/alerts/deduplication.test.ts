@@ -2,7 +2,6 @@ import { setAlertRule } from '@/slices/alertRules';
 import { createStore } from '@/store';
 import { restoreBackup } from '@/workflows/backup/restoreBackup';
 import { runBackgroundSync } from '@/workflows/sync/runBackgroundSync';
-import { exportBackupText, readBackupText } from '@test/backups';
 import {
   buildAlertRule,
   buildLiveReading,
@@ -10,7 +9,8 @@ import {
   buildSite,
   TEST_PRICE_ZONE,
 } from '@test/builders';
-import { createAlertStore } from '@test/createAlertStore';
+import { exportBackupText, readBackupText } from '@test/stores/backups';
+import { createAlertStore } from '@test/stores/createAlertStore';
 
 jest.mock('@/log');
 

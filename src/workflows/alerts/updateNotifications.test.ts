@@ -11,8 +11,8 @@ import {
   buildLiveReading,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createAlertStore } from '@test/createAlertStore';
-import { deferNextCall } from '@test/createSyncStore';
+import { createAlertStore } from '@test/stores/createAlertStore';
+import { deferNextCall } from '@test/stores/createSyncStore';
 
 import { updateNotifications } from './updateNotifications';
 

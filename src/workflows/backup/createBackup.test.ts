@@ -1,20 +1,20 @@
 import { requestRecalculation } from '@/slices/recalculations';
 import { updateSite } from '@/slices/sites';
 import {
-  BACKUP_SEED,
-  buildDailyReadings,
-  exportBackupText,
-  findBackupProblem,
-  readBackupText,
-} from '@test/backups';
-import {
   buildReading,
   buildSite,
   TEST_DATE,
   TEST_NOW,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
+import {
+  BACKUP_SEED,
+  buildDailyReadings,
+  exportBackupText,
+  findBackupProblem,
+  readBackupText,
+} from '@test/stores/backups';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { createBackup } from './createBackup';
 

@@ -1,14 +1,14 @@
 import { set } from 'es-toolkit/compat';
 
+import { buildAlertRule, buildInverterLink, buildSite } from '@test/builders';
 import {
   buildDailyReadings,
   exportBackupText,
   findBackupProblem,
   getBackupText,
   readBackupText,
-} from '@test/backups';
-import { buildAlertRule, buildInverterLink, buildSite } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
+} from '@test/stores/backups';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { readBackup } from './readBackup';
 

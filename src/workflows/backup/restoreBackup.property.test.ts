@@ -6,6 +6,14 @@ import { LANGUAGES } from '@/domain/entities/settings';
 import { HOUR_MS } from '@/domain/time/durations';
 import { addDays, toIsoDateTime } from '@/domain/time/isoDate';
 import {
+  buildDailyTotal,
+  buildPricePoint,
+  buildReading,
+  buildSite,
+  TEST_PRICE_ZONE,
+} from '@test/builders';
+import { mutateJson } from '@test/mutateJson';
+import {
   BACKUP_SEED,
   createRestoredStore,
   exportBackupText,
@@ -15,16 +23,8 @@ import {
   readBackupText,
   readUserData,
   restartStore,
-} from '@test/backups';
-import {
-  buildDailyTotal,
-  buildPricePoint,
-  buildReading,
-  buildSite,
-  TEST_PRICE_ZONE,
-} from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
-import { mutateJson } from '@test/mutateJson';
+} from '@test/stores/backups';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { createBackup } from './createBackup';
 import { restoreBackup } from './restoreBackup';

@@ -3,6 +3,7 @@ import { selectCalibration, updateCalibration } from '@/slices/orientation';
 import { linkSite } from '@/workflows/links/linkSite';
 import { savePriceToken } from '@/workflows/prices/priceToken';
 import { syncSite } from '@/workflows/sync/syncSite';
+import { buildLiveReading, buildSite, TEST_SITE_ID } from '@test/builders';
 import {
   BACKUP_SEED,
   buildDailyReadings,
@@ -13,15 +14,14 @@ import {
   readBackupText,
   readUserData,
   restartStore,
-} from '@test/backups';
-import { buildLiveReading, buildSite, TEST_SITE_ID } from '@test/builders';
+} from '@test/stores/backups';
 import {
   createSyncStore,
   deferNextCall,
   simulateClouds,
   SYNC_PLANT_ID,
-} from '@test/createSyncStore';
-import { createTestStore } from '@test/createTestStore';
+} from '@test/stores/createSyncStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { restoreBackup } from './restoreBackup';
 

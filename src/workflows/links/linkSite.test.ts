@@ -13,8 +13,8 @@ import {
   createSyncStore,
   deferNextCall,
   SYNC_PLANT_ID,
-} from '@test/createSyncStore';
-import { createTestStore } from '@test/createTestStore';
+} from '@test/stores/createSyncStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { linkSite } from './linkSite';
 

@@ -1,4 +1,4 @@
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { listPlants } from './listPlants';
 

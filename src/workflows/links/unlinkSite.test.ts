@@ -1,5 +1,5 @@
 import { buildReading, TEST_DATE, TEST_SITE_ID } from '@test/builders';
-import { createSyncStore, SYNC_PLANT_ID } from '@test/createSyncStore';
+import { createSyncStore, SYNC_PLANT_ID } from '@test/stores/createSyncStore';
 
 import { selectReplacesHistory } from './storedPlant';
 import { unlinkSite } from './unlinkSite';

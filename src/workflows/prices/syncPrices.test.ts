@@ -5,7 +5,7 @@ import {
   createSyncStore,
   deferNextCall,
   simulateClouds,
-} from '@test/createSyncStore';
+} from '@test/stores/createSyncStore';
 
 import { removePriceToken, savePriceToken, testPriceToken } from './priceToken';
 import { PRICE_TOKEN_KEY, readPriceToken } from './readPriceToken';

@@ -1,6 +1,6 @@
 import { listDates } from '@/domain/time/isoDate';
 import { buildReading, buildSite } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { exportCsv } from './exportCsv';
 

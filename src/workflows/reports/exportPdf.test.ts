@@ -6,7 +6,7 @@ import {
   TEST_PRICE_ZONE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 import { UNMETERED, ZERO_ENERGY } from '@test/timeSeries';
 
 import { exportPdf } from './exportPdf';

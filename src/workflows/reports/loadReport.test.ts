@@ -6,7 +6,7 @@ import {
   TEST_DATE,
   TEST_NOW,
 } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { loadReport } from './loadReport';
 

@@ -1,6 +1,6 @@
 import { upsertScenario } from '@/slices/scenarios';
 import { buildScenario, buildSite } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { saveScenario } from './saveScenario';
 

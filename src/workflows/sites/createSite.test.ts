@@ -1,6 +1,6 @@
 import { selectActiveSite, selectSites, setActiveSite } from '@/slices/sites';
 import { buildSite } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { createSite } from './createSite';
 

@@ -5,7 +5,7 @@ import {
   buildReading,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createSyncStore } from '@test/createSyncStore';
+import { createSyncStore } from '@test/stores/createSyncStore';
 
 import { deleteSite } from './deleteSite';
 

@@ -7,7 +7,7 @@ import {
   buildSite,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createSyncStore } from '@test/createSyncStore';
+import { createSyncStore } from '@test/stores/createSyncStore';
 
 import { editSite } from './editSite';
 

@@ -9,7 +9,7 @@ import {
   TEST_PRICE_ZONE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createSyncStore, deferNextCall } from '@test/createSyncStore';
+import { createSyncStore, deferNextCall } from '@test/stores/createSyncStore';
 
 import { deleteAllData } from './deleteAllData';
 import { flushState } from './flushState';

@@ -1,5 +1,5 @@
 import { selectSettings, updateSettings } from '@/slices/settings';
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { flushState } from './flushState';
 

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@/domain/time/durations';
-import { createSyncStore } from '@test/createSyncStore';
+import { createSyncStore } from '@test/stores/createSyncStore';
 
 async function exhaustQuota() {
   const app = await createSyncStore();

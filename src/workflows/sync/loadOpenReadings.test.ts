@@ -1,5 +1,5 @@
 import { TEST_DATE } from '@test/builders';
-import { createSyncStore, simulateClouds } from '@test/createSyncStore';
+import { createSyncStore, simulateClouds } from '@test/stores/createSyncStore';
 
 describe("today's readings", () => {
   async function createSyncedStore() {

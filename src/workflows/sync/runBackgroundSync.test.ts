@@ -1,5 +1,5 @@
 import { createStore } from '@/store';
-import { createSyncStore, deferNextCall } from '@test/createSyncStore';
+import { createSyncStore, deferNextCall } from '@test/stores/createSyncStore';
 
 import { runBackgroundSync } from './runBackgroundSync';
 

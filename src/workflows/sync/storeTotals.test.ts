@@ -5,7 +5,7 @@ import {
   TEST_DATE,
   TEST_PRICE_ZONE,
 } from '@test/builders';
-import { createSyncStore, simulateClouds } from '@test/createSyncStore';
+import { createSyncStore, simulateClouds } from '@test/stores/createSyncStore';
 import { ZERO_ENERGY } from '@test/timeSeries';
 
 jest.mock('@/log');

@@ -6,7 +6,6 @@ import {
   buildSite,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createTestStore } from '@test/createTestStore';
 import { closeLoopbackServers } from '@test/servers/loopbackServer';
 import {
   connectToSolisServer,
@@ -16,6 +15,7 @@ import {
   buildSungrowRequest,
   connectToSungrowServer,
 } from '@test/servers/sungrowConnection';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { syncRecentHistory } from './syncHistory';
 

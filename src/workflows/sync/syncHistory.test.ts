@@ -8,7 +8,7 @@ import {
   TEST_DATE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createSyncStore, deferNextCall } from '@test/createSyncStore';
+import { createSyncStore, deferNextCall } from '@test/stores/createSyncStore';
 
 import { refreshSite } from './syncSite';
 

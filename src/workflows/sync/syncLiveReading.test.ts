@@ -13,8 +13,8 @@ import {
   TEST_DATE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createSyncStore, deferNextCall } from '@test/createSyncStore';
-import { createTestStore } from '@test/createTestStore';
+import { createSyncStore, deferNextCall } from '@test/stores/createSyncStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 import { refreshSite, syncAllSites } from './syncSite';
 

@@ -1,8 +1,8 @@
 import { TEST_SITE_ID } from '@test/builders';
-import { createLoopbackStore } from '@test/createLoopbackStore';
 import { closeLoopbackServers } from '@test/servers/loopbackServer';
 import { buildSolisErrorBody } from '@test/servers/solisResponses';
 import { buildSungrowError } from '@test/servers/sungrowResponses';
+import { createLoopbackStore } from '@test/stores/createLoopbackStore';
 import { UNMETERED } from '@test/timeSeries';
 
 import { refreshSite } from './syncSite';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { ProviderError } from '@/api/ProviderError';
 import { TEST_PRICE_ZONE } from '@test/builders';
-import { createSyncStore, simulateClouds } from '@test/createSyncStore';
+import { createSyncStore, simulateClouds } from '@test/stores/createSyncStore';
 
 jest.mock('@/log');
 

@@ -7,7 +7,7 @@ import {
   TEST_PRICE_ZONE,
   TEST_SITE_ID,
 } from '@test/builders';
-import { createSyncStore, simulateClouds } from '@test/createSyncStore';
+import { createSyncStore, simulateClouds } from '@test/stores/createSyncStore';
 
 import { changeTariff } from './changeTariff';
 

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { BERLIN_FIELD, connectPhone } from '@test/motion';
+import { BERLIN_FIELD, connectPhone } from '@test/orientation/connectPhone';
 
 import { createCompassSweep } from './compassSweep';
 

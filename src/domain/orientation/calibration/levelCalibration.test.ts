@@ -1,5 +1,5 @@
 import { createOrientationFilter } from '@/domain/orientation/orientationFilter';
-import { BERLIN_FIELD, connectPhone } from '@test/motion';
+import { BERLIN_FIELD, connectPhone } from '@test/orientation/connectPhone';
 
 import { createLevelCalibration } from './levelCalibration';
 

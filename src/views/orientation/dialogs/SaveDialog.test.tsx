@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectActiveSite } from '@/slices/sites';
-import { renderOrientation } from '@test/renderOrientation';
+import { renderOrientation } from '@test/screens/renderOrientation';
 
 async function holdReading(phoneSettings = {}, options = {}) {
   const assistant = await renderOrientation(phoneSettings, options);

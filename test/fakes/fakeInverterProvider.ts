@@ -8,8 +8,7 @@ import type {
   Reading,
 } from '@/domain/entities/energy';
 import { isDateInRange } from '@/domain/time/isoDate';
-
-import { buildInverterLink, buildLiveReading } from './builders';
+import { buildInverterLink, buildLiveReading } from '@test/builders';
 
 interface InverterData {
   plants: Plant[];

@@ -23,10 +23,10 @@ import type { AppThunk } from '@/store';
 import { createStore } from '@/store';
 import { startApp } from '@/workflows/startApp';
 import { flushState } from '@/workflows/storage/flushState';
+import type { TestServices } from '@test/fakes/createTestServices';
+import { createTestServices } from '@test/fakes/createTestServices';
 
-import { TEST_LOGINS } from '../dev/testLogins';
-import type { TestServices } from './createTestServices';
-import { createTestServices } from './createTestServices';
+import { TEST_LOGINS } from '../../dev/testLogins';
 
 /** The first site is the active one, and owns the live reading and the series. */
 interface Seed {

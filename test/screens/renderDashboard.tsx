@@ -1,6 +1,5 @@
 import type { IsoDateTime } from '@/domain/entities/primitives';
 import { DashboardScreen } from '@/views/dashboard/DashboardScreen';
-
 import {
   buildDailyTotal,
   buildInverterLink,
@@ -8,9 +7,10 @@ import {
   buildSite,
   TEST_DATE,
   TEST_NOW,
-} from './builders';
-import { createTestServices } from './createTestServices';
-import type { TestStoreOptions } from './createTestStore';
+} from '@test/builders';
+import { createTestServices } from '@test/fakes/createTestServices';
+import type { TestStoreOptions } from '@test/stores/createTestStore';
+
 import { renderWithProviders } from './renderWithProviders';
 
 /** Renders the Dashboard of a linked site with today's data. No automatic sync runs. */

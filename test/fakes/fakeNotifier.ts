@@ -1,7 +1,7 @@
 import type { Clock } from '@/services';
 
-import { createMemoryNotifier } from '../dev/memory/memoryNotifier';
-import { createSwitches } from '../dev/switches';
+import { createMemoryNotifier } from '../../dev/memory/memoryNotifier';
+import { createSwitches } from '../../dev/switches';
 
 /**
  * Records calls in Jest mocks, and delivers a notification once `clock` reaches

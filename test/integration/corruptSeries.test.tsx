@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { flushState } from '@/workflows/storage/flushState';
-
-import { TEST_PRICE_ZONE } from './builders';
-import { createSyncStore, simulateClouds } from './createSyncStore';
-import { selectTab } from './formActions';
-import { renderApp } from './renderApp';
+import { TEST_PRICE_ZONE } from '@test/builders';
+import { selectTab } from '@test/screens/formActions';
+import { renderApp } from '@test/screens/renderApp';
+import { createSyncStore, simulateClouds } from '@test/stores/createSyncStore';
 
 jest.mock('@/log');
 

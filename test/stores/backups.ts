@@ -9,7 +9,6 @@ import { createBackup } from '@/workflows/backup/createBackup';
 import { readBackup } from '@/workflows/backup/readBackup';
 import { restoreBackup } from '@/workflows/backup/restoreBackup';
 import type { ProgressOptions } from '@/workflows/processInBatches';
-
 import {
   buildAlertRule,
   buildDailyTotal,
@@ -21,7 +20,8 @@ import {
   buildSite,
   TEST_NOW,
   TEST_PRICE_ZONE,
-} from './builders';
+} from '@test/builders';
+
 import type { TestStoreOptions } from './createTestStore';
 import { createTestStore } from './createTestStore';
 

@@ -1,8 +1,7 @@
 import { parsePriceDocument } from '@/api/entsoe/parsePriceDocument';
 import type { PriceProvider } from '@/api/PriceProvider';
 import { ProviderError } from '@/api/ProviderError';
-
-import { buildPriceDocument } from './servers/entsoeDocuments';
+import { buildPriceDocument } from '@test/servers/entsoeDocuments';
 
 /** Synthetic hourly prices in EUR/MWh for TEST_DATE in TEST_PRICE_ZONE. */
 const DEFAULT_DOCUMENT = buildPriceDocument({

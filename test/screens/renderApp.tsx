@@ -1,9 +1,8 @@
 import { render, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
-
-import type { TestStoreOptions } from './createTestStore';
-import { createTestStore } from './createTestStore';
+import type { TestStoreOptions } from '@test/stores/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 /** Renders the whole app and resolves once it has hidden its splash screen. */
 export async function renderApp(options?: TestStoreOptions) {

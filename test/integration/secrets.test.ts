@@ -6,16 +6,15 @@ import { exportCsv } from '@/workflows/reports/exportCsv';
 import { exportPdf } from '@/workflows/reports/exportPdf';
 import { flushState } from '@/workflows/storage/flushState';
 import { syncSite } from '@/workflows/sync/syncSite';
-
-import { BACKUP_SEED, exportBackupText } from './backups';
 import {
   buildInverterLink,
   buildLiveReading,
   buildSite,
   TEST_DATE,
   TEST_SITE_ID,
-} from './builders';
-import { createTestStore } from './createTestStore';
+} from '@test/builders';
+import { BACKUP_SEED, exportBackupText } from '@test/stores/backups';
+import { createTestStore } from '@test/stores/createTestStore';
 
 /** Every secret contains it. */
 const SECRET_MARKER = 'confidential';

@@ -1,6 +1,6 @@
 import { calculateReferenceField } from '@/domain/orientation/referenceField';
 
-import { createSimulatedPhone } from '../dev/motion/simulatedPhone';
+import { createSimulatedPhone } from '../../dev/motion/simulatedPhone';
 
 const BERLIN = { lat: 52.52, lon: 13.4 };
 const NOW_MS = Date.UTC(2027, 0, 1);

@@ -10,28 +10,28 @@ import { selectSiteLink } from '@/slices/links';
 import { linkSite } from '@/workflows/links/linkSite';
 import { PRICE_TOKEN_KEY } from '@/workflows/prices/readPriceToken';
 import { syncSeries, syncSite } from '@/workflows/sync/syncSite';
-
-import { buildSite, TEST_PRICE_ZONE, TEST_SITE_ID } from './builders';
-import { createTestServices } from './createTestServices';
-import { createTestStore } from './createTestStore';
+import { buildSite, TEST_PRICE_ZONE, TEST_SITE_ID } from '@test/builders';
+import { createTestServices } from '@test/fakes/createTestServices';
 import {
   buildPriceDocument,
   NO_DATA_DOCUMENT,
-} from './servers/entsoeDocuments';
-import { startLoopbackServer } from './servers/loopbackServer';
-import type { PlantModel } from './servers/plantModel';
+} from '@test/servers/entsoeDocuments';
+import { startLoopbackServer } from '@test/servers/loopbackServer';
+import type { PlantModel } from '@test/servers/plantModel';
 import {
   buildSolisState,
   buildSungrowState,
   simulatePlantDay,
-} from './servers/plantModel';
-import { SOLIS_PLANT_ID } from './servers/solisResponses';
-import { SOLIS_CREDENTIALS, startSolisServer } from './servers/solisServer';
-import { SUNGROW_PLANT_ID } from './servers/sungrowResponses';
+} from '@test/servers/plantModel';
+import { SOLIS_PLANT_ID } from '@test/servers/solisResponses';
+import { SOLIS_CREDENTIALS, startSolisServer } from '@test/servers/solisServer';
+import { SUNGROW_PLANT_ID } from '@test/servers/sungrowResponses';
 import {
   startSungrowServer,
   SUNGROW_CREDENTIALS,
-} from './servers/sungrowServer';
+} from '@test/servers/sungrowServer';
+
+import { createTestStore } from './createTestStore';
 
 const TIME_ZONE = 'Europe/Berlin';
 

@@ -1,8 +1,8 @@
 import type { DateRange } from '@/domain/entities/primitives';
 import { ReportEditor } from '@/views/reports/ReportEditor';
+import { buildDailyTotal, buildReading, buildSite } from '@test/builders';
+import type { TestStoreOptions } from '@test/stores/createTestStore';
 
-import { buildDailyTotal, buildReading, buildSite } from './builders';
-import type { TestStoreOptions } from './createTestStore';
 import { renderWithProviders } from './renderWithProviders';
 
 /** 20 May has only a daily total; 14 June also has a reading. */

@@ -6,14 +6,14 @@ import { selectSyncFailure } from '@/slices/syncFailures';
 import { resetSyncProgress } from '@/slices/syncProgress';
 import { PRICE_TOKEN_KEY } from '@/workflows/prices/readPriceToken';
 import { syncSite } from '@/workflows/sync/syncSite';
+import { buildInverterLink, buildSite, TEST_SITE_ID } from '@test/builders';
+import type { TestServices } from '@test/fakes/createTestServices';
 
-import { createFakeInverter } from '../dev/fakeInverter';
-import { createFakePriceService } from '../dev/fakePriceService';
-import { PLANTS } from '../dev/inverter/plants';
-import { createSwitches } from '../dev/switches';
-import { TEST_PRICE_TOKEN } from '../dev/testLogins';
-import { buildInverterLink, buildSite, TEST_SITE_ID } from './builders';
-import type { TestServices } from './createTestServices';
+import { createFakeInverter } from '../../dev/fakeInverter';
+import { createFakePriceService } from '../../dev/fakePriceService';
+import { PLANTS } from '../../dev/inverter/plants';
+import { createSwitches } from '../../dev/switches';
+import { TEST_PRICE_TOKEN } from '../../dev/testLogins';
 import type { TestStoreOptions } from './createTestStore';
 import { createTestStore } from './createTestStore';
 

@@ -3,14 +3,14 @@ import { toIsoDateTime } from '@/domain/time/isoDate';
 import { setAlertRule } from '@/slices/alertRules';
 import { updateNotifications } from '@/workflows/alerts/updateNotifications';
 import { syncAllSites } from '@/workflows/sync/syncSite';
-
 import {
   buildAlertRule,
   buildInverterLink,
   buildSite,
   TEST_DATE,
-} from './builders';
-import { getSiteTimeMs } from './buildSiteSnapshot';
+} from '@test/builders';
+import { getSiteTimeMs } from '@test/buildSiteSnapshot';
+
 import type { TestStoreOptions } from './createTestStore';
 import { createTestStore } from './createTestStore';
 

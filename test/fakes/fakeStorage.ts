@@ -1,8 +1,8 @@
 import type { StorageOpenResult } from '@/services';
 
-import { createMemoryStorage } from '../dev/memory/memoryStorage';
-import type { Switches } from '../dev/switches';
-import { createSwitches } from '../dev/switches';
+import { createMemoryStorage } from '../../dev/memory/memoryStorage';
+import type { Switches } from '../../dev/switches';
+import { createSwitches } from '../../dev/switches';
 
 /** Write numbers start at 1 with the next write. A deletion counts as a write. */
 export function createFakeStorage(

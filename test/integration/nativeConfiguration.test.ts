@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 
-const PROJECT_ROOT = path.resolve(__dirname, '..');
+const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
 interface NativeConfiguration {
   ios: { infoPlist: InfoPlist; entitlements: object };

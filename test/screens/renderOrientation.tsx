@@ -3,10 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { markHelpSeen } from '@/slices/orientation';
 import { OrientationScreen } from '@/views/orientation/OrientationScreen';
+import { buildSite } from '@test/builders';
+import { createTestServices } from '@test/fakes/createTestServices';
 
-import { createSimulatedPhone } from '../dev/motion/simulatedPhone';
-import { buildSite } from './builders';
-import { createTestServices } from './createTestServices';
+import { createSimulatedPhone } from '../../dev/motion/simulatedPhone';
 import { renderWithProviders } from './renderWithProviders';
 
 const Stack = createNativeStackNavigator();

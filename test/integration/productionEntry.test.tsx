@@ -1,4 +1,4 @@
-import '../index';
+import '../../index';
 
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
@@ -10,36 +10,42 @@ import { addSite } from '@/slices/sites';
 import { createStore } from '@/store';
 import { startApp } from '@/workflows/startApp';
 import { flushState } from '@/workflows/storage/flushState';
-
-import { buildSite } from './builders';
-import { BackgroundTaskResult, runTask } from './nativeModules/backgroundTasks';
-import { mockNetworkConnection } from './nativeModules/netInfo';
-import { setLockState } from './nativeModules/secureStore';
+import { buildSite } from '@test/builders';
+import {
+  BackgroundTaskResult,
+  runTask,
+} from '@test/nativeModules/backgroundTasks';
+import { mockNetworkConnection } from '@test/nativeModules/netInfo';
+import { setLockState } from '@test/nativeModules/secureStore';
 
 jest.mock('expo', () => ({
   ...jest.requireActual<object>('expo'),
   registerRootComponent: jest.fn(),
 }));
 jest.mock('expo-background-task', () =>
-  jest.requireActual('./nativeModules/backgroundTasks'),
+  jest.requireActual('@test/nativeModules/backgroundTasks'),
 );
-jest.mock('expo-crypto', () => jest.requireActual('./nativeModules/crypto'));
+jest.mock('expo-crypto', () =>
+  jest.requireActual('@test/nativeModules/crypto'),
+);
 jest.mock('expo-notifications', () =>
-  jest.requireActual('./nativeModules/notifications'),
+  jest.requireActual('@test/nativeModules/notifications'),
 );
 jest.mock('expo-secure-store', () =>
-  jest.requireActual('./nativeModules/secureStore'),
+  jest.requireActual('@test/nativeModules/secureStore'),
 );
-jest.mock('expo-sensors', () => jest.requireActual('./nativeModules/sensors'));
+jest.mock('expo-sensors', () =>
+  jest.requireActual('@test/nativeModules/sensors'),
+);
 jest.mock('expo-splash-screen', () => ({
   hide: jest.fn(),
   preventAutoHideAsync: jest.fn(),
 }));
 jest.mock('expo-task-manager', () =>
-  jest.requireActual('./nativeModules/backgroundTasks'),
+  jest.requireActual('@test/nativeModules/backgroundTasks'),
 );
 jest.mock('react-native-mmkv', () =>
-  jest.requireActual('./nativeModules/mmkv'),
+  jest.requireActual('@test/nativeModules/mmkv'),
 );
 
 /** The site is unlinked and has a fixed tariff, so a sync sends no request. */

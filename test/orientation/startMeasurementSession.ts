@@ -1,6 +1,6 @@
 import { createMeasurementSession } from '@/domain/orientation/measurementSession';
 
-import { BERLIN_FIELD, connectPhone } from './motion';
+import { BERLIN_FIELD, connectPhone } from './connectPhone';
 
 export function startMeasurementSession(
   settings = {},

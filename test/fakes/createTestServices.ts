@@ -2,12 +2,12 @@ import type { PriceProvider } from '@/api/PriceProvider';
 import type { MotionSample } from '@/domain/entities/motion';
 import type { IsoDateTime } from '@/domain/entities/primitives';
 import type { DeviceLocale, DeviceService, Services } from '@/services';
+import { TEST_NOW } from '@test/builders';
 
-import { createMemoryServices } from '../dev/memory/createMemoryServices';
-import type { MemoryFiles } from '../dev/memory/memoryFiles';
-import { createEmitter, createObservable } from '../dev/observable';
-import { createSwitches } from '../dev/switches';
-import { TEST_NOW } from './builders';
+import { createMemoryServices } from '../../dev/memory/createMemoryServices';
+import type { MemoryFiles } from '../../dev/memory/memoryFiles';
+import { createEmitter, createObservable } from '../../dev/observable';
+import { createSwitches } from '../../dev/switches';
 import { createFakeInverterProvider } from './fakeInverterProvider';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeStorage } from './fakeStorage';

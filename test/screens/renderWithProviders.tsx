@@ -6,9 +6,8 @@ import { Fragment } from 'react';
 
 import { ActiveSiteGate } from '@/views/navigation/ActiveSiteGate';
 import { AppProviders } from '@/views/root/AppProviders';
-
-import type { TestStoreOptions } from './createTestStore';
-import { createTestStore } from './createTestStore';
+import type { TestStoreOptions } from '@test/stores/createTestStore';
+import { createTestStore } from '@test/stores/createTestStore';
 
 const Stack = createNativeStackNavigator();
 
