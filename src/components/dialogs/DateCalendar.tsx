@@ -23,8 +23,11 @@ import { usePickerLocale } from './usePickerLocale';
 
 const MONDAY = 1;
 
+/** Where the year list starts without `minDate`; the library starts at 1800. */
+const DEFAULT_START_YEAR = 1990;
+
 /** Six weeks and the month header; the library's calendar has no intrinsic height. */
-const CALENDAR_HEIGHT = 424;
+const CALENDAR_HEIGHT = 440;
 
 /** The library's limit for its own text. */
 const MAX_FONT_SCALE = 1.5;
@@ -103,6 +106,12 @@ export function DateCalendar({
             <Calendar
               key={stepCount}
               mode="single"
+              startYear={
+                minDate
+                  ? getYear(minDate)
+                  : Math.min(DEFAULT_START_YEAR, getYear(value))
+              }
+              endYear={getYear(maxDate)}
               locale={locale}
               date={toPickerDate(value)}
               validRange={{
