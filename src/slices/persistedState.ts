@@ -8,8 +8,8 @@ import { idSchema } from '@/domain/entities/primitives';
 import { scenarioSchema } from '@/domain/entities/scenario';
 import { settingsSchema } from '@/domain/entities/settings';
 
-import { recalculationsStateSchema } from './recalculations';
 import { orientationStateSchema } from './orientation';
+import { recalculationsStateSchema } from './recalculations';
 import { sitesStateSchema } from './sites';
 import { syncFailuresStateSchema } from './syncFailures';
 import { syncProgressStateSchema } from './syncProgress';

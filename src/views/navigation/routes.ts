@@ -1,12 +1,8 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type {
-  CompositeScreenProps,
-  NavigatorScreenParams,
-} from '@react-navigation/native';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Coordinates } from '@/domain/entities/site';
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
+import type { Coordinates } from '@/domain/entities/site';
 
 export type TabRoutes = {
   Dashboard: undefined;
@@ -45,11 +41,6 @@ export type StackRoutes = {
 
 export type StackProps<Route extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Route>;
-
-export type TabProps<Route extends keyof TabRoutes> = CompositeScreenProps<
-  BottomTabScreenProps<TabRoutes, Route>,
-  StackProps<'Home'>
->;
 
 declare global {
   namespace ReactNavigation {
