@@ -1,6 +1,6 @@
-import { AppErrorBoundary } from '@/components/AppErrorBoundary';
 import { RootNavigator } from '@/views/navigation/RootNavigator';
 import { AppEffects } from '@/views/root/AppEffects';
+import { AppErrorBoundary } from '@/views/root/AppErrorBoundary';
 import type { AppProps } from '@/views/root/AppProviders';
 import { AppProviders } from '@/views/root/AppProviders';
 import { StartupGate } from '@/views/root/StartupGate';

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProviderError } from '@/api/ProviderError';
-import { useSnackbar } from '@/components/SnackbarProvider';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { logError } from '@/log';
 
 /**

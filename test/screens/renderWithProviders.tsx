@@ -4,7 +4,7 @@ import { render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Fragment } from 'react';
 
-import { ActiveSiteGate } from '@/views/navigation/ActiveSiteGate';
+import { ActiveSiteGate } from '@/components/site/ActiveSiteGate';
 import { AppProviders } from '@/views/root/AppProviders';
 import type { TestStoreOptions } from '@test/stores/createTestStore';
 import { createTestStore } from '@test/stores/createTestStore';

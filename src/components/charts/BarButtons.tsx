@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function/noop';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useFigureLabel } from '@/components/useFigureLabel';
+import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
 import { ACTIVATION_DELAY_MS } from './ChartCursor';

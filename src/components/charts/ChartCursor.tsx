@@ -6,7 +6,7 @@ import type { PanGestureConfig } from 'react-native-gesture-handler';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
-import { LegendItem } from '@/components/LegendItem';
+import { LegendItem } from '@/components/figures/LegendItem';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 

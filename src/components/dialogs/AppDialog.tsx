@@ -4,8 +4,8 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
-import type { ButtonAction } from '@/components/PillButton';
-import { PillButton } from '@/components/PillButton';
+import type { ButtonAction } from '@/components/buttons/PillButton';
+import { PillButton } from '@/components/buttons/PillButton';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { RadioRow } from '@/components/RadioRow';
+import { RadioRow } from '@/components/lists/RadioRow';
 
 import type { DialogProps } from './AppDialog';
 import { AppDialog } from './AppDialog';

@@ -1,6 +1,6 @@
 import type { ProviderError } from '@/api/ProviderError';
 import { AppText } from '@/components/AppText';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
 import { useProviderErrorText } from '@/hooks/useProviderErrorText';
 
 import { AppDialog } from './AppDialog';

@@ -5,10 +5,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { AppText } from '@/components/AppText';
 import { OutlinedInput } from '@/components/forms/OutlinedInput';
-import { RadioRow } from '@/components/RadioRow';
-import { useAnnouncement } from '@/components/useAnnouncement';
+import { RadioRow } from '@/components/lists/RadioRow';
 import { SPACING } from '@/theme/tokens';
 
 import { AppDialog } from './AppDialog';

@@ -3,13 +3,12 @@ import { clamp } from 'es-toolkit/math/clamp';
 import { round } from 'es-toolkit/math/round';
 import { StyleSheet } from 'react-native';
 
+import { Adjustable } from '@/components/accessibility/Adjustable';
 import type { NumberRange } from '@/domain/entities/primitives';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 import type { QuantityParts } from '@/translations/numberFormatters';
 import { joinQuantity } from '@/translations/numberFormatters';
-
-import { Adjustable } from './Adjustable';
 
 /** The native slider reports floats such as 0.30000001192 for a step of 0.1. */
 const VALUE_DIGIT_COUNT = 3;

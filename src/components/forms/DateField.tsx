@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import type { DateLimits } from '@/components/dialogs/DateCalendar';
-import { DatePickerDialog } from '@/components/dialogs/DatePickerDialog';
+import type { DateLimits } from '@/components/pickers/DateCalendar';
+import { DatePickerDialog } from '@/components/pickers/DatePickerDialog';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { PickerButton } from './PickerButton';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { AppText } from '@/components/AppText';
-import { useAnnouncement } from '@/components/useAnnouncement';
 import { RADII, SPACING } from '@/theme/tokens';
 import { TYPE_SCALE } from '@/theme/typography';
 import { useAppTheme } from '@/theme/useAppTheme';

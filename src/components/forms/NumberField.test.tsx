@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
-import { PillButton } from '@/components/PillButton';
+import { PillButton } from '@/components/buttons/PillButton';
 import { renderComponent } from '@test/screens/renderComponent';
 
 import { createFormResolver } from './createFormResolver';

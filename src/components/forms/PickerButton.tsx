@@ -1,10 +1,10 @@
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { AppPressable } from '@/components/AppPressable';
+import { joinLabel } from '@/components/accessibility/joinLabel';
 import { AppText } from '@/components/AppText';
+import { AppPressable } from '@/components/buttons/AppPressable';
 import type { IconName } from '@/components/Icon';
 import { Icon } from '@/components/Icon';
-import { joinLabel } from '@/components/joinLabel';
 import { SPACING } from '@/theme/tokens';
 
 import type { FieldTextProps } from './FieldFrame';

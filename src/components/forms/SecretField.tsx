@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { LabeledIconButton } from '@/components/LabeledIconButton';
+import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
 
 import type { TextFieldProps } from './TextField';
 import { TextField } from './TextField';

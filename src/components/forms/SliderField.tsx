@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Quantity } from '@/components/Quantity';
+import { Quantity } from '@/components/figures/Quantity';
 import { SPACING } from '@/theme/tokens';
 
 import type { AppSliderProps } from './AppSlider';

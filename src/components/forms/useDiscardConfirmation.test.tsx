@@ -2,8 +2,8 @@ import { NavigationContainer, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { PillButton } from '@/components/PillButton';
-import { StackScreen } from '@/components/StackScreen';
+import { PillButton } from '@/components/buttons/PillButton';
+import { StackScreen } from '@/components/screens/StackScreen';
 import { renderComponent } from '@test/screens/renderComponent';
 
 import { useDiscardConfirmation } from './useDiscardConfirmation';

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppMark } from '@/components/AppMark';
 import { AppText } from '@/components/AppText';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import { StackScreen } from '@/components/StackScreen';
+import { AppMark } from '@/components/artwork/AppMark';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
+import { StackScreen } from '@/components/screens/StackScreen';
 import { useServices } from '@/hooks/useServices';
 import { SPACING } from '@/theme/tokens';
 

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { AppDialog } from '@/components/dialogs/AppDialog';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { OutlinedInput } from '@/components/forms/OutlinedInput';
-import { ListRow } from '@/components/ListRow';
-import { StackScreen } from '@/components/StackScreen';
-import { useAnnouncement } from '@/components/useAnnouncement';
+import { ListRow } from '@/components/lists/ListRow';
+import { StackScreen } from '@/components/screens/StackScreen';
 import { SPACING } from '@/theme/tokens';
 
 import type { PackageLicense } from './packageLicenses';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
 
 const STATEMENTS = [
   { topic: 'account', icon: 'account-off-outline' },

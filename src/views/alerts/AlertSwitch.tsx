@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/Icon';
-import { SwitchRow } from '@/components/ListRow';
+import { SwitchRow } from '@/components/lists/ListRow';
 import type { AlertType } from '@/domain/entities/alertRule';
 import type { Site } from '@/domain/entities/site';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { NotificationPermission } from '@/hooks/useNotificationPermission';
+import { useSiteRules } from '@/hooks/useSiteRules';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { saveAlertRule } from '@/workflows/alerts/saveAlertRule';
 
 import { REQUIREMENTS, selectUnmetRequirement } from './requirements';
-import type { NotificationPermission } from './useNotificationPermission';
-import { useSiteRules } from './useSiteRules';
 
 const ICONS: Record<AlertType, IconName> = {
   daily_summary: 'weather-sunset-down',

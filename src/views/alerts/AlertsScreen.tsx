@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { ListGroup } from '@/components/ListGroup';
-import { StackScreen } from '@/components/StackScreen';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { StackScreen } from '@/components/screens/StackScreen';
 import type { Site } from '@/domain/entities/site';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useSiteRules } from '@/hooks/useSiteRules';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSite } from '@/slices/sites';
 import { SPACING } from '@/theme/tokens';
@@ -18,8 +20,6 @@ import { RequirementNotice } from './RequirementNotice';
 import { selectUnmetRequirement } from './requirements';
 import { SummaryPreview } from './SummaryPreview';
 import { SummaryTimeRow } from './SummaryTimeRow';
-import { useNotificationPermission } from './useNotificationPermission';
-import { useSiteRules } from './useSiteRules';
 
 function SiteAlerts({ site }: { site: Site }) {
   const { t } = useTranslation();

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { NotificationPermission } from '@/hooks/useNotificationPermission';
 import { useServices } from '@/hooks/useServices';
-
-import type { NotificationPermission } from './useNotificationPermission';
 
 interface PermissionNoticeProps {
   permission: NotificationPermission;

@@ -6,16 +6,16 @@ import { z } from 'zod';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { createFormResolver } from '@/components/forms/createFormResolver';
 import { NumberField } from '@/components/forms/NumberField';
-import { ListRow } from '@/components/ListRow';
+import { usePriceSchema } from '@/components/forms/usePriceSchema';
+import { ListRow } from '@/components/lists/ListRow';
 import type { Site } from '@/domain/entities/site';
 import { SITE_RANGES } from '@/domain/entities/site';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useSiteRules } from '@/hooks/useSiteRules';
 import { useAppDispatch } from '@/hooks/useStore';
-import { usePriceSchema } from '@/views/tariff/usePriceSchema';
 import { saveAlertRule } from '@/workflows/alerts/saveAlertRule';
 
 import { TodayPriceRange } from './TodayPriceRange';
-import { useSiteRules } from './useSiteRules';
 
 interface PriceThresholdDialogProps {
   site: Site;

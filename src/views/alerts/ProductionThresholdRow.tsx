@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { SliderField } from '@/components/forms/SliderField';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import type { Site } from '@/domain/entities/site';
 import { createSiteForecast } from '@/domain/forecast/siteForecast';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useSiteRules } from '@/hooks/useSiteRules';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { saveAlertRule } from '@/workflows/alerts/saveAlertRule';
-
-import { useSiteRules } from './useSiteRules';
 
 const THRESHOLD_PCT_RANGE = { min: 5, max: 90 };
 const THRESHOLD_STEP_PCT = 5;

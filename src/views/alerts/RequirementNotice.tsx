@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
 import type { AlertType } from '@/domain/entities/alertRule';
 import type { Site } from '@/domain/entities/site';
 import { useAppSelector } from '@/hooks/useStore';

@@ -2,25 +2,24 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppMark } from '@/components/AppMark';
+import { joinLabel } from '@/components/accessibility/joinLabel';
 import { AppText } from '@/components/AppText';
+import { AppMark } from '@/components/artwork/AppMark';
+import { SkyGradient } from '@/components/artwork/SkyGradient';
 import { Card } from '@/components/Card';
-import { joinLabel } from '@/components/joinLabel';
 import type { DatabaseReader } from '@/database/createDatabase';
 import { getTodayFigures } from '@/domain/alerts/dailyAlerts';
 import type { Site } from '@/domain/entities/site';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useSiteRules } from '@/hooks/useSiteRules';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { selectLiveReading } from '@/slices/liveReadings';
 import { SKY_COLORS } from '@/theme/colors';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
-import { SkyGradient } from '@/views/dashboard/livePower/SkyGradient';
 import { describeAlert } from '@/workflows/alerts/describeAlert';
-
-import { useSiteRules } from './useSiteRules';
 
 function useSummaryText(site: Site) {
   const { t } = useTranslation();

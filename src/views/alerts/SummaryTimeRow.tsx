@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TimePickerDialog } from '@/components/dialogs/TimePickerDialog';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
+import { TimePickerDialog } from '@/components/pickers/TimePickerDialog';
 import type { Site } from '@/domain/entities/site';
 import { getLocalTimeMs } from '@/domain/time/localTime';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useSiteRules } from '@/hooks/useSiteRules';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { saveAlertRule } from '@/workflows/alerts/saveAlertRule';
-
-import { useSiteRules } from './useSiteRules';
 
 export function SummaryTimeRow({ site }: { site: Site }) {
   const { t } = useTranslation();

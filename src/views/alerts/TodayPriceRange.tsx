@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
-import { Figure } from '@/components/Figure';
+import { Figure } from '@/components/figures/Figure';
 import type { DatabaseReader } from '@/database/createDatabase';
 import { readDayPrices } from '@/database/dayPrices';
 import type { Site } from '@/domain/entities/site';

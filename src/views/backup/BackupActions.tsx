@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExportProgress } from '@/components/ExportProgress';
-import { Notice } from '@/components/Notice';
-import { PillButton } from '@/components/PillButton';
+import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
+import { PillButton } from '@/components/buttons/PillButton';
+import { ExportProgress } from '@/components/feedback/ExportProgress';
+import { Notice } from '@/components/feedback/Notice';
 import { useFileExport } from '@/hooks/useFileExport';
 import { useAppDispatch } from '@/hooks/useStore';
 import { createBackup } from '@/workflows/backup/createBackup';
 
 import { BackupFailureNotice } from './BackupFailureNotice';
-import { RestoreBackupButton } from './RestoreBackupButton';
 
 export function BackupActions() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
 import type { ExportFailure } from '@/hooks/useFileExport';
 import { BackupError } from '@/workflows/backup/BackupError';
 import { MAX_BACKUP_MB } from '@/workflows/backup/backupFormat';

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Illustration } from '@/components/Illustration';
-import { Notice } from '@/components/Notice';
-import { StackScreen } from '@/components/StackScreen';
+import { Illustration } from '@/components/artwork/Illustration';
+import { BackupContents } from '@/components/backup/BackupContents';
+import { summarizeStoredSite } from '@/components/backup/backupSummary';
+import { Notice } from '@/components/feedback/Notice';
+import { StackScreen } from '@/components/screens/StackScreen';
 import type { DatabaseReader } from '@/database/createDatabase';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServices } from '@/hooks/useServices';
@@ -14,8 +16,6 @@ import { selectSites } from '@/slices/sites';
 import { SPACING } from '@/theme/tokens';
 
 import { BackupActions } from './BackupActions';
-import { BackupContents } from './BackupContents';
-import { summarizeStoredSite } from './backupSummary';
 
 export function BackupScreen() {
   const { t } = useTranslation();

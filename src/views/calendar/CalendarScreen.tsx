@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/TabScreen';
+import { NoHistoryState } from '@/components/history/NoHistoryState';
+import { PeriodStepper } from '@/components/period/PeriodStepper';
+import { usePeriod } from '@/components/period/usePeriod';
+import { TabScreen } from '@/components/screens/TabScreen';
 import type { IsoDate } from '@/domain/entities/primitives';
 import { useActiveSite } from '@/hooks/useActiveSite';
-import { NoHistoryState } from '@/views/history/NoHistoryState';
-import { PeriodStepper } from '@/views/history/stepper/PeriodStepper';
-import { usePeriod } from '@/views/history/usePeriod';
 
 import { MonthOverview } from './MonthOverview';
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppPressable } from '@/components/AppPressable';
+import { joinLabel } from '@/components/accessibility/joinLabel';
 import { AppText } from '@/components/AppText';
-import { joinLabel } from '@/components/joinLabel';
+import { AppPressable } from '@/components/buttons/AppPressable';
 import { useFormatters } from '@/hooks/useFormatters';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 import { createTextStyle } from '@/theme/typography';

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/Figure';
+import { Figure } from '@/components/figures/Figure';
+import { BackfillCard } from '@/components/history/BackfillCard';
+import { MissingDaysNotice } from '@/components/history/MissingDaysNotice';
+import { StatisticsTiles } from '@/components/history/StatisticsTiles';
+import type { PeriodProps } from '@/components/period/usePeriod';
 import type { DatabaseReader } from '@/database/createDatabase';
 import { useActiveSite } from '@/hooks/useActiveSite';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
-import { BackfillCard } from '@/views/history/BackfillCard';
-import { MissingDaysNotice } from '@/views/history/MissingDaysNotice';
-import { StatisticsTiles } from '@/views/history/StatisticsTiles';
-import type { PeriodProps } from '@/views/history/usePeriod';
 
 import { loadCalendarMonth } from './calendarData';
 import { MonthGrid } from './MonthGrid';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/Card';
-import { PillButton } from '@/components/PillButton';
 
 export function ConnectInverterCard({ siteId }: { siteId: string }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BRANDS } from '@/api/brands';
 import type { ProviderErrorKind } from '@/api/ProviderError';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
 import type { InverterLink } from '@/domain/entities/inverterLink';
 import { useProviderErrorText } from '@/hooks/useProviderErrorText';
 import { useAppSelector } from '@/hooks/useStore';

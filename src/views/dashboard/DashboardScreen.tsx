@@ -1,10 +1,10 @@
-import { BackfillCard } from '@/views/history/BackfillCard';
+import { BackfillCard } from '@/components/history/BackfillCard';
 
 import { ConnectInverterCard } from './ConnectInverterCard';
 import { ConnectionNotice } from './ConnectionNotice';
-import { DashboardLayout } from './DashboardLayout';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { ForecastCard } from './ForecastCard';
+import { DashboardLayout } from './header/DashboardLayout';
 import { PowerCard } from './livePower/PowerCard';
 import { FallbackPriceNotice } from './prices/FallbackPriceNotice';
 import { PriceCard } from './prices/PriceCard';

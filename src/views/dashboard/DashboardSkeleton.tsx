@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Columns } from '@/components/Columns';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton } from '@/components/feedback/Skeleton';
 import { RADII } from '@/theme/tokens';
 
 export function DashboardSkeleton() {

@@ -4,15 +4,15 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import type { ChartDetail, ChartLine } from '@/components/charts/chartTypes';
 import { LineChart } from '@/components/charts/LineChart';
-import { useHourLabels } from '@/components/charts/useHourLabels';
-import { READING_INTERVAL_MS } from '@/domain/entities/energy';
-import { useFormatters } from '@/hooks/useFormatters';
-
 import {
   interpolatePowerW,
   MAX_READING_GAP_MS,
   toChartPoints,
-} from './powerSeries';
+} from '@/components/charts/powerSeries';
+import { useHourLabels } from '@/components/charts/useHourLabels';
+import { READING_INTERVAL_MS } from '@/domain/entities/energy';
+import { useFormatters } from '@/hooks/useFormatters';
+
 import type { DashboardProps } from './useDashboard';
 
 export function ForecastCard({ dashboard }: DashboardProps) {

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { LegendItem } from '@/components/LegendItem';
-import { useFigureLabel } from '@/components/useFigureLabel';
+import { LegendItem } from '@/components/figures/LegendItem';
 import { NO_ENERGY } from '@/domain/energy/energyTotals';
 import {
   calculateSelfConsumptionPct,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Columns } from '@/components/Columns';
-import { StatTile } from '@/components/StatTile';
+import { StatTile } from '@/components/figures/StatTile';
 import { isSavingsEstimated } from '@/domain/energy/money';
 import { useFormatters } from '@/hooks/useFormatters';
 

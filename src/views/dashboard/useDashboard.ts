@@ -6,10 +6,10 @@ import { useActiveSite } from '@/hooks/useActiveSite';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectConnectionState } from '@/slices/connectionState';
 import { selectSiteLink } from '@/slices/links';
 import { selectLiveReading } from '@/slices/liveReadings';
 
-import { selectConnectionState } from './connectionState';
 import { loadDashboard } from './dashboardData';
 import { getFreshness } from './freshness';
 

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '@/components/StackScreen';
+import { NoHistoryState } from '@/components/history/NoHistoryState';
+import { PeriodStepper } from '@/components/period/PeriodStepper';
+import { usePeriod } from '@/components/period/usePeriod';
+import { StackScreen } from '@/components/screens/StackScreen';
+import { ActiveSiteGate } from '@/components/site/ActiveSiteGate';
 import type { IsoDate } from '@/domain/entities/primitives';
 import { useActiveSite } from '@/hooks/useActiveSite';
-import { ActiveSiteGate } from '@/views/navigation/ActiveSiteGate';
 import type { StackProps } from '@/views/navigation/routes';
 
-import { NoHistoryState } from './NoHistoryState';
 import { PeriodDetails } from './PeriodDetails';
 import { ShareButton } from './ShareButton';
-import { PeriodStepper } from './stepper/PeriodStepper';
-import { usePeriod } from './usePeriod';
 
 function DayView({ initialDate }: { initialDate: IsoDate }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { Divider } from 'react-native-paper';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
-import { Figure } from '@/components/Figure';
+import { Figure } from '@/components/figures/Figure';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { EnergyBreakdown } from '@/domain/history/energyBreakdown';
 import { useFormatters } from '@/hooks/useFormatters';

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { LabeledIconButton } from '@/components/LabeledIconButton';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { TabScreen } from '@/components/TabScreen';
+import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
+import { SegmentedControl } from '@/components/buttons/SegmentedControl';
+import { NoHistoryState } from '@/components/history/NoHistoryState';
+import { PeriodStepper } from '@/components/period/PeriodStepper';
+import { usePeriod } from '@/components/period/usePeriod';
+import { Screen } from '@/components/screens/Screen';
+import { ScreenHeader } from '@/components/screens/ScreenHeader';
+import { TabScreen } from '@/components/screens/TabScreen';
 import { PERIOD_UNITS } from '@/domain/history/period';
 import { useActiveSite } from '@/hooks/useActiveSite';
 
-import { NoHistoryState } from './NoHistoryState';
 import { PeriodDetails } from './PeriodDetails';
 import { ShareButton } from './ShareButton';
-import { PeriodStepper } from './stepper/PeriodStepper';
 import { useDrillDown } from './useDrillDown';
-import { usePeriod } from './usePeriod';
 
 export function HistoryScreen() {
   const { t } = useTranslation();

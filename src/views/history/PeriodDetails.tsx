@@ -1,22 +1,22 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
+import { BackfillCard } from '@/components/history/BackfillCard';
+import { MissingDaysNotice } from '@/components/history/MissingDaysNotice';
+import { StatisticsTiles } from '@/components/history/StatisticsTiles';
+import type { PeriodProps } from '@/components/period/usePeriod';
 import type { DatabaseReader } from '@/database/createDatabase';
 import type { IsoDate } from '@/domain/entities/primitives';
 import { useActiveSite } from '@/hooks/useActiveSite';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
-import { BackfillCard } from './BackfillCard';
 import { CostCard } from './CostCard';
 import { EnergyCard } from './EnergyCard';
 import { loadHistory } from './historyData';
-import { MissingDaysNotice } from './MissingDaysNotice';
 import { PowerCurveCard } from './PowerCurveCard';
 import { RatioTiles } from './RatioTiles';
-import { StatisticsTiles } from './StatisticsTiles';
-import type { PeriodProps } from './usePeriod';
 
 interface PeriodDetailsProps extends PeriodProps {
   onOpenBar?: (date: IsoDate) => void;

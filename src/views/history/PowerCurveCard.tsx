@@ -5,16 +5,16 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import type { ChartDetail } from '@/components/charts/chartTypes';
 import { LineChart } from '@/components/charts/LineChart';
+import {
+  interpolatePowerW,
+  MAX_READING_GAP_MS,
+  toChartPoints,
+} from '@/components/charts/powerSeries';
 import { useHourLabels } from '@/components/charts/useHourLabels';
 import { READING_INTERVAL_MS } from '@/domain/entities/energy';
 import { getDaySpan } from '@/domain/time/localTime';
 import { useActiveSite } from '@/hooks/useActiveSite';
 import { useFormatters } from '@/hooks/useFormatters';
-import {
-  interpolatePowerW,
-  MAX_READING_GAP_MS,
-  toChartPoints,
-} from '@/views/dashboard/powerSeries';
 
 import type { HistoryData } from './historyData';
 

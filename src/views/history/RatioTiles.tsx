@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
-import { Figure } from '@/components/Figure';
+import { Figure } from '@/components/figures/Figure';
 import type { PeriodTotals } from '@/domain/energy/periodTotals';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ColorName } from '@/theme/colors';

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { LabeledIconButton } from '@/components/LabeledIconButton';
+import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
+import type { PeriodProps } from '@/components/period/usePeriod';
 import { clampDateRange } from '@/domain/time/isoDate';
-
-import type { PeriodProps } from './usePeriod';
 
 export function ShareButton({ period, historyRange }: PeriodProps) {
   const { t } = useTranslation();

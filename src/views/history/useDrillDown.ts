@@ -2,9 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import type { PeriodSelection } from '@/components/period/usePeriod';
 import type { IsoDate } from '@/domain/entities/primitives';
-
-import type { PeriodSelection } from './usePeriod';
 
 interface DrillDownLevel extends PeriodSelection {
   parent?: DrillDownLevel;

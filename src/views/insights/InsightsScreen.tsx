@@ -1,7 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/TabScreen';
+import { BackfillCard } from '@/components/history/BackfillCard';
+import { NoHistoryState } from '@/components/history/NoHistoryState';
+import { useHistoryRange } from '@/components/history/useHistoryRange';
+import { TabScreen } from '@/components/screens/TabScreen';
 import type { DatabaseReader } from '@/database/createDatabase';
 import type { Site } from '@/domain/entities/site';
 import { useActiveSite } from '@/hooks/useActiveSite';
@@ -9,9 +12,6 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { selectBackfillProgress } from '@/slices/backfillProgress';
-import { BackfillCard } from '@/views/history/BackfillCard';
-import { NoHistoryState } from '@/views/history/NoHistoryState';
-import { useHistoryRange } from '@/views/history/useHistoryRange';
 
 import { calculateInsights } from './calculateInsights';
 import { PaybackCard } from './PaybackCard';

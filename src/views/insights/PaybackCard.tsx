@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
+import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/Figure';
-import { PillButton } from '@/components/PillButton';
-import { ProgressBar } from '@/components/ProgressBar';
+import { Badge } from '@/components/feedback/Badge';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
+import { Figure } from '@/components/figures/Figure';
 import { MAX_PAYBACK_YEARS } from '@/domain/entities/scenario';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';

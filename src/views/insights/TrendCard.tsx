@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
-import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
-import { Figure } from '@/components/Figure';
-import { Notice } from '@/components/Notice';
+import { Badge } from '@/components/feedback/Badge';
+import { Notice } from '@/components/feedback/Notice';
+import { Figure } from '@/components/figures/Figure';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { InsightsProps } from './calculateInsights';

@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { BarChart } from '@/components/charts/BarChart';
 import type { ChartBar, ChartDetail } from '@/components/charts/chartTypes';
 import { Columns } from '@/components/Columns';
-import { Figure } from '@/components/Figure';
+import { Figure } from '@/components/figures/Figure';
 import type { YearMonth } from '@/domain/insights/yearMonths';
 import { getMonth, getYear } from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Skeleton } from '@/components/Skeleton';
-import { StackScreen } from '@/components/StackScreen';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { StackScreen } from '@/components/screens/StackScreen';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSiteLink } from '@/slices/links';
 import { selectSite } from '@/slices/sites';

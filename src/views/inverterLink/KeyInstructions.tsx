@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { BRANDS } from '@/api/brands';
 import { InstructionsDialog } from '@/components/dialogs/InstructionsDialog';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
 import type { InverterBrand } from '@/domain/entities/inverterLink';
 
 export function KeyInstructions({ brand }: { brand: InverterBrand }) {

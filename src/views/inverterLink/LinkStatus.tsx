@@ -1,16 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { BRANDS } from '@/api/brands';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
 import type { InverterLink } from '@/domain/entities/inverterLink';
 import { useFormatters } from '@/hooks/useFormatters';
-
-export const STATUS_APPEARANCES = {
-  ok: { tone: 'success', icon: 'cloud-check-outline' },
-  untested: { tone: 'warning', icon: 'cloud-question-outline' },
-  offline: { tone: 'warning', icon: 'cloud-off-outline' },
-  auth_failed: { tone: 'error', icon: 'cloud-alert-outline' },
-} as const;
+import { STATUS_APPEARANCES } from '@/hooks/useLinkSummary';
 
 interface LinkStatusProps {
   link: InverterLink;

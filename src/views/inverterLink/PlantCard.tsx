@@ -2,13 +2,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Plant } from '@/api/InverterProvider';
+import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/Card';
 import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
 import { SearchDialog } from '@/components/dialogs/SearchDialog';
+import { Notice } from '@/components/feedback/Notice';
 import { MIN_SEARCHABLE_OPTION_COUNT } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
-import { Notice } from '@/components/Notice';
-import { PillButton } from '@/components/PillButton';
 import type { InverterBrand } from '@/domain/entities/inverterLink';
 import { useFormatters } from '@/hooks/useFormatters';
 

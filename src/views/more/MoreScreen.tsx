@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/ListGroup';
-import { TabScreen } from '@/components/TabScreen';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { TabScreen } from '@/components/screens/TabScreen';
+import { AlertsRow } from '@/components/site/AlertsRow';
+import { InverterRow } from '@/components/site/InverterRow';
+import { SiteDetailsRow } from '@/components/site/SiteDetailsRow';
+import { TariffRow } from '@/components/site/TariffRow';
 import { useActiveSite } from '@/hooks/useActiveSite';
 
-import { AlertsRow } from './AlertsRow';
-import { InverterRow } from './InverterRow';
 import { OrientationRow } from './OrientationRow';
 import { ReportsRow } from './ReportsRow';
 import { SettingsRow } from './SettingsRow';
 import { SimulatorRow } from './SimulatorRow';
-import { SiteDetailsRow } from './SiteDetailsRow';
-import { TariffRow } from './TariffRow';
 
 export function MoreScreen() {
   const { t } = useTranslation();

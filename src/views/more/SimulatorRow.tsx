@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import { useActiveSite } from '@/hooks/useActiveSite';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSiteScenarios } from '@/slices/scenarios';

@@ -1,9 +1,9 @@
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSites } from '@/slices/sites';
-import { useNotificationTaps } from '@/views/alerts/useNotificationTaps';
 import { WelcomeScreen } from '@/views/welcome/WelcomeScreen';
 
 import { TabNavigator } from './TabNavigator';
+import { useNotificationTaps } from './useNotificationTaps';
 
 export function HomeScreen() {
   useNotificationTaps();

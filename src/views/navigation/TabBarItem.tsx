@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
+import { AppPressable } from '@/components/buttons/AppPressable';
 import type { IconName } from '@/components/Icon';
 import { Icon } from '@/components/Icon';
 import { RADII, SPACING } from '@/theme/tokens';

@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { ActiveSiteGate } from '@/components/site/ActiveSiteGate';
 import { CalendarScreen } from '@/views/calendar/CalendarScreen';
 import { DashboardScreen } from '@/views/dashboard/DashboardScreen';
 import { HistoryScreen } from '@/views/history/HistoryScreen';
 import { InsightsScreen } from '@/views/insights/InsightsScreen';
 import { MoreScreen } from '@/views/more/MoreScreen';
 
-import { ActiveSiteGate } from './ActiveSiteGate';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 

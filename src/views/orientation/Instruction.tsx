@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { AppText } from '@/components/AppText';
-import { useAnnouncement } from '@/components/useAnnouncement';
 import { SPACING } from '@/theme/tokens';
 
 interface InstructionProps {

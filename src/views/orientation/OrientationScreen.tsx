@@ -3,14 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PanelReading } from '@/domain/orientation/session/observation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSite } from '@/slices/sites';
-import { CalibrationScreen } from '@/views/calibration/CalibrationScreen';
-import { CompassCalibrationScreen } from '@/views/calibration/CompassCalibrationScreen';
-import { LevelCalibrationScreen } from '@/views/calibration/LevelCalibrationScreen';
-import { SunCalibrationScreen } from '@/views/calibration/SunCalibrationScreen';
 import type { StackProps } from '@/views/navigation/routes';
 import { STACK_SCREEN_OPTIONS } from '@/views/navigation/stackScreenOptions';
 
 import { AssistantScreen } from './assistant/AssistantScreen';
+import { CalibrationScreen } from './calibration/CalibrationScreen';
+import { CompassCalibrationScreen } from './calibration/CompassCalibrationScreen';
+import { LevelCalibrationScreen } from './calibration/LevelCalibrationScreen';
+import { SunCalibrationScreen } from './calibration/SunCalibrationScreen';
 import type { OrientationRoutes } from './routes';
 import { SensorFallbackScreen } from './SensorFallbackScreen';
 import { SessionProvider } from './SessionProvider';

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
+import { PillButton } from '@/components/buttons/PillButton';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
-import { EmptyState } from '@/components/EmptyState';
-import { PillButton } from '@/components/PillButton';
-import { Screen } from '@/components/Screen';
-import { useSnackbar } from '@/components/SnackbarProvider';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
+import { Screen } from '@/components/screens/Screen';
 import { useAppDispatch } from '@/hooks/useStore';
 import { logError } from '@/log';
 import type { StorageStatus } from '@/slices/runtime';
-import { RestoreBackupButton } from '@/views/backup/RestoreBackupButton';
 import { startApp } from '@/workflows/startApp';
 import {
   eraseUnreadableData,

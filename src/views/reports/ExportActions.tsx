@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { PillButton } from '@/components/buttons/PillButton';
 import { Columns } from '@/components/Columns';
-import { ExportProgress } from '@/components/ExportProgress';
-import { Notice } from '@/components/Notice';
-import { PillButton } from '@/components/PillButton';
+import { ExportProgress } from '@/components/feedback/ExportProgress';
+import { Notice } from '@/components/feedback/Notice';
 import type { DateRange } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { useFileExport } from '@/hooks/useFileExport';

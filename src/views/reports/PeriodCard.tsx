@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
-import { DatePickerDialog } from '@/components/dialogs/DatePickerDialog';
 import { PickerButton } from '@/components/forms/PickerButton';
+import { DatePickerDialog } from '@/components/pickers/DatePickerDialog';
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import { getEarlierDate, getLaterDate } from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';

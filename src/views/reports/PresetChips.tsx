@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
+import { AppPressable } from '@/components/buttons/AppPressable';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 

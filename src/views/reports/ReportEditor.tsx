@@ -1,17 +1,17 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { StackScreen } from '@/components/StackScreen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { BackfillCard } from '@/components/history/BackfillCard';
+import { NoHistoryState } from '@/components/history/NoHistoryState';
+import { useHistoryRange } from '@/components/history/useHistoryRange';
+import { StackScreen } from '@/components/screens/StackScreen';
 import type { DatabaseReader } from '@/database/createDatabase';
 import type { DateRange } from '@/domain/entities/primitives';
 import { useActiveSite } from '@/hooks/useActiveSite';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSite } from '@/slices/sites';
-import { BackfillCard } from '@/views/history/BackfillCard';
-import { NoHistoryState } from '@/views/history/NoHistoryState';
-import { useHistoryRange } from '@/views/history/useHistoryRange';
 
 import { ExportActions } from './ExportActions';
 import { PeriodCard } from './PeriodCard';

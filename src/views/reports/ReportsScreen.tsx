@@ -1,4 +1,4 @@
-import { ActiveSiteGate } from '@/views/navigation/ActiveSiteGate';
+import { ActiveSiteGate } from '@/components/site/ActiveSiteGate';
 import type { StackProps } from '@/views/navigation/routes';
 
 import { ReportEditor } from './ReportEditor';

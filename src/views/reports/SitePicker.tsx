@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
 import type { Site } from '@/domain/entities/site';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSites } from '@/slices/sites';

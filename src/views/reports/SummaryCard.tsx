@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
-import { Figure } from '@/components/Figure';
+import { Badge } from '@/components/feedback/Badge';
+import { Figure } from '@/components/figures/Figure';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getSavingsLabelKey } from '@/workflows/reports/getSavingsLabelKey';
 

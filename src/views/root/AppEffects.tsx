@@ -1,6 +1,5 @@
-import { useNotificationUpdates } from '@/views/alerts/useNotificationUpdates';
-
 import { useAutomaticSync } from './useAutomaticSync';
+import { useNotificationUpdates } from './useNotificationUpdates';
 import { useStatePersistence } from './useStatePersistence';
 
 /** Runs the effects that do not belong to a screen. */

@@ -7,10 +7,10 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { SnackbarProvider } from '@/components/SnackbarProvider';
+import { RestoreProvider } from '@/components/backup/RestoreProvider';
+import { SnackbarProvider } from '@/components/feedback/SnackbarProvider';
 import { ServicesContext } from '@/hooks/useServices';
 import type { AppStore, Dependencies } from '@/store';
-import { RestoreProvider } from '@/views/backup/RestoreProvider';
 
 import { LocalizationProvider } from './LocalizationProvider';
 import { ThemeProvider } from './ThemeProvider';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSites } from '@/slices/sites';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { Badge } from '@/components/feedback/Badge';
 import type { DeletionStep } from '@/workflows/storage/deleteAllData';
 
 interface DeletionFailureDialogProps {

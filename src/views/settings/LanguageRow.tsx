@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChoiceOption } from '@/components/dialogs/ChoiceDialog';
 import { SearchDialog } from '@/components/dialogs/SearchDialog';
+import { SettingRow } from '@/components/lists/DialogRow';
 import type { Settings } from '@/domain/entities/settings';
 import { LANGUAGES } from '@/domain/entities/settings';
 import { useServices } from '@/hooks/useServices';
 import { LANGUAGE_NAMES } from '@/translations/languageNames';
 import { resolveLanguage } from '@/translations/resolveLanguage';
 
-import { SettingRow } from './SettingRow';
 import { useSetting } from './useSetting';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map(language => ({

@@ -5,9 +5,9 @@ import { AppText } from '@/components/AppText';
 import type { DialogProps } from '@/components/dialogs/AppDialog';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { SliderField } from '@/components/forms/SliderField';
+import { SettingRow } from '@/components/lists/DialogRow';
 import { REFRESH_MIN_RANGE } from '@/domain/entities/settings';
 
-import { SettingRow } from './SettingRow';
 import { useSetting } from './useSetting';
 
 const STEP_MIN = 5;

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import { StackScreen } from '@/components/StackScreen';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
+import { StackScreen } from '@/components/screens/StackScreen';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSites } from '@/slices/sites';
-import { BackupRow } from '@/views/backup/BackupRow';
 
+import { BackupRow } from './BackupRow';
 import { DeleteAllDataRow } from './DeleteAllDataRow';
 import { LanguageRow } from './LanguageRow';
 import { RefreshIntervalRow } from './RefreshIntervalRow';

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChoiceOption } from '@/components/dialogs/ChoiceDialog';
 import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
+import { SettingRow } from '@/components/lists/DialogRow';
 import type { Settings } from '@/domain/entities/settings';
 
-import { SettingRow } from './SettingRow';
 import { useSetting } from './useSetting';
 
 export function ThemeRow() {

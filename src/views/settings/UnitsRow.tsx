@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
+import { SettingRow } from '@/components/lists/DialogRow';
 import { settingsSchema } from '@/domain/entities/settings';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSettings } from '@/slices/settings';
 import { getLocalization } from '@/translations/localization';
 
-import { SettingRow } from './SettingRow';
 import { useSetting } from './useSetting';
 
 const EXAMPLE_ENERGY_KWH = 9850;

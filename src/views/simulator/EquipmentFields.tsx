@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Notice } from '@/components/feedback/Notice';
 import { AppSlider } from '@/components/forms/AppSlider';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { NumberField } from '@/components/forms/NumberField';
-import { Notice } from '@/components/Notice';
 import { SCENARIO_RANGES } from '@/domain/entities/scenario';
 import type { Site } from '@/domain/entities/site';
 import type { Upgrade } from '@/domain/simulator/simulateUpgrade';

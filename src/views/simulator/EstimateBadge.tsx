@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/Badge';
+import { Badge } from '@/components/feedback/Badge';
 import type { Baseline } from '@/domain/simulator/baseline';
 import { useFormatters } from '@/hooks/useFormatters';
 

@@ -4,8 +4,8 @@ import { Divider } from 'react-native-paper';
 
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
-import { Figure } from '@/components/Figure';
-import { LegendItem } from '@/components/LegendItem';
+import { Figure } from '@/components/figures/Figure';
+import { LegendItem } from '@/components/figures/LegendItem';
 import type {
   Simulation,
   UpgradeEstimate,

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { announceMessage } from '@/components/announceMessage';
+import { announceMessage } from '@/components/accessibility/announceMessage';
+import { joinLabel } from '@/components/accessibility/joinLabel';
 import { AppText } from '@/components/AppText';
-import { joinLabel } from '@/components/joinLabel';
-import { PillButton } from '@/components/PillButton';
+import { PillButton } from '@/components/buttons/PillButton';
 import type { Simulation } from '@/domain/simulator/simulateUpgrade';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';

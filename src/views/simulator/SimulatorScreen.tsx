@@ -1,12 +1,13 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
 import { Card } from '@/components/Card';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { NumberField } from '@/components/forms/NumberField';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
-import { LabeledIconButton } from '@/components/LabeledIconButton';
-import { useSnackbar } from '@/components/SnackbarProvider';
-import { StackScreen } from '@/components/StackScreen';
+import { StackScreen } from '@/components/screens/StackScreen';
+import { ActiveSiteGate } from '@/components/site/ActiveSiteGate';
 import type { DatabaseReader } from '@/database/createDatabase';
 import type { Scenario } from '@/domain/entities/scenario';
 import { SCENARIO_RANGES } from '@/domain/entities/scenario';
@@ -16,7 +17,6 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { selectSiteScenarios } from '@/slices/scenarios';
-import { ActiveSiteGate } from '@/views/navigation/ActiveSiteGate';
 
 import { BasisCard } from './BasisCard';
 import { EquipmentFields } from './EquipmentFields';
@@ -24,8 +24,8 @@ import { EstimateBadge } from './EstimateBadge';
 import { loadBaseline } from './loadBaseline';
 import { ResultCard } from './ResultCard';
 import { ResultFooter } from './ResultFooter';
-import { SaveScenarioDialog } from './SaveScenarioDialog';
-import { ScenarioListDialog } from './ScenarioListDialog';
+import { SaveScenarioDialog } from './scenarios/SaveScenarioDialog';
+import { ScenarioListDialog } from './scenarios/ScenarioListDialog';
 import { useUpgradeForm } from './useUpgradeForm';
 
 function Simulator() {

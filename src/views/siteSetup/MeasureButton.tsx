@@ -2,14 +2,14 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PillButton } from '@/components/PillButton';
-import { useSnackbar } from '@/components/SnackbarProvider';
+import { PillButton } from '@/components/buttons/PillButton';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { StackProps } from '@/views/navigation/routes';
 
-import { parseCoordinates } from './parseCoordinates';
-import type { LocationInput } from './useLocationInput';
+import { parseCoordinates } from './location/parseCoordinates';
+import type { LocationInput } from './location/useLocationInput';
 import type { SystemForm } from './useSystemForm';
 import { AS_USER_INPUT } from './useSystemForm';
 

@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
+import { PillButton } from '@/components/buttons/PillButton';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
-import { PillButton } from '@/components/PillButton';
-import { useSnackbar } from '@/components/SnackbarProvider';
-import { StackScreen } from '@/components/StackScreen';
+import { StackScreen } from '@/components/screens/StackScreen';
+import { RecalculationProgress } from '@/components/site/RecalculationProgress';
 import type { Site } from '@/domain/entities/site';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
-import { RecalculationProgress } from '@/views/tariff/RecalculationProgress';
 import { editSite } from '@/workflows/sites/editSite';
 
 import { CostFields } from './CostFields';
+import { useLocationInput } from './location/useLocationInput';
 import { SystemFields } from './SystemFields';
 import { useCostForm } from './useCostForm';
-import { useLocationInput } from './useLocationInput';
 import { useSystemForm } from './useSystemForm';
 
 /** The first and the last step on one page. The tariff has its own screen. */

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen } from '@testing-library/react-native';
 
-import { PillButton } from '@/components/PillButton';
+import { PillButton } from '@/components/buttons/PillButton';
 import { selectSites } from '@/slices/sites';
 import { buildSite } from '@test/builders';
 import {

@@ -10,9 +10,9 @@ import { useFieldSchemas } from '@/components/forms/useFieldSchemas';
 import { MAX_NAME_LENGTH, SITE_RANGES } from '@/domain/entities/site';
 import { getCompassPoint } from '@/translations/compassPoint';
 
-import { LocationCard } from './LocationCard';
+import { LocationCard } from './location/LocationCard';
+import type { LocationInput } from './location/useLocationInput';
 import { MeasureButton } from './MeasureButton';
-import type { LocationInput } from './useLocationInput';
 import type { SystemForm } from './useSystemForm';
 
 interface SystemFieldsProps {

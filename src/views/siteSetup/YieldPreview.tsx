@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/Figure';
+import { Figure } from '@/components/figures/Figure';
 import { estimateMonthlyYield } from '@/domain/forecast/estimateMonthlyYield';
 import { useFormatters } from '@/hooks/useFormatters';
 

@@ -9,8 +9,8 @@ import type { Site } from '@/domain/entities/site';
 import { SITE_RANGES } from '@/domain/entities/site';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import type { CoordinateAxis } from './parseCoordinates';
-import { parseCoordinate } from './parseCoordinates';
+import type { CoordinateAxis } from './location/parseCoordinates';
+import { parseCoordinate } from './location/parseCoordinates';
 
 export type SystemForm = ReturnType<typeof useSystemForm>;
 export type SystemValues = Pick<

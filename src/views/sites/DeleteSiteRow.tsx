@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
-import { ListRow } from '@/components/ListRow';
-import { useSnackbar } from '@/components/SnackbarProvider';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
+import { ListRow } from '@/components/lists/ListRow';
 import type { Site } from '@/domain/entities/site';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/hooks/useStore';

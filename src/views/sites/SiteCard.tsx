@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppPressable } from '@/components/AppPressable';
+import { joinLabel } from '@/components/accessibility/joinLabel';
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
+import { AppPressable } from '@/components/buttons/AppPressable';
 import { Card } from '@/components/Card';
+import { Badge } from '@/components/feedback/Badge';
 import { Icon } from '@/components/Icon';
-import { joinLabel } from '@/components/joinLabel';
 import type { Site } from '@/domain/entities/site';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLinkSummary } from '@/hooks/useLinkSummary';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectActiveSite } from '@/slices/sites';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
-import { useLinkSummary } from '@/views/inverterLink/useLinkSummary';
 
 export function SiteCard({ site }: { site: Site }) {
   const { t } = useTranslation();

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/ListGroup';
-import { PillButton } from '@/components/PillButton';
-import { StackScreen } from '@/components/StackScreen';
+import { PillButton } from '@/components/buttons/PillButton';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { StackScreen } from '@/components/screens/StackScreen';
+import { AlertsRow } from '@/components/site/AlertsRow';
+import { DisconnectRow } from '@/components/site/DisconnectRow';
+import { InverterRow } from '@/components/site/InverterRow';
+import { SiteDetailsRow } from '@/components/site/SiteDetailsRow';
+import { TariffRow } from '@/components/site/TariffRow';
 import { ActiveSiteContext } from '@/hooks/useActiveSite';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSiteLink } from '@/slices/links';
 import { selectSite, setActiveSite } from '@/slices/sites';
-import { DisconnectRow } from '@/views/inverterLink/DisconnectRow';
-import { AlertsRow } from '@/views/more/AlertsRow';
-import { InverterRow } from '@/views/more/InverterRow';
-import { SiteDetailsRow } from '@/views/more/SiteDetailsRow';
-import { TariffRow } from '@/views/more/TariffRow';
 import type { StackProps } from '@/views/navigation/routes';
 
 import { DeleteSiteRow } from './DeleteSiteRow';

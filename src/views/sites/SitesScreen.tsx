@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { PillButton } from '@/components/PillButton';
-import { StackScreen } from '@/components/StackScreen';
+import { PillButton } from '@/components/buttons/PillButton';
+import { StackScreen } from '@/components/screens/StackScreen';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSites } from '@/slices/sites';
 

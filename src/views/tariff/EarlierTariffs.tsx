@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
 import type { Site } from '@/domain/entities/site';
 import { useFormatters } from '@/hooks/useFormatters';
-
-import { useTariffLabels } from './useTariffLabels';
+import { useTariffLabels } from '@/hooks/useTariffLabels';
 
 export function EarlierTariffs({ site }: { site: Site }) {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppDialog } from '@/components/dialogs/AppDialog';
-import { DatePickerDialog } from '@/components/dialogs/DatePickerDialog';
 import { PickerButton } from '@/components/forms/PickerButton';
-import { RadioRow } from '@/components/RadioRow';
+import { RadioRow } from '@/components/lists/RadioRow';
+import { DatePickerDialog } from '@/components/pickers/DatePickerDialog';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { useFormatters } from '@/hooks/useFormatters';

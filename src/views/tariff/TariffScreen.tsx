@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/Card';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { NumberField } from '@/components/forms/NumberField';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
-import { PillButton } from '@/components/PillButton';
-import { useSnackbar } from '@/components/SnackbarProvider';
-import { StackScreen } from '@/components/StackScreen';
+import { StackScreen } from '@/components/screens/StackScreen';
+import { RecalculationProgress } from '@/components/site/RecalculationProgress';
+import { TariffFields } from '@/components/tariffForm/TariffFields';
+import { useTariffForm } from '@/components/tariffForm/useTariffForm';
 import type { Site } from '@/domain/entities/site';
 import { SITE_RANGES } from '@/domain/entities/site';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -17,10 +20,7 @@ import type { StackProps } from '@/views/navigation/routes';
 
 import { EarlierTariffs } from './EarlierTariffs';
 import { EffectiveDateDialog } from './EffectiveDateDialog';
-import { RecalculationProgress } from './RecalculationProgress';
-import { TariffFields } from './TariffFields';
 import { useSaveTariff } from './useSaveTariff';
-import { useTariffForm } from './useTariffForm';
 
 function TariffEditor({ site }: { site: Site }) {
   const { t } = useTranslation();

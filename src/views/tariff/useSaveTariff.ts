@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 
+import type { TariffFormOutput } from '@/components/tariffForm/useTariffForm';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { tariffSchema } from '@/domain/entities/site';
@@ -9,8 +10,6 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { savePriceToken } from '@/workflows/prices/priceToken';
 import { editSite } from '@/workflows/sites/editSite';
 import { changeTariff } from '@/workflows/tariff/changeTariff';
-
-import type { TariffFormOutput } from './useTariffForm';
 
 /** A change of prices stays in `unconfirmedValues` until `saveValues` gets its date. */
 export function useSaveTariff(site: Site, onSaved: () => void) {

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppMark } from '@/components/AppMark';
 import { AppText } from '@/components/AppText';
-import { PillButton } from '@/components/PillButton';
-import { Screen } from '@/components/Screen';
+import { AppMark } from '@/components/artwork/AppMark';
+import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
+import { PillButton } from '@/components/buttons/PillButton';
+import { Screen } from '@/components/screens/Screen';
 import { SPACING } from '@/theme/tokens';
-import { RestoreBackupButton } from '@/views/backup/RestoreBackupButton';
 
 import { HouseIllustration } from './HouseIllustration';
 

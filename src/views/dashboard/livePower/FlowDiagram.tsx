@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Artwork } from '@/components/artwork/Artwork';
 import { SPACING } from '@/theme/tokens';
 
-import { Artwork } from './Artwork';
 import { FlowLine } from './FlowLine';
 import { FlowNode } from './FlowNode';
 import type { PowerFlow } from './powerFlows';

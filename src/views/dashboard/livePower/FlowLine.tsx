@@ -10,10 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
 
+import type { Size } from '@/components/artwork/Artwork';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useAppTheme } from '@/theme/useAppTheme';
 
-import type { Size } from './Artwork';
 import type { PowerFlow } from './powerFlows';
 import { getFlowColor } from './powerFlows';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinLabel } from '@/components/accessibility/joinLabel';
 import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
 import { Icon } from '@/components/Icon';
-import { joinLabel } from '@/components/joinLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { RADII, SPACING } from '@/theme/tokens';
 import { FONTS, TABULAR_FIGURES } from '@/theme/typography';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { ProgressBar } from '@/components/ProgressBar';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
 import type { DashboardProps } from '@/views/dashboard/useDashboard';

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
+import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
-import { Quantity } from '@/components/Quantity';
-import { useFigureLabel } from '@/components/useFigureLabel';
+import { Artwork } from '@/components/artwork/Artwork';
+import { SkyGradient } from '@/components/artwork/SkyGradient';
+import { Quantity } from '@/components/figures/Quantity';
 import { isDaylight } from '@/domain/sun/sunPosition';
 import { SKY_COLORS } from '@/theme/colors';
 import { paperThemes } from '@/theme/themes';
@@ -13,8 +15,6 @@ import type { QuantityParts } from '@/translations/numberFormatters';
 import { joinQuantity } from '@/translations/numberFormatters';
 import type { DashboardProps } from '@/views/dashboard/useDashboard';
 
-import { Artwork } from './Artwork';
-import { SkyGradient } from './SkyGradient';
 import { NightArc, SunArc } from './SunArc';
 import { calculateSunProgress } from './sunProgress';
 import { SunTimesRow } from './SunTimesRow';

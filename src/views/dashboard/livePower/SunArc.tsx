@@ -1,9 +1,8 @@
 import { useId } from 'react';
 import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import type { Size } from '@/components/artwork/Artwork';
 import { SKY_COLORS } from '@/theme/colors';
-
-import type { Size } from './Artwork';
 
 /** From the card's edge to the ends of the arc. */
 export const ARC_INSET = 36;

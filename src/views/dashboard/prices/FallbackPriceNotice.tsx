@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
 import { getTariffOnDate } from '@/domain/tariff/tariffHistory';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { Card } from '@/components/Card';
-import { Quantity } from '@/components/Quantity';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { Quantity } from '@/components/figures/Quantity';
 import { addDays } from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { DashboardProps } from '@/views/dashboard/useDashboard';

@@ -4,7 +4,7 @@ import { BarChart } from '@/components/charts/BarChart';
 import type { ChartBar, ChartDetail } from '@/components/charts/chartTypes';
 import { useHourLabels } from '@/components/charts/useHourLabels';
 import { Columns } from '@/components/Columns';
-import { Figure } from '@/components/Figure';
+import { Figure } from '@/components/figures/Figure';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import type { TimeSpan } from '@/domain/time/localTime';

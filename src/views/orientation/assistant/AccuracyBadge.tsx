@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/Badge';
+import { Badge } from '@/components/feedback/Badge';
 import type { North } from '@/domain/orientation/session/northAcquisition';
 import { useFormatters } from '@/hooks/useFormatters';
 

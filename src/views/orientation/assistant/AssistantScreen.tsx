@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LabeledIconButton } from '@/components/LabeledIconButton';
-import { StackScreen } from '@/components/StackScreen';
+import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
+import { StackScreen } from '@/components/screens/StackScreen';
 import type { Site } from '@/domain/entities/site';
 import { createOrientationYield } from '@/domain/forecast/orientationYield';
 import type { PanelReading } from '@/domain/orientation/session/observation';

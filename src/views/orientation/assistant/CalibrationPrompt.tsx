@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppPressable } from '@/components/AppPressable';
+import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
+import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
+import { AppPressable } from '@/components/buttons/AppPressable';
 import { Icon } from '@/components/Icon';
-import { useAnnouncement } from '@/components/useAnnouncement';
-import { useFigureLabel } from '@/components/useFigureLabel';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 import type { OrientationNavigation } from '@/views/orientation/routes';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { useFigureLabel } from '@/components/useFigureLabel';
 import type { Measurement } from '@/domain/orientation/measurementSession';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
+import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { Badge } from '@/components/feedback/Badge';
 import { Icon } from '@/components/Icon';
-import { LabeledIconButton } from '@/components/LabeledIconButton';
 import { TOLERANCE_DEG } from '@/domain/orientation/session/alignment';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { PillButton } from '@/components/PillButton';
+import { PillButton } from '@/components/buttons/PillButton';
 import type { Measurement } from '@/domain/orientation/measurementSession';
 import { isAligned } from '@/domain/orientation/session/alignment';
 import { isNorthResolved } from '@/domain/orientation/session/northAcquisition';

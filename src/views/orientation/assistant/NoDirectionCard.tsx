@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import type { ButtonAction } from '@/components/buttons/PillButton';
+import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/Card';
-import type { ButtonAction } from '@/components/PillButton';
-import { PillButton } from '@/components/PillButton';
 import type { MissingNorthStatus } from '@/domain/orientation/session/northAcquisition';
 import { SPACING } from '@/theme/tokens';
 import {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
+import { AppPressable } from '@/components/buttons/AppPressable';
 import { Icon } from '@/components/Icon';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';

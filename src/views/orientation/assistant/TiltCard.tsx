@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Quantity } from '@/components/figures/Quantity';
 import { Icon } from '@/components/Icon';
-import { Quantity } from '@/components/Quantity';
-import { useFigureLabel } from '@/components/useFigureLabel';
 import type { Measurement } from '@/domain/orientation/measurementSession';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';

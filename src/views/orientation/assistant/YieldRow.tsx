@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
-import { useFigureLabel } from '@/components/useFigureLabel';
 import type { Site } from '@/domain/entities/site';
 import type { OrientationYield } from '@/domain/forecast/orientationYield';
 import type { Measurement } from '@/domain/orientation/measurementSession';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
+import { Quantity } from '@/components/figures/Quantity';
 import { Icon } from '@/components/Icon';
-import { Quantity } from '@/components/Quantity';
-import { useFigureLabel } from '@/components/useFigureLabel';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { AppDialog } from '@/components/dialogs/AppDialog';
-import { useSnackbar } from '@/components/SnackbarProvider';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import type { PanelOrientation, Site } from '@/domain/entities/site';
 import type { OrientationYield } from '@/domain/forecast/orientationYield';
 import type { PanelReading } from '@/domain/orientation/session/observation';

@@ -9,7 +9,7 @@ import { createFormResolver } from '@/components/forms/createFormResolver';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { NumberField } from '@/components/forms/NumberField';
 import { useFieldSchemas } from '@/components/forms/useFieldSchemas';
-import { RadioRow } from '@/components/RadioRow';
+import { RadioRow } from '@/components/lists/RadioRow';
 import type { PanelOrientation } from '@/domain/entities/site';
 import { SITE_RANGES } from '@/domain/entities/site';
 import { useFormatters } from '@/hooks/useFormatters';

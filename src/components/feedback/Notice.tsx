@@ -1,0 +1,82 @@
+import { compact } from 'es-toolkit/array/compact';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
+import { AppText } from '@/components/AppText';
+import type { ButtonAction } from '@/components/buttons/PillButton';
+import { PillButton } from '@/components/buttons/PillButton';
+import { Card } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
+import { TONE_COLORS } from '@/theme/colors';
+import { SPACING } from '@/theme/tokens';
+
+const TONE_DEFAULTS = {
+  info: { defaultIcon: 'information-outline', buttonVariant: 'primary' },
+  success: { defaultIcon: 'check-circle-outline', buttonVariant: 'success' },
+  warning: { defaultIcon: 'alert-outline', buttonVariant: 'warning' },
+  error: { defaultIcon: 'alert-circle-outline', buttonVariant: 'danger' },
+} as const;
+
+interface NoticeProps {
+  tone?: keyof typeof TONE_DEFAULTS;
+  icon?: IconName;
+  title: string;
+  body?: string;
+  action?: ButtonAction;
+  /** Shown below the body, such as a progress bar. It is not announced. */
+  children?: ReactNode;
+}
+
+/** A banner that screen readers announce when it appears or its text changes. */
+export function Notice({
+  tone = 'info',
+  icon,
+  title,
+  body,
+  action,
+  children,
+}: NoticeProps) {
+  const { container, content } = TONE_COLORS[tone];
+  const { defaultIcon, buttonVariant } = TONE_DEFAULTS[tone];
+  useAnnouncement(compact([title, body]).join('\n'));
+
+  return (
+    <Card color={container} style={styles.notice}>
+      <Icon name={icon ?? defaultIcon} color={content} />
+      <View style={styles.content}>
+        <View
+          accessible
+          role={tone === 'error' ? 'alert' : 'group'}
+          style={styles.text}
+        >
+          <AppText variant="bodyStrong" color={content}>
+            {title}
+          </AppText>
+          {body !== undefined && (
+            <AppText variant="caption" color={content}>
+              {body}
+            </AppText>
+          )}
+        </View>
+        {children}
+        {action && (
+          <PillButton
+            {...action}
+            variant={buttonVariant}
+            size="small"
+            style={styles.action}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row' },
+  content: { flex: 1, gap: SPACING.md },
+  text: { gap: SPACING.xxs, paddingTop: SPACING.xxs },
+  action: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Snackbar } from 'react-native-paper';
+
+import { announceMessage } from '@/components/accessibility/announceMessage';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/tokens';
+
+const DURATION_MS = 5000;
+
+/** Clears the tab bar and a screen's footer button. */
+const BOTTOM_OFFSET = 80;
+
+interface SnackbarControls {
+  showSnackbar: (text: string) => void;
+}
+
+const SnackbarContext = createContext<SnackbarControls | null>(null);
+
+export function SnackbarProvider({ children }: { children: ReactNode }) {
+  const [message, setMessage] = useState<{ id: number; text: string } | null>(
+    null,
+  );
+  const controls = useMemo<SnackbarControls>(
+    () => ({
+      showSnackbar: text => {
+        // A new ID remounts the snackbar, which restarts its timeout.
+        setMessage(previous => ({ id: (previous?.id ?? 0) + 1, text }));
+        announceMessage(text);
+      },
+    }),
+    [],
+  );
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const position = { bottom: BOTTOM_OFFSET + keyboardHeight };
+
+  return (
+    <SnackbarContext value={controls}>
+      {children}
+      {message && (
+        <Snackbar
+          key={message.id}
+          visible
+          accessibilityLiveRegion="none"
+          duration={DURATION_MS}
+          onDismiss={() => {
+            setMessage(null);
+          }}
+          wrapperStyle={[styles.wrapper, position]}
+          style={styles.snackbar}
+        >
+          {message.text}
+        </Snackbar>
+      )}
+    </SnackbarContext>
+  );
+}
+
+export function useSnackbar(): SnackbarControls {
+  const controls = use(SnackbarContext);
+  if (!controls) throw new Error('useSnackbar requires a SnackbarProvider');
+  return controls;
+}
+
+const styles = StyleSheet.create({
+  wrapper: {
+    alignSelf: 'center',
+    maxWidth: MAX_CONTENT_WIDTH,
+  },
+  snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADII.field },
+});

@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PillButton } from '@/components/buttons/PillButton';
+import { Card } from '@/components/Card';
+import { InstructionsDialog } from '@/components/dialogs/InstructionsDialog';
+import { Badge } from '@/components/feedback/Badge';
+import { SecretField } from '@/components/forms/SecretField';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { logError } from '@/log';
+import { selectHasPriceToken } from '@/slices/syncActivity';
+import { readPriceToken } from '@/workflows/prices/readPriceToken';
+
+import { RemoveTokenButton } from './RemoveTokenButton';
+import { TestTokenButton } from './TestTokenButton';
+import type { TariffForm } from './useTariffForm';
+
+const PORTAL_URL = 'https://transparency.entsoe.eu';
+
+export function PriceTokenCard({ form }: { form: TariffForm }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const hasToken = useAppSelector(selectHasPriceToken);
+  const [showsInstructions, setShowsInstructions] = useState(false);
+
+  useEffect(() => {
+    dispatch(readPriceToken()).catch((error: unknown) =>
+      logError('Reading the price token failed', error),
+    );
+  }, [dispatch]);
+
+  return (
+    <Card
+      title={t('tariff.token.title')}
+      accessory={
+        hasToken && (
+          <Badge tone="success" icon="check" label={t('tariff.token.saved')} />
+        )
+      }
+    >
+      <SecretField
+        control={form.control}
+        name="token"
+        label={t('tariff.token.label')}
+        hint={t(hasToken ? 'tariff.token.replaceHint' : 'tariff.token.hint')}
+      />
+      <TestTokenButton form={form} />
+      <PillButton
+        variant="text"
+        size="small"
+        label={t('tariff.token.howTo')}
+        onPress={() => setShowsInstructions(true)}
+      />
+      {hasToken && <RemoveTokenButton />}
+      <InstructionsDialog
+        visible={showsInstructions}
+        title={t('tariff.token.howTo')}
+        steps={Object.values(t('tariff.token.steps', { returnObjects: true }))}
+        url={PORTAL_URL}
+        onDismiss={() => setShowsInstructions(false)}
+      />
+    </Card>
+  );
+}

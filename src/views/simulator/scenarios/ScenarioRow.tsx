@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
+import { ListRow } from '@/components/lists/ListRow';
+import type { Scenario } from '@/domain/entities/scenario';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePaybackText } from '@/views/simulator/usePaybackText';
+
+interface ScenarioRowProps {
+  scenario: Scenario;
+  onPress: () => void;
+  onDelete: () => void;
+}
+
+export function ScenarioRow({ scenario, onPress, onDelete }: ScenarioRowProps) {
+  const { t } = useTranslation();
+  const { formatDecimal } = useFormatters();
+  const formatPayback = usePaybackText();
+  const { name } = scenario;
+  const capacities = `${formatDecimal(scenario.addKwp)} kWp · ${formatDecimal(scenario.batteryKwh)} kWh`;
+  const payback = t('simulator.scenarios.bestCase', {
+    payback: formatPayback(scenario.paybackYears),
+  });
+
+  return (
+    <ListRow
+      title={name}
+      value={
+        scenario.paybackYears === 0 ? capacities : `${capacities}\n${payback}`
+      }
+      onPress={onPress}
+      accessory={
+        <LabeledIconButton
+          icon="trash-can-outline"
+          label={t('simulator.scenarios.delete', { name })}
+          onPress={onDelete}
+        />
+      }
+    />
+  );
+}

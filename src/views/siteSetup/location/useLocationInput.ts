@@ -1,0 +1,66 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
+import { round } from 'es-toolkit/math/round';
+import { useState } from 'react';
+
+import type { Coordinates } from '@/domain/entities/site';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useServices } from '@/hooks/useServices';
+import type { LocationResult } from '@/services';
+import type { SystemForm } from '@/views/siteSetup/useSystemForm';
+import { AS_USER_INPUT } from '@/views/siteSetup/useSystemForm';
+
+import { parseCoordinates } from './parseCoordinates';
+
+/** About one metre. */
+const COORDINATE_DIGIT_COUNT = 5;
+
+export type LocationInput = ReturnType<typeof useLocationInput>;
+
+/** Fills in the coordinates of `form`, and the time zone until the user selects one. */
+export function useLocationInput(form: SystemForm) {
+  const { location } = useServices();
+  const { formatNumberInput } = useFormatters();
+  const [status, setStatus] = useState<
+    LocationResult['status'] | 'idle' | 'pending'
+  >('idle');
+
+  function findTimeZone() {
+    const coordinates = parseCoordinates(form.getValues());
+    return coordinates ? lookUpTimeZone(coordinates.lat, coordinates.lon) : '';
+  }
+
+  const [isTimeZoneCustom, setIsTimeZoneCustom] = useState(
+    () => form.getValues('timeZone') !== findTimeZone(),
+  );
+
+  function proposeTimeZone() {
+    const timeZone = findTimeZone();
+    if (timeZone && !isTimeZoneCustom)
+      form.setValue('timeZone', timeZone, AS_USER_INPUT);
+  }
+
+  function setCoordinates(coordinates: Coordinates) {
+    for (const axis of ['lat', 'lon'] as const) {
+      const degrees = round(coordinates[axis], COORDINATE_DIGIT_COUNT);
+      form.setValue(axis, formatNumberInput(degrees), AS_USER_INPUT);
+    }
+    proposeTimeZone();
+  }
+
+  async function requestCoordinates(): Promise<Coordinates | null> {
+    setStatus('pending');
+    const result = await location.requestLocation();
+    setStatus(result.status);
+    if (result.status !== 'found') return null;
+    setCoordinates(result.coordinates);
+    return result.coordinates;
+  }
+
+  return {
+    status,
+    requestCoordinates,
+    setCoordinates,
+    proposeTimeZone,
+    keepTimeZone: () => setIsTimeZoneCustom(true),
+  };
+}
