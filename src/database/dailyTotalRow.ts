@@ -3,28 +3,52 @@ import { z } from 'zod';
 
 import type { DailyTotal } from '@/domain/entities/energy';
 import { PRICE_BASES } from '@/domain/entities/energy';
+import type { IsoDate } from '@/domain/entities/primitives';
 import { isoDateSchema } from '@/domain/entities/primitives';
 
-const DECIMAL_COUNT = 4;
+import { isAmount, isMeteredAmount } from './amounts';
 
-const energyKwhSchema = z.number().nonnegative();
+const DECIMAL_COUNT = 4;
+const ROW_LENGTH = 11;
 
 /** A daily total in the compact form that storage and backups hold. */
-export const dailyTotalRowSchema = z.tuple([
-  isoDateSchema, // date
-  energyKwhSchema, // productionKwh
-  energyKwhSchema.nullable(), // consumptionKwh
-  energyKwhSchema.nullable(), // importKwh
-  energyKwhSchema.nullable(), // exportKwh
-  z.number().min(0).max(1), // completeness
-  z.boolean(), // missing
-  z.number(), // savings
-  z.number(), // feedInIncome
-  z.number().nullable(), // gridCost
-  z.enum(PRICE_BASES), // priceBasis
-]);
+export type DailyTotalRow = [
+  date: IsoDate,
+  productionKwh: number,
+  consumptionKwh: number | null,
+  importKwh: number | null,
+  exportKwh: number | null,
+  completeness: number,
+  missing: boolean,
+  savings: number,
+  feedInIncome: number,
+  gridCost: number | null,
+  priceBasis: DailyTotal['priceBasis'],
+];
 
-export type DailyTotalRow = z.infer<typeof dailyTotalRowSchema>;
+function isDailyTotalRow(row: unknown): row is DailyTotalRow {
+  return (
+    Array.isArray(row) &&
+    row.length === ROW_LENGTH &&
+    isoDateSchema.safeParse(row[0]).success &&
+    isAmount(row[1]) &&
+    isMeteredAmount(row[2]) &&
+    isMeteredAmount(row[3]) &&
+    isMeteredAmount(row[4]) &&
+    isAmount(row[5]) &&
+    row[5] <= 1 &&
+    typeof row[6] === 'boolean' &&
+    Number.isFinite(row[7]) &&
+    Number.isFinite(row[8]) &&
+    (row[9] === null || Number.isFinite(row[9])) &&
+    PRICE_BASES.includes(row[10])
+  );
+}
+
+export const dailyTotalRowSchema = z.custom<DailyTotalRow>(
+  isDailyTotalRow,
+  'Expected a daily total row with non-negative energy and finite money',
+);
 
 function roundMetered(value: number | null): number | null {
   return value === null ? null : round(value, DECIMAL_COUNT);

@@ -6,6 +6,8 @@ import { READING_INTERVAL_MS } from '@/domain/entities/energy';
 import { isoDateTimeSchema } from '@/domain/entities/primitives';
 import { toIsoDateTime } from '@/domain/time/isoDate';
 
+import { isAmount, isMeteredAmount } from './amounts';
+
 /** Two days, which covers a date that spans a change of the site's time zone. */
 const MAX_INTERVAL_STEP = 576;
 
@@ -22,21 +24,12 @@ type ReadingRow = [
   isLive: 0 | 1,
 ];
 
-function isAmount(value: unknown): value is number {
-  return typeof value === 'number' && value >= 0 && value < Infinity;
-}
-
-function isMeteredAmount(value: unknown): boolean {
-  return value === null || isAmount(value);
-}
-
 function isIntervalStep(value: unknown): boolean {
   return (
     isAmount(value) && Number.isInteger(value) && value <= MAX_INTERVAL_STEP
   );
 }
 
-/** A `z.tuple` schema would double the time that reading a day takes. */
 function isReadingRow(row: unknown): row is ReadingRow {
   return (
     Array.isArray(row) &&

@@ -85,7 +85,10 @@ it.each([
   ['payload.settings.refreshMin', 0],
   ['payload.scenarios[0].batteryKwh', -1],
   ['payload.alertRules[0].time', '25:00'],
-  ['payload.series[0].rows[1][1]', -20],
+  [
+    'payload.series[0].rows[1]',
+    ['2026-06-14', -20, 15, 3, 8, 1, false, 4.24, 0.64, 0.9, 'fixed'],
+  ],
   ['payload.series[1].start', '2026-06-15T10:56:00.000Z'],
   ['payload.series[1].rows[1]', [1, -5, 0, 0, 0, 0, 0]],
   ['payload.series[1].rows[1]', [1, 5, 1e300, 0, 0, 0, 0]],
