@@ -1,13 +1,12 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
 import type { Site } from '@/domain/entities/site';
+
+import { useRequiredContext } from './useRequiredContext';
 
 export const ActiveSiteContext = createContext<Site | null>(null);
 
 /** The site that the Dashboard title selects. Needs an `ActiveSiteGate` above it. */
 export function useActiveSite(): Site {
-  const site = useContext(ActiveSiteContext);
-  if (site === null)
-    throw new Error('useActiveSite was called outside ActiveSiteGate');
-  return site;
+  return useRequiredContext(ActiveSiteContext, 'ActiveSiteGate');
 }

@@ -1,12 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
 import type { Formatters } from '@/translations/formatters';
+
+import { useRequiredContext } from './useRequiredContext';
 
 export const FormattersContext = createContext<Formatters | null>(null);
 
 export function useFormatters(): Formatters {
-  const formatters = useContext(FormattersContext);
-  if (formatters === null)
-    throw new Error('useFormatters was called outside LocalizationProvider');
-  return formatters;
+  return useRequiredContext(FormattersContext, 'LocalizationProvider');
 }

@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { logError } from '@/log';
 import type { PermissionStatus } from '@/services';
 import { updateNotifications } from '@/workflows/alerts/updateNotifications';
 
-import { useIsInForeground } from './useIsInForeground';
+import { useIsScreenVisible } from './useIsScreenVisible';
 import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
 
@@ -17,21 +16,20 @@ export type NotificationPermission = ReturnType<
 export function useNotificationPermission() {
   const { notifier } = useServices();
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
-  const isInForeground = useIsInForeground();
+  const isScreenVisible = useIsScreenVisible();
   const [systemStatus, setSystemStatus] = useState<PermissionStatus | null>(
     null,
   );
   const [wasRefused, setWasRefused] = useState(false);
 
   useEffect(() => {
-    if (!isFocused || !isInForeground) return;
+    if (!isScreenVisible) return;
     notifier
       .getPermissionStatus()
       .then(setSystemStatus, (error: unknown) =>
         logError('Reading the notification permission failed', error),
       );
-  }, [isFocused, isInForeground, notifier]);
+  }, [isScreenVisible, notifier]);
 
   /** Resolves with true when the permission is granted. */
   async function requestPermission(): Promise<boolean> {

@@ -1,12 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
 import type { Dependencies } from '@/store';
+
+import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Dependencies | null>(null);
 
 export function useServices(): Dependencies {
-  const dependencies = useContext(ServicesContext);
-  if (dependencies === null)
-    throw new Error('useServices was called outside ServicesContext');
-  return dependencies;
+  return useRequiredContext(ServicesContext, 'AppProviders');
 }

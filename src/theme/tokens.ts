@@ -6,7 +6,6 @@ export const SPACING = {
   md: 12,
   lg: 16,
   xl: 24,
-  xxl: 32,
 } as const;
 
 export const RADII = { field: 12, card: 16, hero: 24, pill: 32 } as const;

@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { createContext, Fragment, use, useState } from 'react';
+import { createContext, Fragment, useState } from 'react';
 
 import { useSnackbar } from '@/components/feedback/SnackbarProvider';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { useServices } from '@/hooks/useServices';
 import { getLocalization } from '@/translations/localization';
 
@@ -37,8 +38,5 @@ export function RestoreProvider({ children }: PropsWithChildren) {
 
 /** Returns the function that opens the file picker and starts the restore flow. */
 export function useStartRestore(): () => void {
-  const startRestore = use(RestoreContext);
-  if (!startRestore)
-    throw new Error('useStartRestore requires a RestoreProvider');
-  return startRestore;
+  return useRequiredContext(RestoreContext, 'RestoreProvider');
 }

@@ -10,7 +10,7 @@ interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value | null;
+  value: Value;
   onChange: (value: Value) => void;
 }
 

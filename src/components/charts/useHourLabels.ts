@@ -1,5 +1,5 @@
 import type { IsoDate } from '@/domain/entities/primitives';
-import { getLocalTimeMs } from '@/domain/time/localTime';
+import { getDaySpan, getLocalTimeMs } from '@/domain/time/localTime';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { AxisLabel } from './chartTypes';
@@ -14,5 +14,20 @@ export function useHourLabels(date: IsoDate, timeZone: string): AxisLabel[] {
   return (is24HourClock ? HOURS : HOURS.slice(1, -1)).map(hour => ({
     x: getLocalTimeMs(date, `${hour}:00`, timeZone),
     text: is24HourClock ? hour : formatClockTime(`${hour}:00`),
+  }));
+}
+
+/** The same labels for a day of bars that each span `barMs`. `x` is a bar index. */
+export function useBarHourLabels(
+  date: IsoDate,
+  timeZone: string,
+  barMs: number,
+): AxisLabel[] {
+  const { startMs } = getDaySpan(date, timeZone);
+
+  // A bar is centred on its index, so its interval starts half a column earlier.
+  return useHourLabels(date, timeZone).map(({ x, text }) => ({
+    x: (x - startMs) / barMs - 0.5,
+    text,
   }));
 }

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { AppText } from '@/components/AppText';
-import { OutlinedInput } from '@/components/forms/OutlinedInput';
+import { SearchInput } from '@/components/forms/SearchInput';
 import { RadioRow } from '@/components/lists/RadioRow';
 import { SPACING } from '@/theme/tokens';
 
@@ -46,14 +46,7 @@ function SearchList<Value extends string>({
 
   return (
     <>
-      <OutlinedInput
-        label={t('common.search')}
-        value={query}
-        onChangeText={setQuery}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-      />
+      <SearchInput value={query} onChangeText={setQuery} />
       <View role="radiogroup" style={styles.list}>
         <FlashList
           // Each search starts at the top of its results.

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import type { IllustrationName } from '@/components/artwork/Illustration';
 import { Illustration } from '@/components/artwork/Illustration';
 import type { ButtonAction } from '@/components/buttons/PillButton';
 import { PillButton } from '@/components/buttons/PillButton';
 import { SPACING } from '@/theme/tokens';
+
+import { CenteredMessage } from './CenteredMessage';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -24,16 +25,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <Illustration name={illustration} />
-      <View style={styles.text}>
-        {title !== undefined && (
-          <AppText role="heading" variant="title" align="center">
-            {title}
-          </AppText>
-        )}
-        <AppText color="onSurfaceVariant" align="center">
-          {message}
-        </AppText>
-      </View>
+      <CenteredMessage title={title} body={message} />
       {action && <PillButton {...action} />}
     </View>
   );
@@ -48,5 +40,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
-  text: { gap: SPACING.sm, width: '100%', maxWidth: 340 },
 });

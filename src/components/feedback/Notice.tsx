@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit/array/compact';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
@@ -25,8 +24,6 @@ interface NoticeProps {
   title: string;
   body?: string;
   action?: ButtonAction;
-  /** Shown below the body, such as a progress bar. It is not announced. */
-  children?: ReactNode;
 }
 
 /** A banner that screen readers announce when it appears or its text changes. */
@@ -36,7 +33,6 @@ export function Notice({
   title,
   body,
   action,
-  children,
 }: NoticeProps) {
   const { container, content } = TONE_COLORS[tone];
   const { defaultIcon, buttonVariant } = TONE_DEFAULTS[tone];
@@ -60,7 +56,6 @@ export function Notice({
             </AppText>
           )}
         </View>
-        {children}
         {action && (
           <PillButton
             {...action}

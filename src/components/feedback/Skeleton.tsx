@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import type { DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -15,7 +14,6 @@ const PULSE_OPACITY = 0.5;
 
 interface SkeletonProps {
   height: number;
-  width?: DimensionValue;
   radius?: number;
   /** Give one skeleton per screen a label. Screen readers skip the others. */
   label?: string;
@@ -23,12 +21,11 @@ interface SkeletonProps {
 
 export function Skeleton({
   height,
-  width = '100%',
   radius = RADII.card,
   label,
 }: SkeletonProps) {
   const background = useBackgroundStyle('surfaceVariant');
-  const shapeStyle = { height, width, borderRadius: radius };
+  const shapeStyle = { height, width: '100%', borderRadius: radius } as const;
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

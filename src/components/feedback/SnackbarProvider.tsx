@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { createContext, use, useMemo, useState } from 'react';
+import { createContext, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { announceMessage } from '@/components/accessibility/announceMessage';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/tokens';
 
 const DURATION_MS = 5000;
@@ -58,9 +59,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 }
 
 export function useSnackbar(): SnackbarControls {
-  const controls = use(SnackbarContext);
-  if (!controls) throw new Error('useSnackbar requires a SnackbarProvider');
-  return controls;
+  return useRequiredContext(SnackbarContext, 'SnackbarProvider');
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
 import { Icon } from '@/components/Icon';
@@ -8,6 +7,7 @@ import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
 import { joinQuantity } from '@/translations/numberFormatters';
 
+import { FigureGroup } from './FigureGroup';
 import type { QuantityProps } from './Quantity';
 import { Quantity } from './Quantity';
 import { Swatch } from './Swatch';
@@ -29,13 +29,9 @@ export function Figure({
   iconColor = 'production',
   ...quantity
 }: FigureProps) {
-  const figureLabel = useFigureLabel([label, joinQuantity(quantity), caption]);
-
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={figureLabel}
+    <FigureGroup
+      labelParts={[label, joinQuantity(quantity), caption]}
       style={styles.figure}
     >
       <View style={styles.labelRow}>
@@ -47,7 +43,7 @@ export function Figure({
       </View>
       <Quantity {...quantity} />
       {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
-    </View>
+    </FigureGroup>
   );
 }
 

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
 import type { ColorName } from '@/theme/colors';
 import { TABULAR_FIGURES } from '@/theme/typography';
 
+import { FigureGroup } from './FigureGroup';
 import { Swatch } from './Swatch';
 
 interface LegendItemProps {
@@ -15,10 +15,8 @@ interface LegendItemProps {
 }
 
 export function LegendItem({ color, label, value }: LegendItemProps) {
-  const figureLabel = useFigureLabel([label, value]);
-
   return (
-    <View accessible role="group" aria-label={figureLabel} style={styles.row}>
+    <FigureGroup labelParts={[label, value]} style={styles.row}>
       {color && <Swatch color={color} />}
       <AppText variant="caption" style={styles.label}>
         {label}
@@ -28,7 +26,7 @@ export function LegendItem({ color, label, value }: LegendItemProps) {
           {value}
         </AppText>
       )}
-    </View>
+    </FigureGroup>
   );
 }
 

@@ -20,7 +20,6 @@ const CURRENCY_SPACE_PATTERN = /\u00A0(?=\D)|(?<=\D)\u00A0/;
 export interface QuantityProps extends QuantityParts {
   size?: keyof typeof SIZE_METRICS;
   color?: ColorName;
-  unitColor?: ColorName;
   style?: StyleProp<TextStyle>;
 }
 
@@ -30,7 +29,6 @@ export function Quantity({
   unit,
   size = 22,
   color,
-  unitColor,
   style,
 }: QuantityProps) {
   const { unitSize, maxFontScale } = SIZE_METRICS[size];
@@ -49,7 +47,6 @@ export function Quantity({
       {value.replace(CURRENCY_SPACE_PATTERN, ' ')}
       <AppText
         variant="caption"
-        color={unitColor}
         maxFontSizeMultiplier={maxFontScale}
         style={createTextStyle('medium', unitSize, lineHeight)}
       >

@@ -2,14 +2,11 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import type { ChoiceOption } from '@/components/dialogs/ChoiceDialog';
-import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
-import { SearchDialog } from '@/components/dialogs/SearchDialog';
+import { SelectDialog } from '@/components/dialogs/SelectDialog';
 
 import { PickerButton } from './PickerButton';
 import type { FieldBinding } from './useStringField';
 import { useStringField } from './useStringField';
-
-export const MIN_SEARCHABLE_OPTION_COUNT = 10;
 
 interface SelectFieldProps<
   Values extends FieldValues,
@@ -33,8 +30,6 @@ export function SelectField<Values extends FieldValues, Output>({
   const { value, error, onChangeText } = useStringField(binding);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === value);
-  const Dialog =
-    options.length >= MIN_SEARCHABLE_OPTION_COUNT ? SearchDialog : ChoiceDialog;
 
   return (
     <>
@@ -47,7 +42,7 @@ export function SelectField<Values extends FieldValues, Output>({
           setIsOpen(true);
         }}
       />
-      <Dialog
+      <SelectDialog
         visible={isOpen}
         title={label}
         options={options}

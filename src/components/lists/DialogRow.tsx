@@ -6,7 +6,7 @@ import type { IconName } from '@/components/Icon';
 
 import { ListRow } from './ListRow';
 
-interface SettingRowProps {
+interface DialogRowProps {
   icon: IconName;
   title: string;
   value: string | undefined;
@@ -14,7 +14,7 @@ interface SettingRowProps {
   renderDialog: (dialog: DialogProps) => ReactNode;
 }
 
-export function SettingRow({ renderDialog, ...row }: SettingRowProps) {
+export function DialogRow({ renderDialog, ...row }: DialogRowProps) {
   const [isOpen, setIsOpen] = useState(false);
 
   return (

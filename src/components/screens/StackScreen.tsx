@@ -1,28 +1,21 @@
-import { useTranslation } from 'react-i18next';
-
-import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
 import { useGoBack } from '@/hooks/useGoBack';
 
+import { BackButton } from './BackButton';
 import type { ScreenContentProps } from './Screen';
 import { Screen } from './Screen';
 import type { HeaderContentProps } from './ScreenHeader';
 import { ScreenHeader } from './ScreenHeader';
 
-interface StackScreenProps
-  extends Omit<HeaderContentProps, 'titleAction'>, ScreenContentProps {
-  /** Replaces the default action, which returns to the previous screen. */
-  onBack?: () => void;
-}
+type StackScreenProps = Omit<HeaderContentProps, 'titleAction'> &
+  ScreenContentProps;
 
 /** A pushed screen, with a back button before its title. */
 export function StackScreen({
   title,
   subtitle,
   actions,
-  onBack,
   ...content
 }: StackScreenProps) {
-  const { t } = useTranslation();
   const goBack = useGoBack();
 
   return (
@@ -33,13 +26,7 @@ export function StackScreen({
           title={title}
           subtitle={subtitle}
           actions={actions}
-          backButton={
-            <LabeledIconButton
-              icon="arrow-left"
-              label={t('common.back')}
-              onPress={onBack ?? goBack}
-            />
-          }
+          backButton={<BackButton onPress={goBack} />}
         />
       }
     />

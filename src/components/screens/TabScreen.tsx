@@ -1,7 +1,13 @@
+import { BackButton } from './BackButton';
 import type { ScreenContentProps } from './Screen';
 import { Screen } from './Screen';
 import type { HeaderContentProps } from './ScreenHeader';
 import { ScreenHeader } from './ScreenHeader';
+
+interface TabScreenProps extends HeaderContentProps, ScreenContentProps {
+  /** Adds a back button, for navigation within the tab. */
+  onBack?: () => void;
+}
 
 /** A screen above the tab bar, with a large title. */
 export function TabScreen({
@@ -9,8 +15,9 @@ export function TabScreen({
   subtitle,
   titleAction,
   actions,
+  onBack,
   ...content
-}: HeaderContentProps & ScreenContentProps) {
+}: TabScreenProps) {
   return (
     <Screen
       {...content}
@@ -21,6 +28,7 @@ export function TabScreen({
           subtitle={subtitle}
           titleAction={titleAction}
           actions={actions}
+          backButton={onBack && <BackButton onPress={onBack} />}
         />
       }
     />

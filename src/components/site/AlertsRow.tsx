@@ -2,16 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/lists/ListRow';
-import { useActiveSite } from '@/hooks/useActiveSite';
+import type { Site } from '@/domain/entities/site';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useSiteRules } from '@/hooks/useSiteRules';
 
-export function AlertsRow() {
+export function AlertsRow({ site }: { site: Site }) {
   const { t } = useTranslation();
   const { formatClockTime } = useFormatters();
   const navigation = useNavigation();
-  const site = useActiveSite();
   const { enabledTypes, summaryTime } = useSiteRules(site);
   const { status } = useNotificationPermission();
 

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { useConfirmedAction } from '@/components/dialogs/useConfirmedAction';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { unlinkSite } from '@/workflows/links/unlinkSite';
 
@@ -21,10 +20,7 @@ export function DisconnectRow({
 }: DisconnectRowProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  const unlinking = useAsyncAction(async () => {
-    setIsConfirming(false);
+  const unlinking = useConfirmedAction(async () => {
     await dispatch(unlinkSite(siteId));
     onDisconnected?.();
   });
@@ -37,17 +33,15 @@ export function DisconnectRow({
           icon="link-variant-off"
           title={t('inverterLink.disconnect.row')}
           disabled={disabled}
-          onPress={() => setIsConfirming(true)}
+          onPress={unlinking.requestConfirmation}
         />
       </ListGroup>
       <ConfirmDialog
+        {...unlinking.dialogProps}
         destructive
-        visible={isConfirming}
         title={t('inverterLink.disconnect.title')}
         message={t('inverterLink.disconnect.message')}
         confirmLabel={t('inverterLink.disconnect.confirm')}
-        onConfirm={unlinking.start}
-        onDismiss={() => setIsConfirming(false)}
       />
     </>
   );

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/lists/ListRow';
-import { useActiveSite } from '@/hooks/useActiveSite';
+import type { Site } from '@/domain/entities/site';
 import { useLinkSummary } from '@/hooks/useLinkSummary';
 
-export function InverterRow() {
+export function InverterRow({ site }: { site: Site }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const site = useActiveSite();
   const { icon, label } = useLinkSummary(site.id);
 
   return (

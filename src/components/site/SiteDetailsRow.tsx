@@ -2,23 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/lists/ListRow';
-import { useActiveSite } from '@/hooks/useActiveSite';
-import { useFormatters } from '@/hooks/useFormatters';
+import type { Site } from '@/domain/entities/site';
+import { useSiteSummary } from '@/hooks/useSiteSummary';
 
-export function SiteDetailsRow() {
+export function SiteDetailsRow({ site }: { site: Site }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const site = useActiveSite();
-  const { formatDecimal, formatDate } = useFormatters();
+  const summary = useSiteSummary(site);
 
   return (
     <ListRow
       icon="home-outline"
       title={t('siteForm.editTitle')}
-      value={t('more.siteValue', {
-        capacity: formatDecimal(site.capacityKwp),
-        date: formatDate(site.installDate, 'short'),
-      })}
+      value={summary}
       onPress={() => navigation.navigate('SiteSetup', { siteId: site.id })}
     />
   );

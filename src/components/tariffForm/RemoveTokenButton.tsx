@@ -1,21 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/buttons/PillButton';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useConfirmedAction } from '@/components/dialogs/useConfirmedAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { removePriceToken } from '@/workflows/prices/priceToken';
 
 export function RemoveTokenButton() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  const removal = useAsyncAction(async () => {
-    setIsConfirming(false);
-    await dispatch(removePriceToken());
-  });
+  const removal = useConfirmedAction(() => dispatch(removePriceToken()));
 
   return (
     <>
@@ -23,16 +17,14 @@ export function RemoveTokenButton() {
         variant="text"
         size="small"
         label={t('tariff.token.remove')}
-        onPress={() => setIsConfirming(true)}
+        onPress={removal.requestConfirmation}
       />
       <ConfirmDialog
+        {...removal.dialogProps}
         destructive
-        visible={isConfirming}
         title={t('tariff.token.removeTitle')}
         message={t('tariff.token.removeMessage')}
         confirmLabel={t('common.delete')}
-        onConfirm={removal.start}
-        onDismiss={() => setIsConfirming(false)}
       />
     </>
   );

@@ -9,7 +9,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { OutlinedInput } from '@/components/forms/OutlinedInput';
+import { SearchInput } from '@/components/forms/SearchInput';
 import { ListRow } from '@/components/lists/ListRow';
 import { StackScreen } from '@/components/screens/StackScreen';
 import { SPACING } from '@/theme/tokens';
@@ -37,14 +37,7 @@ export function LicensesScreen() {
     <StackScreen title={t('about.licenses.title')} scrollable={false}>
       <Card style={styles.card}>
         <View style={styles.search}>
-          <OutlinedInput
-            label={t('common.search')}
-            value={query}
-            onChangeText={setQuery}
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="search"
-          />
+          <SearchInput value={query} onChangeText={setQuery} />
         </View>
         <FlashList
           // Each search starts at the top of its results.

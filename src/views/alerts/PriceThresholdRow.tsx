@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import type { DialogProps } from '@/components/dialogs/AppDialog';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { createFormResolver } from '@/components/forms/createFormResolver';
 import { NumberField } from '@/components/forms/NumberField';
 import { usePriceSchema } from '@/components/forms/usePriceSchema';
-import { ListRow } from '@/components/lists/ListRow';
+import { DialogRow } from '@/components/lists/DialogRow';
 import type { Site } from '@/domain/entities/site';
 import { SITE_RANGES } from '@/domain/entities/site';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -17,12 +17,11 @@ import { saveAlertRule } from '@/workflows/alerts/saveAlertRule';
 
 import { TodayPriceRange } from './TodayPriceRange';
 
-interface PriceThresholdDialogProps {
+interface PriceThresholdDialogProps extends DialogProps {
   site: Site;
-  onDismiss: () => void;
 }
 
-function PriceThresholdDialog({ site, onDismiss }: PriceThresholdDialogProps) {
+function PriceThresholdDialog({ site, ...dialog }: PriceThresholdDialogProps) {
   const { t } = useTranslation();
   const { formatNumberInput, getCurrencySymbol } = useFormatters();
   const dispatch = useAppDispatch();
@@ -38,17 +37,15 @@ function PriceThresholdDialog({ site, onDismiss }: PriceThresholdDialogProps) {
   function submitForm() {
     void handleSubmit(changes => {
       dispatch(saveAlertRule(site, 'price_spike', changes));
-      onDismiss();
+      dialog.onDismiss();
     })();
   }
 
   return (
     <AppDialog
-      visible
+      {...dialog}
       dismissOnBackdrop={false}
-      title={t('alerts.priceSpike.title')}
       action={{ label: t('common.save'), onPress: submitForm }}
-      onDismiss={onDismiss}
     >
       <TodayPriceRange site={site} />
       <NumberField
@@ -68,24 +65,15 @@ export function PriceThresholdRow({ site }: { site: Site }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { spikePricePerKwh } = useSiteRules(site);
-  const [isEditing, setIsEditing] = useState(false);
 
   return (
-    <>
-      <ListRow
-        icon="tune-variant"
-        title={t('alerts.priceSpike.title')}
-        value={t('alerts.priceSpike.value', {
-          price: formatPrice(spikePricePerKwh, site.currency),
-        })}
-        onPress={() => setIsEditing(true)}
-      />
-      {isEditing && (
-        <PriceThresholdDialog
-          site={site}
-          onDismiss={() => setIsEditing(false)}
-        />
-      )}
-    </>
+    <DialogRow
+      icon="tune-variant"
+      title={t('alerts.priceSpike.title')}
+      value={t('alerts.priceSpike.value', {
+        price: formatPrice(spikePricePerKwh, site.currency),
+      })}
+      renderDialog={dialog => <PriceThresholdDialog {...dialog} site={site} />}
+    />
   );
 }

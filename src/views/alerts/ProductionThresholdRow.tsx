@@ -2,9 +2,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import type { DialogProps } from '@/components/dialogs/AppDialog';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { SliderField } from '@/components/forms/SliderField';
-import { ListRow } from '@/components/lists/ListRow';
+import { DialogRow } from '@/components/lists/DialogRow';
 import type { Site } from '@/domain/entities/site';
 import { createSiteForecast } from '@/domain/forecast/siteForecast';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -18,14 +19,13 @@ const THRESHOLD_STEP_PCT = 5;
 /** Weather alone triggers this threshold on about one day in eight. */
 const FREQUENT_ALERT_PCT = 30;
 
-interface ProductionThresholdDialogProps {
+interface ProductionThresholdDialogProps extends DialogProps {
   site: Site;
-  onDismiss: () => void;
 }
 
 function ProductionThresholdDialog({
   site,
-  onDismiss,
+  ...dialog
 }: ProductionThresholdDialogProps) {
   const { t } = useTranslation();
   const { formatEnergy, formatPercent, formatPercentParts } = useFormatters();
@@ -42,15 +42,13 @@ function ProductionThresholdDialog({
     dispatch(
       saveAlertRule(site, 'low_production', { threshold: thresholdPct }),
     );
-    onDismiss();
+    dialog.onDismiss();
   }
 
   return (
     <AppDialog
-      visible
-      title={t('alerts.lowProduction.title')}
+      {...dialog}
       action={{ label: t('common.save'), onPress: saveThreshold }}
-      onDismiss={onDismiss}
     >
       <SliderField
         label={t('alerts.lowProduction.label')}
@@ -86,24 +84,17 @@ export function ProductionThresholdRow({ site }: { site: Site }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { lowProductionPct } = useSiteRules(site);
-  const [isEditing, setIsEditing] = useState(false);
 
   return (
-    <>
-      <ListRow
-        icon="tune-variant"
-        title={t('alerts.lowProduction.title')}
-        value={t('alerts.lowProduction.value', {
-          percent: formatPercent(lowProductionPct),
-        })}
-        onPress={() => setIsEditing(true)}
-      />
-      {isEditing && (
-        <ProductionThresholdDialog
-          site={site}
-          onDismiss={() => setIsEditing(false)}
-        />
+    <DialogRow
+      icon="tune-variant"
+      title={t('alerts.lowProduction.title')}
+      value={t('alerts.lowProduction.value', {
+        percent: formatPercent(lowProductionPct),
+      })}
+      renderDialog={dialog => (
+        <ProductionThresholdDialog {...dialog} site={site} />
       )}
-    </>
+    />
   );
 }

@@ -2,11 +2,11 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { joinLabel } from '@/components/accessibility/joinLabel';
 import { AppText } from '@/components/AppText';
 import { AppMark } from '@/components/artwork/AppMark';
 import { SkyGradient } from '@/components/artwork/SkyGradient';
 import { Card } from '@/components/Card';
+import { FigureGroup } from '@/components/figures/FigureGroup';
 import type { DatabaseReader } from '@/database/createDatabase';
 import { getTodayFigures } from '@/domain/alerts/dailyAlerts';
 import type { Site } from '@/domain/entities/site';
@@ -52,10 +52,8 @@ export function SummaryPreview({ site }: { site: Site }) {
   const { title, body } = useSummaryText(site);
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={joinLabel([t('alerts.preview'), title, body])}
+    <FigureGroup
+      labelParts={[t('alerts.preview'), title, body]}
       style={styles.lockScreen}
     >
       <SkyGradient colors={SKY_COLORS.liveGradient} />
@@ -75,7 +73,7 @@ export function SummaryPreview({ site }: { site: Site }) {
           <AppText variant="caption">{body}</AppText>
         </View>
       </Card>
-    </View>
+    </FigureGroup>
   );
 }
 

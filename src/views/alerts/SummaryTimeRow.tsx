@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/lists/ListRow';
+import { DialogRow } from '@/components/lists/DialogRow';
 import { TimePickerDialog } from '@/components/pickers/TimePickerDialog';
 import type { Site } from '@/domain/entities/site';
 import { getLocalTimeMs } from '@/domain/time/localTime';
@@ -17,32 +16,25 @@ export function SummaryTimeRow({ site }: { site: Site }) {
   const dispatch = useAppDispatch();
   const { summaryTime } = useSiteRules(site);
   const today = useToday(site.timeZone);
-  const [isEditing, setIsEditing] = useState(false);
-
   const timeText = formatClockTime(summaryTime);
   const isPhoneTime =
     getLocalTimeMs(today, summaryTime, site.timeZone) ===
     getLocalTimeMs(today, summaryTime, 'system');
 
   return (
-    <>
-      <ListRow
-        icon="clock-outline"
-        title={t('alerts.summaryTime')}
-        value={
-          isPhoneTime ? timeText : t('alerts.siteTime', { time: timeText })
-        }
-        onPress={() => setIsEditing(true)}
-      />
-      <TimePickerDialog
-        visible={isEditing}
-        title={t('alerts.summaryTime')}
-        value={summaryTime}
-        onSelect={time =>
-          dispatch(saveAlertRule(site, 'daily_summary', { time }))
-        }
-        onDismiss={() => setIsEditing(false)}
-      />
-    </>
+    <DialogRow
+      icon="clock-outline"
+      title={t('alerts.summaryTime')}
+      value={isPhoneTime ? timeText : t('alerts.siteTime', { time: timeText })}
+      renderDialog={dialog => (
+        <TimePickerDialog
+          {...dialog}
+          value={summaryTime}
+          onSelect={time =>
+            dispatch(saveAlertRule(site, 'daily_summary', { time }))
+          }
+        />
+      )}
+    />
   );
 }

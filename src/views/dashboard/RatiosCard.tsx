@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { FigureGroup } from '@/components/figures/FigureGroup';
 import { LegendItem } from '@/components/figures/LegendItem';
 import { NO_ENERGY } from '@/domain/energy/energyTotals';
 import {
@@ -34,19 +34,21 @@ interface RatioRowProps {
 function RatioRow({ title, caption, children, ...ring }: RatioRowProps) {
   const { formatPercent } = useFormatters();
   const { fontScale } = useWindowDimensions();
-  const label = useFigureLabel([title, formatPercent(ring.ratioPct), caption]);
   const basisStyle = { flexBasis: MIN_TEXT_WIDTH * fontScale };
 
   return (
     <View style={styles.row}>
       <RatioRing {...ring} />
       <View style={[styles.text, basisStyle]}>
-        <View accessible role="group" aria-label={label} style={styles.heading}>
+        <FigureGroup
+          labelParts={[title, formatPercent(ring.ratioPct), caption]}
+          style={styles.heading}
+        >
           <AppText variant="bodyStrong">{title}</AppText>
           {caption !== undefined && (
             <AppText variant="caption">{caption}</AppText>
           )}
-        </View>
+        </FigureGroup>
         {children}
       </View>
     </View>

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
 import { SegmentedControl } from '@/components/buttons/SegmentedControl';
 import { NoHistoryState } from '@/components/history/NoHistoryState';
 import { PeriodStepper } from '@/components/period/PeriodStepper';
 import { usePeriod } from '@/components/period/usePeriod';
-import { Screen } from '@/components/screens/Screen';
-import { ScreenHeader } from '@/components/screens/ScreenHeader';
 import { TabScreen } from '@/components/screens/TabScreen';
 import { PERIOD_UNITS } from '@/domain/history/period';
 import { useActiveSite } from '@/hooks/useActiveSite';
@@ -18,8 +15,13 @@ import { useDrillDown } from './useDrillDown';
 export function HistoryScreen() {
   const { t } = useTranslation();
   const site = useActiveSite();
-  const { selection, resetSelection, selectDate, drillDown, goBack } =
-    useDrillDown();
+  const {
+    selection,
+    resetSelection,
+    selectDate,
+    openChildPeriod,
+    openParentPeriod,
+  } = useDrillDown();
   const periodProps = usePeriod(selection);
   const title = t('navigation.history');
 
@@ -33,24 +35,13 @@ export function HistoryScreen() {
 
   const { period, historyRange } = periodProps;
   const isCurrentPeriod = period.range.to >= historyRange.to;
-  const header = (
-    <ScreenHeader
-      title={title}
-      backButton={
-        goBack && (
-          <LabeledIconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={goBack}
-          />
-        )
-      }
-      actions={<ShareButton {...periodProps} />}
-    />
-  );
 
   return (
-    <Screen hasTabBar header={header}>
+    <TabScreen
+      title={title}
+      actions={<ShareButton {...periodProps} />}
+      onBack={openParentPeriod}
+    >
       <SegmentedControl
         label={t('history.period')}
         options={PERIOD_UNITS.map(unit => ({
@@ -63,7 +54,7 @@ export function HistoryScreen() {
         }
       />
       <PeriodStepper {...periodProps} onSelectDate={selectDate} />
-      <PeriodDetails {...periodProps} onOpenBar={drillDown} />
-    </Screen>
+      <PeriodDetails {...periodProps} onOpenBar={openChildPeriod} />
+    </TabScreen>
   );
 }

@@ -35,12 +35,12 @@ export function useDrillDown() {
     selection: level,
     resetSelection: (selection: PeriodSelection) => setLevel(selection),
     selectDate: (date: IsoDate) => setLevel({ ...level, date }),
-    drillDown: (date: IsoDate) =>
+    openChildPeriod: (date: IsoDate) =>
       setLevel({
         unit: level.unit === 'year' ? 'month' : 'day',
         date,
         parent: level,
       }),
-    goBack: parent && (() => setLevel(parent)),
+    openParentPeriod: parent && (() => setLevel(parent)),
   };
 }

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Plant } from '@/api/InverterProvider';
 import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/Card';
-import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
-import { SearchDialog } from '@/components/dialogs/SearchDialog';
+import { SelectDialog } from '@/components/dialogs/SelectDialog';
 import { Notice } from '@/components/feedback/Notice';
-import { MIN_SEARCHABLE_OPTION_COUNT } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
 import type { InverterBrand } from '@/domain/entities/inverterLink';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -42,8 +40,6 @@ export function PlantCard({
   }
 
   const options = plants?.map(toOption) ?? [];
-  const Dialog =
-    options.length >= MIN_SEARCHABLE_OPTION_COUNT ? SearchDialog : ChoiceDialog;
 
   return (
     <Card title={t('inverterLink.plant')}>
@@ -74,7 +70,7 @@ export function PlantCard({
         autoCorrect={false}
         keyboardType="number-pad"
       />
-      <Dialog
+      <SelectDialog
         visible={plantList.openBrand === brand}
         title={t('inverterLink.choosePlant')}
         options={options}

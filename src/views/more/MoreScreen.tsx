@@ -2,10 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/lists/ListGroup';
 import { TabScreen } from '@/components/screens/TabScreen';
-import { AlertsRow } from '@/components/site/AlertsRow';
-import { InverterRow } from '@/components/site/InverterRow';
-import { SiteDetailsRow } from '@/components/site/SiteDetailsRow';
-import { TariffRow } from '@/components/site/TariffRow';
+import { SiteSettingsGroup } from '@/components/site/SiteSettingsGroup';
 import { useActiveSite } from '@/hooks/useActiveSite';
 
 import { OrientationRow } from './OrientationRow';
@@ -24,12 +21,7 @@ export function MoreScreen() {
         <SimulatorRow />
         <ReportsRow />
       </ListGroup>
-      <ListGroup title={site.name}>
-        <SiteDetailsRow />
-        <InverterRow />
-        <TariffRow />
-        <AlertsRow />
-      </ListGroup>
+      <SiteSettingsGroup site={site} title={site.name} />
       <ListGroup title={t('settings.moreGroup')}>
         <SettingsRow />
       </ListGroup>

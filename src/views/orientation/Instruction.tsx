@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
-import { AppText } from '@/components/AppText';
+import { CenteredMessage } from '@/components/feedback/CenteredMessage';
 import { SPACING } from '@/theme/tokens';
 
 interface InstructionProps {
@@ -25,14 +25,7 @@ export function Instruction({
   return (
     <View style={styles.container}>
       {illustration}
-      <View style={styles.text}>
-        <AppText role="heading" variant="title" align="center">
-          {title}
-        </AppText>
-        <AppText color="onSurfaceVariant" align="center">
-          {body}
-        </AppText>
-      </View>
+      <CenteredMessage title={title} body={body} />
       {children}
     </View>
   );
@@ -45,5 +38,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.lg,
   },
-  text: { gap: SPACING.sm, width: '100%', maxWidth: 340 },
 });

@@ -24,6 +24,7 @@ import { createMeasurementSession } from '@/domain/orientation/measurementSessio
 import type { ReferenceField } from '@/domain/orientation/referenceField';
 import { calculateReferenceField } from '@/domain/orientation/referenceField';
 import { roundMeasurement } from '@/domain/orientation/session/rounding';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCalibration } from '@/slices/orientation';
@@ -110,10 +111,7 @@ export function SessionProvider({
 }
 
 export function useSession(): SessionScope {
-  const scope = useContext(SessionContext);
-  if (scope === null)
-    throw new Error('useSession was called outside SessionProvider');
-  return scope;
+  return useRequiredContext(SessionContext, 'SessionProvider');
 }
 
 /** Rounded for display. Null until the first sample. */

@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useState } from 'react';
 
 import type { MotionSample } from '@/domain/entities/motion';
-import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useServices } from '@/hooks/useServices';
 
 const MIN_RENDER_INTERVAL_SECONDS = 0.1;
@@ -16,12 +15,11 @@ export function useSampleState<State>(
   processSample: (sample: MotionSample) => State | null,
 ): State | null {
   const { motionSensors } = useServices();
-  const isFocused = useIsFocused();
-  const isInForeground = useIsInForeground();
+  const isScreenVisible = useIsScreenVisible();
   const [state, setState] = useState<State | null>(null);
 
   useEffect(() => {
-    if (!isFocused || !isInForeground) return;
+    if (!isScreenVisible) return;
     let renderedState: State | null = null;
     let renderedAtSeconds = -Infinity;
 
@@ -37,7 +35,7 @@ export function useSampleState<State>(
       renderedAtSeconds = sample.timestampSeconds;
       setState(nextState);
     });
-  }, [isFocused, isInForeground, motionSensors, processSample]);
+  }, [isScreenVisible, motionSensors, processSample]);
 
   return state;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChoiceOption } from '@/components/dialogs/ChoiceDialog';
 import { SearchDialog } from '@/components/dialogs/SearchDialog';
-import { SettingRow } from '@/components/lists/DialogRow';
+import { DialogRow } from '@/components/lists/DialogRow';
 import type { Settings } from '@/domain/entities/settings';
 import { LANGUAGES } from '@/domain/entities/settings';
 import { useServices } from '@/hooks/useServices';
@@ -34,7 +34,7 @@ export function LanguageRow() {
   ];
 
   return (
-    <SettingRow
+    <DialogRow
       icon="translate"
       title={t('settings.language')}
       value={options.find(option => option.value === language)?.label}

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import type { DialogProps } from '@/components/dialogs/AppDialog';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { SliderField } from '@/components/forms/SliderField';
-import { SettingRow } from '@/components/lists/DialogRow';
+import { DialogRow } from '@/components/lists/DialogRow';
 import { REFRESH_MIN_RANGE } from '@/domain/entities/settings';
 
 import { useSetting } from './useSetting';
@@ -45,7 +45,7 @@ export function RefreshIntervalRow() {
   const [refreshMin] = useSetting('refreshMin');
 
   return (
-    <SettingRow
+    <DialogRow
       icon="update"
       title={t('settings.refresh.title')}
       value={t('settings.refresh.value', { minutes: refreshMin })}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChoiceOption } from '@/components/dialogs/ChoiceDialog';
 import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
-import { SettingRow } from '@/components/lists/DialogRow';
+import { DialogRow } from '@/components/lists/DialogRow';
 import type { Settings } from '@/domain/entities/settings';
 
 import { useSetting } from './useSetting';
@@ -21,7 +21,7 @@ export function ThemeRow() {
   ];
 
   return (
-    <SettingRow
+    <DialogRow
       icon="circle-half-full"
       title={t('settings.theme.title')}
       value={options.find(option => option.value === theme)?.label}

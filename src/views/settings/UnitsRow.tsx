@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
-import { SettingRow } from '@/components/lists/DialogRow';
+import { DialogRow } from '@/components/lists/DialogRow';
 import { settingsSchema } from '@/domain/entities/settings';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
@@ -32,7 +32,7 @@ export function UnitsRow() {
   });
 
   return (
-    <SettingRow
+    <DialogRow
       icon="lightning-bolt-outline"
       title={t('settings.units.title')}
       value={t(`settings.units.${units}`)}

@@ -19,7 +19,6 @@ export function YieldPreview({ system }: { system: SystemValues }) {
     <Card>
       <Figure
         icon="white-balance-sunny"
-        iconColor="production"
         size={36}
         label={t('siteForm.typicalYear')}
         caption={t('siteForm.typicalYearBasis')}

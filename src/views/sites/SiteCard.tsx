@@ -9,8 +9,8 @@ import { Card } from '@/components/Card';
 import { Badge } from '@/components/feedback/Badge';
 import { Icon } from '@/components/Icon';
 import type { Site } from '@/domain/entities/site';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useLinkSummary } from '@/hooks/useLinkSummary';
+import { useSiteSummary } from '@/hooks/useSiteSummary';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectActiveSite } from '@/slices/sites';
 import { RADII, SPACING } from '@/theme/tokens';
@@ -18,16 +18,12 @@ import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
 export function SiteCard({ site }: { site: Site }) {
   const { t } = useTranslation();
-  const { formatDecimal, formatDate } = useFormatters();
+  const details = useSiteSummary(site);
   const navigation = useNavigation();
   const tileBackground = useBackgroundStyle('secondaryContainer');
   const linkSummary = useLinkSummary(site.id);
   const isActive = useAppSelector(selectActiveSite)?.id === site.id;
   const activeLabel = isActive ? t('settings.sites.active') : undefined;
-  const details = t('more.siteValue', {
-    capacity: formatDecimal(site.capacityKwp),
-    date: formatDate(site.installDate, 'short'),
-  });
 
   return (
     <AppPressable

@@ -3,12 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/buttons/PillButton';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { StackScreen } from '@/components/screens/StackScreen';
-import { AlertsRow } from '@/components/site/AlertsRow';
 import { DisconnectRow } from '@/components/site/DisconnectRow';
-import { InverterRow } from '@/components/site/InverterRow';
-import { SiteDetailsRow } from '@/components/site/SiteDetailsRow';
-import { TariffRow } from '@/components/site/TariffRow';
-import { ActiveSiteContext } from '@/hooks/useActiveSite';
+import { SiteSettingsGroup } from '@/components/site/SiteSettingsGroup';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSiteLink } from '@/slices/links';
 import { selectSite, setActiveSite } from '@/slices/sites';
@@ -42,15 +38,7 @@ export function SiteScreen({ route, navigation }: StackProps<'Site'>) {
         />
       }
     >
-      {/* Scopes the rows of the More tab to this site. */}
-      <ActiveSiteContext value={site}>
-        <ListGroup>
-          <SiteDetailsRow />
-          <InverterRow />
-          <TariffRow />
-          <AlertsRow />
-        </ListGroup>
-      </ActiveSiteContext>
+      <SiteSettingsGroup site={site} />
       {link && <DisconnectRow siteId={siteId} />}
       <ListGroup>
         <DeleteSiteRow site={site} />

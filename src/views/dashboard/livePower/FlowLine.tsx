@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import Animated, {
   cancelAnimation,
@@ -11,7 +10,7 @@ import Animated, {
 import { G, Path } from 'react-native-svg';
 
 import type { Size } from '@/components/artwork/Artwork';
-import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import type { PowerFlow } from './powerFlows';
@@ -28,8 +27,7 @@ const ARROW_HEIGHT = 12;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 function FlowDots({ path, isOutbound }: { path: string; isOutbound: boolean }) {
-  const isFocused = useIsFocused();
-  const isInForeground = useIsInForeground();
+  const isScreenVisible = useIsScreenVisible();
   const distance = useSharedValue(0);
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: isOutbound
@@ -38,12 +36,12 @@ function FlowDots({ path, isOutbound }: { path: string; isOutbound: boolean }) {
   }));
 
   useEffect(() => {
-    if (!isFocused || !isInForeground) return;
+    if (!isScreenVisible) return;
     // Reanimated skips the animation when the system reduces motion.
     distance.set(0);
     distance.set(withRepeat(withTiming(DOT_SPACING, DOT_TIMING), -1));
     return () => cancelAnimation(distance);
-  }, [distance, isFocused, isInForeground]);
+  }, [distance, isScreenVisible]);
 
   return (
     <AnimatedPath

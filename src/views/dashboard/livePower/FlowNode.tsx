@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { joinLabel } from '@/components/accessibility/joinLabel';
 import { AppText } from '@/components/AppText';
+import { FigureGroup } from '@/components/figures/FigureGroup';
 import type { IconName } from '@/components/Icon';
 import { Icon } from '@/components/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -79,12 +79,7 @@ export function FlowNode({ flow, batterySocPct }: FlowNodeProps) {
   const power = formatPower(flow.powerW);
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={joinLabel([label, state, power])}
-      style={styles.node}
-    >
+    <FigureGroup labelParts={[label, state, power]} style={styles.node}>
       <View style={[styles.icon, iconBackground]}>
         <Icon name={icon} color={getFlowColor(flow)} />
       </View>
@@ -101,7 +96,7 @@ export function FlowNode({ flow, batterySocPct }: FlowNodeProps) {
       >
         {label}
       </AppText>
-    </View>
+    </FigureGroup>
   );
 }
 

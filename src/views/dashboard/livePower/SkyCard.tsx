@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
-import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
 import { Artwork } from '@/components/artwork/Artwork';
 import { SkyGradient } from '@/components/artwork/SkyGradient';
+import { FigureGroup } from '@/components/figures/FigureGroup';
 import { Quantity } from '@/components/figures/Quantity';
 import { isDaylight } from '@/domain/sun/sunPosition';
 import { SKY_COLORS } from '@/theme/colors';
@@ -42,7 +42,6 @@ export function SkyCard({
   children,
 }: SkyCardProps) {
   const { site, sunTimes, freshness, nowMs } = dashboard;
-  const figureLabel = useFigureLabel([label, joinQuantity(quantity)]);
   const isStale = freshness === 'stale';
   const isSunUp = isDaylight(nowMs, site);
   const gradient = isSunUp ? SKY_COLORS.liveGradient : SKY_COLORS.nightGradient;
@@ -51,10 +50,8 @@ export function SkyCard({
     <ThemeProvider theme={SKY_THEME}>
       <View style={styles.card}>
         <SkyGradient colors={isStale ? SKY_COLORS.staleGradient : gradient} />
-        <View
-          accessible
-          role="group"
-          aria-label={figureLabel}
+        <FigureGroup
+          labelParts={[label, joinQuantity(quantity)]}
           style={styles.figure}
         >
           <Artwork>
@@ -74,7 +71,7 @@ export function SkyCard({
             {label}
           </AppText>
           <Quantity {...quantity} size={52} />
-        </View>
+        </FigureGroup>
         <SunTimesRow sunTimes={sunTimes} site={site} />
         {children}
       </View>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { FigureGroup } from '@/components/figures/FigureGroup';
 import type { Site } from '@/domain/entities/site';
 import { isDaylight } from '@/domain/sun/sunPosition';
 import type { SunTimes } from '@/domain/sun/sunTimes';
@@ -33,10 +34,8 @@ export function SunTimesRow({ sunTimes, site }: SunTimesRowProps) {
   const sunrise = formatTime(sunriseMs, site.timeZone);
   const sunset = formatTime(sunsetMs, site.timeZone);
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={t('dashboard.power.sunTimes', { sunrise, sunset })}
+    <FigureGroup
+      labelParts={[t('dashboard.power.sunTimes', { sunrise, sunset })]}
       style={styles.row}
     >
       <AppText variant="caption" align="center" style={styles.time}>
@@ -45,7 +44,7 @@ export function SunTimesRow({ sunTimes, site }: SunTimesRowProps) {
       <AppText variant="caption" align="center" style={styles.time}>
         {sunset}
       </AppText>
-    </View>
+    </FigureGroup>
   );
 }
 

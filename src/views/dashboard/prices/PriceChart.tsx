@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/charts/BarChart';
 import type { ChartBar, ChartDetail } from '@/components/charts/chartTypes';
-import { useHourLabels } from '@/components/charts/useHourLabels';
+import { useBarHourLabels } from '@/components/charts/useHourLabels';
 import { Columns } from '@/components/Columns';
 import { Figure } from '@/components/figures/Figure';
 import type { IsoDate } from '@/domain/entities/primitives';
@@ -35,11 +35,7 @@ export function PriceChart({ prices, site, date, nowMs }: PriceChartProps) {
   const { formatPrice, formatPriceParts, formatTime } = useFormatters();
   const { startMs } = getDaySpan(date, timeZone);
 
-  // An hour is the left edge of its bar, and an index is the bar's centre.
-  const xLabels = useHourLabels(date, timeZone).map(({ x, text }) => ({
-    x: (x - startMs) / columnMs - 0.5,
-    text,
-  }));
+  const xLabels = useBarHourLabels(date, timeZone, columnMs);
   const bars = columns.map(({ pricePerKwh: value, ...span }): ChartBar => {
     if (value === null) return { segments: [], isMissing: true };
     const opacity = getOpacity(span, nowMs);
@@ -68,16 +64,20 @@ export function PriceChart({ prices, site, date, nowMs }: PriceChartProps) {
         animationKey={date}
       />
       <Columns>
-        {(['lowest', 'highest'] as const).map(extreme => (
-          <Figure
-            key={extreme}
-            label={t(`dashboard.prices.${extreme}`, {
-              time: formatTime(prices[extreme].startMs, timeZone),
-            })}
-            size={18}
-            {...formatPriceParts(prices[extreme].pricePerKwh, currency)}
-          />
-        ))}
+        <Figure
+          label={t('dashboard.prices.lowest', {
+            time: formatTime(lowest.startMs, timeZone),
+          })}
+          size={18}
+          {...formatPriceParts(lowest.pricePerKwh, currency)}
+        />
+        <Figure
+          label={t('dashboard.prices.highest', {
+            time: formatTime(highest.startMs, timeZone),
+          })}
+          size={18}
+          {...formatPriceParts(highest.pricePerKwh, currency)}
+        />
       </Columns>
     </>
   );

@@ -1,8 +1,7 @@
-import { useHourLabels } from '@/components/charts/useHourLabels';
+import { useBarHourLabels } from '@/components/charts/useHourLabels';
 import type { HourBucket } from '@/domain/history/energyBuckets';
 import type { Period } from '@/domain/history/period';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
-import { getDaySpan } from '@/domain/time/localTime';
 import { useActiveSite } from '@/hooks/useActiveSite';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -16,13 +15,7 @@ interface HourChartProps {
 export function HourChart({ period, buckets }: HourChartProps) {
   const { timeZone } = useActiveSite();
   const { formatTime } = useFormatters();
-  const dayStartMs = getDaySpan(period.date, timeZone).startMs;
-
-  // A bar is centred on its index, so its hour starts half a column earlier.
-  const xLabels = useHourLabels(period.date, timeZone).map(({ x, text }) => ({
-    x: (x - dayStartMs) / HOUR_MS - 0.5,
-    text,
-  }));
+  const xLabels = useBarHourLabels(period.date, timeZone, HOUR_MS);
 
   // With an exclusive end, the hour before DST ends would read "02:00 – 02:00".
   const columns = buckets.map(bucket => {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinLabel } from '@/components/accessibility/joinLabel';
 import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
-import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
 import { AppPressable } from '@/components/buttons/AppPressable';
 import { Icon } from '@/components/Icon';
@@ -22,7 +22,7 @@ export function CalibrationPrompt() {
 
   return (
     <AppPressable
-      label={useFigureLabel([title, body])}
+      label={joinLabel([title, body])}
       onPress={() => navigation.navigate('CompassCalibration')}
       style={[styles.prompt, background]}
     >

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { FigureGroup } from '@/components/figures/FigureGroup';
 import { Icon } from '@/components/Icon';
 import type { Measurement } from '@/domain/orientation/measurementSession';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -43,11 +43,6 @@ export function DirectionCard({ measurement, targetDeg }: DirectionCardProps) {
   const caption = isFlat
     ? undefined
     : t('orientation.dial.target', { direction: formatDirection(targetDeg) });
-  const figureLabel = useFigureLabel([
-    label,
-    formatDirection(bearingDeg, 'long'),
-    caption,
-  ]);
   const dialTextProps = {
     variant: isCompact ? 'caption' : 'body',
     color: 'onSurfaceVariant',
@@ -61,10 +56,8 @@ export function DirectionCard({ measurement, targetDeg }: DirectionCardProps) {
       color={isOnTarget ? 'successContainer' : 'surface'}
       style={styles.card}
     >
-      <View
-        accessible
-        role="group"
-        aria-label={figureLabel}
+      <FigureGroup
+        labelParts={[label, formatDirection(bearingDeg, 'long'), caption]}
         style={styles.dial}
       >
         <CompassDial
@@ -80,7 +73,7 @@ export function DirectionCard({ measurement, targetDeg }: DirectionCardProps) {
           {formatDegrees(bearingDeg)}
         </AppText>
         <AppText {...dialTextProps}>{caption}</AppText>
-      </View>
+      </FigureGroup>
       <View style={styles.guidance}>
         <Icon name={guidance?.icon ?? 'spirit-level'} color={color} />
         <AppText variant="subtitle" color={color} style={styles.guidanceText}>

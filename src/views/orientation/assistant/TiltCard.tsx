@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { FigureGroup } from '@/components/figures/FigureGroup';
 import { Quantity } from '@/components/figures/Quantity';
 import { Icon } from '@/components/Icon';
 import type { Measurement } from '@/domain/orientation/measurementSession';
@@ -32,17 +32,14 @@ export function TiltCard({
     angle: formatDegrees(targetDeg, Number.isInteger(targetDeg) ? 0 : 1),
   });
   const value = formatDegrees(reading?.tiltDeg ?? null, 1);
-  const figureLabel = useFigureLabel([label, value, guidance?.text]);
 
   return (
     <Card
       color={isOnTarget ? 'successContainer' : 'surface'}
       style={styles.card}
     >
-      <View
-        accessible
-        role="group"
-        aria-label={figureLabel}
+      <FigureGroup
+        labelParts={[label, value, guidance?.text]}
         style={styles.fill}
       >
         <AppText variant="caption">{label}</AppText>
@@ -55,7 +52,7 @@ export function TiltCard({
             </AppText>
           </View>
         )}
-      </View>
+      </FigureGroup>
       <TiltGauge
         targetDeg={targetDeg}
         hasReading={reading !== null}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
+import { FigureGroup } from '@/components/figures/FigureGroup';
 import type { Site } from '@/domain/entities/site';
 import type { OrientationYield } from '@/domain/forecast/orientationYield';
 import type { Measurement } from '@/domain/orientation/measurementSession';
@@ -44,15 +44,10 @@ export function YieldRow(props: YieldRowProps) {
       : t('orientation.yield.share', { share: formatPercent(sharePct) });
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={useFigureLabel([label, value])}
-      style={styles.row}
-    >
+    <FigureGroup labelParts={[label, value]} style={styles.row}>
       <AppText variant="caption">{label}</AppText>
       <AppText variant="bodyStrong">{value}</AppText>
-    </View>
+    </FigureGroup>
   );
 }
 

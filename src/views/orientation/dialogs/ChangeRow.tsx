@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 import { AppText } from '@/components/AppText';
+import { FigureGroup } from '@/components/figures/FigureGroup';
 import { Quantity } from '@/components/figures/Quantity';
 import { Icon } from '@/components/Icon';
 import { RADII, SPACING } from '@/theme/tokens';
@@ -18,16 +18,10 @@ interface ChangeRowProps {
 export function ChangeRow({ label, from, to, caption }: ChangeRowProps) {
   const { t } = useTranslation();
   const background = useBackgroundStyle('background');
-  const figureLabel = useFigureLabel([
-    t('orientation.save.change', { label, from, to }),
-    caption,
-  ]);
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={figureLabel}
+    <FigureGroup
+      labelParts={[t('orientation.save.change', { label, from, to }), caption]}
       style={[styles.row, background]}
     >
       <AppText variant="caption">{label}</AppText>
@@ -39,7 +33,7 @@ export function ChangeRow({ label, from, to, caption }: ChangeRowProps) {
       {caption !== undefined && (
         <AppText variant="captionStrong">{caption}</AppText>
       )}
-    </View>
+    </FigureGroup>
   );
 }
 
