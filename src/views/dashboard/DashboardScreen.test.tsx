@@ -63,6 +63,14 @@ describe("today's figures", () => {
     expect(await findFigure(expectedName)).toBeOnTheScreen();
   });
 
+  it.each([0, 0.004])('omits a feed-in income of %d', async feedInIncome => {
+    await renderDashboard({
+      dailyTotals: [buildDailyTotal({ date: TEST_DATE, feedInIncome })],
+    });
+
+    expect(await findFigure(/^Saved today, €4\.24$/)).toBeOnTheScreen();
+  });
+
   it("does not show yesterday's energy after midnight at the site", async () => {
     await renderDashboard({ now: '2026-06-15T22:05:00.000Z' });
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Columns } from '@/components/Columns';
+import { getSavingsColor } from '@/components/figures/getSavingsColor';
 import { StatTile } from '@/components/figures/StatTile';
 import { isSavingsEstimated } from '@/domain/energy/money';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -41,6 +42,7 @@ function ProductionTile({ dashboard }: DashboardProps) {
 function SavingsTile({ dashboard: { total, site } }: DashboardProps) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormatters();
+  const savings = total?.savings ?? null;
 
   function getCaption() {
     if (!total) return t('dashboard.today.noReading');
@@ -49,7 +51,8 @@ function SavingsTile({ dashboard: { total, site } }: DashboardProps) {
       return t('dashboard.today.estimated', { percent });
     }
     const amount = formatMoney(total.feedInIncome, site.currency);
-    return t('dashboard.today.feedIn', { amount });
+    const roundsToZero = amount === formatMoney(0, site.currency);
+    return roundsToZero ? undefined : t('dashboard.today.feedIn', { amount });
   }
 
   return (
@@ -57,8 +60,8 @@ function SavingsTile({ dashboard: { total, site } }: DashboardProps) {
       label={t('dashboard.today.saved')}
       icon="piggy-bank-outline"
       iconColor="success"
-      value={formatMoney(total?.savings ?? null, site.currency)}
-      color={total && total.savings >= 0 ? 'success' : 'onSurface'}
+      value={formatMoney(savings, site.currency)}
+      color={getSavingsColor(savings)}
       caption={getCaption()}
     />
   );

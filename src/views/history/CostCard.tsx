@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { Badge } from '@/components/feedback/Badge';
 import { Figure } from '@/components/figures/Figure';
+import { getSavingsColor } from '@/components/figures/getSavingsColor';
 import { useActiveSite } from '@/hooks/useActiveSite';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -34,7 +35,7 @@ export function CostCard({ history }: { history: HistoryData }) {
         <Figure
           label={t('history.costs.saved')}
           value={formatMoney(totals.savings, currency)}
-          color={totals.savings >= 0 ? 'success' : 'onSurface'}
+          color={getSavingsColor(totals.savings)}
           caption={totals.hasEstimatedSavings ? estimateNote : undefined}
         />
         <Figure

@@ -8,6 +8,7 @@ import { StackScreen } from '@/components/screens/StackScreen';
 import { ActiveSiteGate } from '@/components/site/ActiveSiteGate';
 import type { IsoDate } from '@/domain/entities/primitives';
 import { useActiveSite } from '@/hooks/useActiveSite';
+import { useSiteSubtitle } from '@/hooks/useSiteSubtitle';
 import type { StackProps } from '@/views/navigation/routes';
 
 import { PeriodDetails } from './PeriodDetails';
@@ -16,12 +17,14 @@ import { ShareButton } from './ShareButton';
 function DayView({ initialDate }: { initialDate: IsoDate }) {
   const { t } = useTranslation();
   const site = useActiveSite();
+  const subtitle = useSiteSubtitle();
   const [date, setDate] = useState(initialDate);
   const periodProps = usePeriod({ unit: 'day', date });
 
   return (
     <StackScreen
       title={t('history.dayTitle')}
+      subtitle={subtitle}
       actions={periodProps && <ShareButton {...periodProps} />}
     >
       {periodProps ? (

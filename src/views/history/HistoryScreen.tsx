@@ -7,6 +7,7 @@ import { usePeriod } from '@/components/period/usePeriod';
 import { TabScreen } from '@/components/screens/TabScreen';
 import { PERIOD_UNITS } from '@/domain/history/period';
 import { useActiveSite } from '@/hooks/useActiveSite';
+import { useSiteSubtitle } from '@/hooks/useSiteSubtitle';
 
 import { PeriodDetails } from './PeriodDetails';
 import { ShareButton } from './ShareButton';
@@ -15,6 +16,7 @@ import { useDrillDown } from './useDrillDown';
 export function HistoryScreen() {
   const { t } = useTranslation();
   const site = useActiveSite();
+  const subtitle = useSiteSubtitle();
   const {
     selection,
     resetSelection,
@@ -27,7 +29,7 @@ export function HistoryScreen() {
 
   if (!periodProps) {
     return (
-      <TabScreen title={title}>
+      <TabScreen title={title} subtitle={subtitle}>
         <NoHistoryState siteId={site.id} />
       </TabScreen>
     );
@@ -39,6 +41,7 @@ export function HistoryScreen() {
   return (
     <TabScreen
       title={title}
+      subtitle={subtitle}
       actions={<ShareButton {...periodProps} />}
       onBack={openParentPeriod}
     >

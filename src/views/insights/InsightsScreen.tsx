@@ -9,6 +9,7 @@ import type { DatabaseReader } from '@/database/createDatabase';
 import type { Site } from '@/domain/entities/site';
 import { useActiveSite } from '@/hooks/useActiveSite';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useSiteSubtitle } from '@/hooks/useSiteSubtitle';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { selectBackfillProgress } from '@/slices/backfillProgress';
@@ -49,10 +50,11 @@ function InsightCards({ site }: { site: Site }) {
 export function InsightsScreen() {
   const { t } = useTranslation();
   const site = useActiveSite();
+  const subtitle = useSiteSubtitle();
   const historyRange = useHistoryRange(site);
 
   return (
-    <TabScreen title={t('navigation.insights')}>
+    <TabScreen title={t('navigation.insights')} subtitle={subtitle}>
       {historyRange ? (
         <InsightCards site={site} />
       ) : (

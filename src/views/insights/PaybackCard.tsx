@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { Badge } from '@/components/feedback/Badge';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Figure } from '@/components/figures/Figure';
+import { getSavingsColor } from '@/components/figures/getSavingsColor';
 import { MAX_PAYBACK_YEARS } from '@/domain/entities/scenario';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
@@ -46,7 +47,7 @@ export function PaybackCard({
       <View style={styles.row}>
         <Figure
           size={36}
-          color={savings < 0 ? 'onSurface' : 'success'}
+          color={getSavingsColor(savings)}
           label={t('insights.payback.savedSince', {
             month: formatMonthYear(timeline.firstMonth),
           })}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectActiveSite } from '@/slices/sites';
+import { lightColors } from '@/theme/colors';
 import { buildDailyTotal, buildSite, TEST_SITE_ID } from '@test/builders';
 import { findFigure } from '@test/screens/findFigure';
 import { pressButton, selectOption } from '@test/screens/formActions';
@@ -38,6 +39,14 @@ it('moves the end along when the picked start is after it', async () => {
   expect(
     screen.getByRole('button', { name: 'To, 20 May 2026' }),
   ).toBeOnTheScreen();
+});
+
+it('does not show a loss in the colour of savings', async () => {
+  await renderReports({ dailyTotals: [buildDailyTotal({ savings: -2 })] });
+
+  expect(screen.getByText(/€2\.00/)).toHaveStyle({
+    color: lightColors.onSurface,
+  });
 });
 
 it('counts the missing days', async () => {

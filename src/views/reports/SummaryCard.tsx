@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { Badge } from '@/components/feedback/Badge';
 import { Figure } from '@/components/figures/Figure';
+import { getSavingsColor } from '@/components/figures/getSavingsColor';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getSavingsLabelKey } from '@/workflows/reports/getSavingsLabelKey';
 
@@ -34,7 +35,7 @@ export function SummaryCard({ summary, currency }: SummaryCardProps) {
         <Figure
           label={t(getSavingsLabelKey(totals))}
           size={28}
-          color="success"
+          color={getSavingsColor(totals.savings)}
           value={formatMoney(totals.savings, currency)}
         />
       </Columns>

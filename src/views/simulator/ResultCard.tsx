@@ -5,6 +5,7 @@ import { Divider } from 'react-native-paper';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { Figure } from '@/components/figures/Figure';
+import { getSavingsColor } from '@/components/figures/getSavingsColor';
 import { LegendItem } from '@/components/figures/LegendItem';
 import type {
   Simulation,
@@ -45,14 +46,15 @@ function SavingsBreakdown({
 }: EstimateProps & { currency: string }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const yearlySavings = roundYearlySavings(estimate);
 
   return (
     <View style={styles.breakdown}>
       <Figure
         label={t(`simulator.savings.${method}`)}
-        value={formatMoney(roundYearlySavings(estimate), currency, 0)}
+        value={formatMoney(yearlySavings, currency, 0)}
         unit={t('simulator.perYear')}
-        color="success"
+        color={getSavingsColor(yearlySavings)}
       />
       <LegendItem
         color="production"
