@@ -64,7 +64,12 @@ export interface InverterProvider {
 
 export type CredentialField =
   | { name: string; type: 'text' | 'secret'; isOptional?: boolean }
-  | { name: string; type: 'choice'; options: readonly string[] };
+  | {
+      name: string;
+      type: 'choice';
+      options: readonly string[];
+      getDefaultOption: (timeZone: string) => string;
+    };
 
 export interface ProviderOptions {
   clock: Clock;

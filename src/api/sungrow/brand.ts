@@ -2,12 +2,18 @@ import type { BrandDefinition } from '@/api/InverterProvider';
 
 import { createSungrowProvider } from './createSungrowProvider';
 import { REGIONS } from './credentials';
+import { getDefaultRegion } from './getDefaultRegion';
 
 export const sungrowBrand = {
   displayName: 'Sungrow',
   portalUrl: 'https://developer-api.isolarcloud.com',
   credentialFields: [
-    { name: 'region', type: 'choice', options: REGIONS },
+    {
+      name: 'region',
+      type: 'choice',
+      options: REGIONS,
+      getDefaultOption: getDefaultRegion,
+    },
     { name: 'appKey', type: 'text' },
     { name: 'secretKey', type: 'secret' },
     { name: 'account', type: 'text' },

@@ -23,11 +23,11 @@ const SOLIS_KEYS = { 'Key ID': 'key-1', 'Key secret': 'secret-1' };
 const SOLIS_LINK = buildInverterLink();
 const SUNGROW_LINK = buildInverterLink({ brand: 'sungrow', plantId: '517' });
 
-async function renderInverterLink(link?) {
+async function renderInverterLink(link?, siteOverrides = {}) {
   const app = await renderWithProviders(
     <InverterLinkScreen route={{ params: { siteId: TEST_SITE_ID } }} />,
     {
-      sites: [buildSite({ installDate: TEST_DATE })],
+      sites: [buildSite({ installDate: TEST_DATE, ...siteOverrides })],
       links: link ? [link] : [],
     },
   );
@@ -166,6 +166,14 @@ describe('the plant picker', () => {
 
     expect(await screen.findByText('This account has no plants')).toBeVisible();
   });
+});
+
+it("preselects the Sungrow region of the site's time zone", async () => {
+  await renderInverterLink(undefined, { timeZone: 'Australia/Sydney' });
+
+  await selectOption('Sungrow');
+
+  expect(screen.getByRole('button', { name: /, Australia$/ })).toBeVisible();
 });
 
 it('keeps typed keys while another brand is selected', async () => {

@@ -51,7 +51,7 @@ export function LinkEditor({ site, link, storedCredentials }: LinkEditorProps) {
   const navigation = useNavigation<StackProps<'InverterLink'>['navigation']>();
   const goBack = useGoBack();
   const [error, setError] = useState<ProviderError | null>(null);
-  const form = useLinkForm(link, storedCredentials);
+  const form = useLinkForm(site, link, storedCredentials);
   const brand = useWatch({ control: form.control, name: 'brand' });
   const { dirtyFields } = form.formState;
   const { discardDialog, allowLeaving } = useDiscardConfirmation(

@@ -8,6 +8,7 @@ import type { CredentialField, Credentials } from '@/api/InverterProvider';
 import { createFormResolver } from '@/components/forms/createFormResolver';
 import type { InverterLink } from '@/domain/entities/inverterLink';
 import { INVERTER_BRANDS } from '@/domain/entities/inverterLink';
+import type { Site } from '@/domain/entities/site';
 
 const brandSchema = z.enum(INVERTER_BRANDS);
 
@@ -37,18 +38,20 @@ function isRequired(field: CredentialField): boolean {
   return field.type === 'choice' || !field.isOptional;
 }
 
-function createEmptyCredentials(
+function createDefaultCredentials(
   fields: readonly CredentialField[],
+  timeZone: string,
 ): Credentials {
   return Object.fromEntries(
     fields.map(field => [
       field.name,
-      field.type === 'choice' ? (field.options[0] ?? '') : '',
+      field.type === 'choice' ? field.getDefaultOption(timeZone) : '',
     ]),
   );
 }
 
 export function useLinkForm(
+  site: Site,
   link: InverterLink | null,
   storedCredentials: Credentials,
 ) {
@@ -80,7 +83,7 @@ export function useLinkForm(
     defaultValues: {
       brand: link?.brand ?? INVERTER_BRANDS[0],
       credentials: mapValues(BRANDS, ({ credentialFields }, brand) => ({
-        ...createEmptyCredentials(credentialFields),
+        ...createDefaultCredentials(credentialFields, site.timeZone),
         ...(brand === link?.brand ? storedCredentials : {}),
       })),
       plantIds: mapValues(BRANDS, (_definition, brand) =>
