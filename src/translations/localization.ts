@@ -5,6 +5,7 @@ import type { DeviceLocale } from '@/services';
 
 import { createFormatters } from './formatters';
 import { i18n } from './i18n';
+import { loadLanguage } from './loadLanguage';
 import { resolveLanguage, resolveLocale } from './resolveLanguage';
 
 const getFormatters = memoize(createFormatters, {
@@ -18,6 +19,7 @@ export function getLocalization(
   { languageTags, uses24HourClock }: DeviceLocale,
 ) {
   const language = resolveLanguage(settings.language, languageTags);
+  loadLanguage(language);
   return {
     language,
     t: i18n.getFixedT(language),

@@ -73,6 +73,16 @@ describe('a scheduled summary', () => {
     );
   });
 
+  it('follows a change of language', async () => {
+    const { store, notifier } = await enableDailySummary();
+
+    await act(() => store.dispatch(updateSettings({ language: 'de' })));
+
+    await waitFor(() =>
+      expect(notifier.listScheduled()[0].body).toMatch(/^20,0\skWh erzeugt/),
+    );
+  });
+
   it('follows a change of tariff', async () => {
     const { store, notifier } = await enableDailySummary();
     const tariff = { ...SITES[0], fixedTariff: 0.5 };

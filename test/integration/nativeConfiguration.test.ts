@@ -4,9 +4,12 @@ import path from 'node:path';
 
 import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 
+import { LANGUAGES } from '@/domain/entities/settings';
+
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
 interface NativeConfiguration {
+  locales: Record<string, object>;
   ios: { infoPlist: InfoPlist; entitlements: object };
   android: { manifest: AndroidManifest };
 }
@@ -28,13 +31,11 @@ function introspectConfiguration(): NativeConfiguration {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );
-  const config = JSON.parse(output) as {
-    _internal: { modResults: NativeConfiguration };
-  };
-  return config._internal.modResults;
+  const config = JSON.parse(output);
+  return { ...config._internal.modResults, locales: config.locales };
 }
 
-const { ios, android } = introspectConfiguration();
+const { ios, android, locales } = introspectConfiguration();
 
 describe('iOS', () => {
   it('has purpose texts only for location, motion and the development server', () => {
@@ -56,6 +57,15 @@ describe('iOS', () => {
       expect(ios.infoPlist[key]).toMatch(/^Sunvane uses .+ to /);
     },
   );
+
+  it.each(LANGUAGES)('has purpose texts in %s', language => {
+    expect(locales[language]).toEqual({
+      ios: {
+        NSLocationWhenInUseUsageDescription: expect.stringContaining('Sunvane'),
+        NSMotionUsageDescription: expect.stringContaining('Sunvane'),
+      },
+    });
+  });
 
   it('declares only the background modes of the sync task', () => {
     expect(ios.infoPlist).toMatchObject({

@@ -39,6 +39,15 @@ it('selects a language by its native name', async () => {
   expect(selectSettings(store.getState()).language).toBe('cs');
 });
 
+it('applies the language at once', async () => {
+  await renderSettings();
+
+  await pressButton('Language, System');
+  await selectOption('Deutsch');
+
+  expect(screen.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
+});
+
 it('applies the theme at once', async () => {
   const { services } = await renderSettings();
 
