@@ -1,9 +1,9 @@
 import { noop } from 'es-toolkit/function/noop';
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { AppText } from '@/components/AppText';
+import type { AppDialogProps } from '@/components/dialogs/AppDialog';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectStorageStatus } from '@/slices/runtime';
@@ -15,7 +15,7 @@ import { TaskProgress } from './TaskProgress';
 import type { RestoreFlow, RestoreStep } from './useRestoreFlow';
 
 type StepProps = Pick<
-  ComponentProps<typeof AppDialog>,
+  AppDialogProps,
   'title' | 'action' | 'dismissLabel' | 'children'
 >;
 

@@ -20,7 +20,7 @@ export interface DialogProps {
   onDismiss: () => void;
 }
 
-interface AppDialogProps extends DialogProps {
+export interface AppDialogProps extends DialogProps {
   /** The main button, after the dismiss button. */
   action?: ButtonAction & { destructive?: boolean };
   /** Defaults to "Cancel" with an `action`, otherwise to "Close". */

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { RadioRow } from '@/components/lists/RadioRow';
 
-import type { DialogProps } from './AppDialog';
+import type { AppDialogProps, DialogProps } from './AppDialog';
 import { AppDialog } from './AppDialog';
 
 export interface ChoiceOption<Value = string> {
@@ -11,7 +11,8 @@ export interface ChoiceOption<Value = string> {
   description?: string;
 }
 
-export interface ChoiceDialogProps<Value> extends DialogProps {
+export interface ChoiceDialogProps<Value>
+  extends DialogProps, Pick<AppDialogProps, 'action' | 'dismissLabel'> {
   options: readonly ChoiceOption<Value>[];
   value: Value | null;
   /** A selection calls `onDismiss` first, then `onSelect`. */

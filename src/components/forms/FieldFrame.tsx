@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinLabel } from '@/components/accessibility/joinLabel';
 import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { AppText } from '@/components/AppText';
 import { RADII, SPACING } from '@/theme/tokens';
@@ -33,7 +34,7 @@ export function FieldFrame({
 }: FieldFrameProps) {
   const { colors } = useAppTheme();
   const surface = useBackgroundStyle('surface');
-  useAnnouncement(error && `${label}, ${error}`);
+  useAnnouncement(error && joinLabel([label, error]));
 
   const focusColor = isFocused ? 'primary' : undefined;
   const accentColor = error ? 'error' : focusColor;

@@ -1,9 +1,8 @@
 import type { AlertType } from '@/domain/entities/alertRule';
 import type { Site } from '@/domain/entities/site';
 import { selectSiteLink } from '@/slices/links';
+import { selectPriceTokenProblem } from '@/slices/priceTokenProblem';
 import type { RootState } from '@/slices/rootReducer';
-import { selectHasPriceToken } from '@/slices/syncActivity';
-import { selectSyncFailure } from '@/slices/syncFailures';
 
 /** What an alert can lack, and the screen that provides it. */
 export const REQUIREMENTS = {
@@ -37,10 +36,7 @@ export function selectUnmetRequirement(
 ): keyof typeof REQUIREMENTS | null {
   if (type === 'price_spike') {
     if (site.priceZone === null) return 'marketTariff';
-    const needsToken =
-      selectHasPriceToken(state) === false ||
-      selectSyncFailure(state, site.id, 'prices')?.kind === 'auth';
-    return needsToken ? 'priceToken' : null;
+    return selectPriceTokenProblem(state, site.id) ? 'priceToken' : null;
   }
 
   const link = selectSiteLink(state, site.id);

@@ -6,6 +6,7 @@ import type { TrendDay } from '@/domain/insights/trend';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { ChartLegend } from './ChartLegend';
+import { useComparisonRows } from './useComparisonRows';
 
 const BAR_OPACITY = 0.4;
 const LABEL_INDICES = [0, 15, 29];
@@ -17,8 +18,8 @@ interface TrendChartProps {
 
 export function TrendChart({ days, summary }: TrendChartProps) {
   const { t } = useTranslation();
-  const { convertEnergy, energyUnit, formatDayMonth, formatEnergy } =
-    useFormatters();
+  const { convertEnergy, energyUnit, formatDayMonth } = useFormatters();
+  const listComparisonRows = useComparisonRows();
 
   function createBar({ productionKwh, status }: TrendDay): ChartBar {
     return {
@@ -52,18 +53,7 @@ export function TrendChart({ days, summary }: TrendChartProps) {
 
     return {
       title: formatDayMonth(day.date, 'long'),
-      rows: [
-        {
-          label: t('insights.produced'),
-          value: formatEnergy(day.productionKwh),
-          color: 'production',
-        },
-        {
-          label: t('insights.forecast'),
-          value: formatEnergy(day.forecastKwh),
-          color: 'onSurfaceVariant',
-        },
-      ],
+      rows: listComparisonRows(day),
     };
   }
 

@@ -13,6 +13,7 @@ import { getMonth, getYear } from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { InsightsProps } from './calculateInsights';
+import { useComparisonRows } from './useComparisonRows';
 
 const MONTHS_PER_LABEL = 2;
 const FORECAST_BAR_OPACITY = 0.18;
@@ -28,6 +29,7 @@ export function YearCard({
     formatEnergyParts,
     formatMonthName,
   } = useFormatters();
+  const listComparisonRows = useComparisonRows();
 
   function createBar({
     month,
@@ -76,18 +78,7 @@ export function YearCard({
 
     return {
       title: formatMonthName(yearMonth.month),
-      rows: [
-        {
-          label: t('insights.produced'),
-          value: formatEnergy(yearMonth.productionKwh),
-          color: 'production',
-        },
-        {
-          label: t('insights.forecast'),
-          value: formatEnergy(yearMonth.forecastKwh),
-          color: 'onSurfaceVariant',
-        },
-      ],
+      rows: listComparisonRows(yearMonth),
     };
   }
 

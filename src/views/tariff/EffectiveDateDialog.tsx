@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppDialog } from '@/components/dialogs/AppDialog';
-import { PickerButton } from '@/components/forms/PickerButton';
+import { DateInput } from '@/components/forms/DateInput';
 import { RadioRow } from '@/components/lists/RadioRow';
-import { DatePickerDialog } from '@/components/pickers/DatePickerDialog';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 
 const SCOPES = ['fromDate', 'allHistory'] as const;
@@ -26,11 +24,9 @@ export function EffectiveDateDialog({
   onDismiss,
 }: EffectiveDateDialogProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const today = useToday(site.timeZone);
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('fromDate');
   const [fromDate, setFromDate] = useState(today);
-  const [isPickingDate, setIsPickingDate] = useState(false);
 
   return (
     <AppDialog
@@ -54,22 +50,14 @@ export function EffectiveDateDialog({
         ))}
       </View>
       {scope === 'fromDate' && (
-        <PickerButton
+        <DateInput
           label={t('tariff.scope.firstDay')}
-          icon="calendar-blank-outline"
-          value={formatDate(fromDate, 'short')}
-          onPress={() => setIsPickingDate(true)}
+          value={fromDate}
+          minDate={site.installDate}
+          maxDate={today}
+          onChange={setFromDate}
         />
       )}
-      <DatePickerDialog
-        visible={isPickingDate}
-        title={t('tariff.scope.firstDay')}
-        value={fromDate}
-        minDate={site.installDate}
-        maxDate={today}
-        onSelect={setFromDate}
-        onDismiss={() => setIsPickingDate(false)}
-      />
     </AppDialog>
   );
 }

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { DialogProps } from '@/components/dialogs/AppDialog';
-import { AppDialog } from '@/components/dialogs/AppDialog';
-import { RadioRow } from '@/components/lists/RadioRow';
+import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
 import { useActiveSite } from '@/hooks/useActiveSite';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -21,6 +19,14 @@ export function SiteSwitcherDialog({
   const dispatch = useAppDispatch();
   const sites = useAppSelector(selectSites);
   const activeSite = useActiveSite();
+  const options = sites.map(({ id, name, capacityKwp }) => ({
+    value: id,
+    label: name,
+    description: joinQuantity({
+      value: formatDecimal(capacityKwp),
+      unit: 'kWp',
+    }),
+  }));
 
   function openSiteSetup() {
     onDismiss();
@@ -28,30 +34,15 @@ export function SiteSwitcherDialog({
   }
 
   return (
-    <AppDialog
+    <ChoiceDialog
       visible={visible}
       title={t('dashboard.header.switchSite')}
       action={{ label: t('dashboard.header.addSite'), onPress: openSiteSetup }}
       dismissLabel={t('common.close')}
+      options={options}
+      value={activeSite.id}
+      onSelect={siteId => dispatch(setActiveSite(siteId))}
       onDismiss={onDismiss}
-    >
-      <View role="radiogroup">
-        {sites.map(({ id, name, capacityKwp }) => (
-          <RadioRow
-            key={id}
-            label={name}
-            description={joinQuantity({
-              value: formatDecimal(capacityKwp),
-              unit: 'kWp',
-            })}
-            checked={id === activeSite.id}
-            onPress={() => {
-              onDismiss();
-              dispatch(setActiveSite(id));
-            }}
-          />
-        ))}
-      </View>
-    </AppDialog>
+    />
   );
 }

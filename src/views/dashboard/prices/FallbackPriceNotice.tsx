@@ -5,9 +5,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { getTariffOnDate } from '@/domain/tariff/tariffHistory';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
-import type { RootState } from '@/slices/rootReducer';
-import { selectHasPriceToken } from '@/slices/syncActivity';
-import { selectSyncFailure } from '@/slices/syncFailures';
+import { selectPriceTokenProblem } from '@/slices/priceTokenProblem';
 import type { DashboardProps } from '@/views/dashboard/useDashboard';
 
 import { findPrice } from './priceColumns';
@@ -18,18 +16,14 @@ const ACTION_KEYS = {
   unavailable: undefined,
 } as const;
 
-function selectFallbackCause(state: RootState, siteId: string) {
-  if (selectHasPriceToken(state) === false) return 'noToken';
-  const failure = selectSyncFailure(state, siteId, 'prices');
-  return failure?.kind === 'auth' ? 'refusedToken' : 'unavailable';
-}
-
 export function FallbackPriceNotice({ dashboard }: DashboardProps) {
   const { site, date, total, prices, nowMs } = dashboard;
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const navigation = useNavigation();
-  const cause = useAppSelector(state => selectFallbackCause(state, site.id));
+  const cause = useAppSelector(
+    state => selectPriceTokenProblem(state, site.id) ?? 'unavailable',
+  );
   const usesFallback =
     total?.priceBasis === 'fallback' ||
     findPrice(prices.today, nowMs)?.source === 'fallback';
