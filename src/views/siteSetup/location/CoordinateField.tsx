@@ -26,7 +26,7 @@ export function CoordinateField({
 
   function changeText(text: string) {
     const isPasted = text.length > field.value.length + 1;
-    const pair = isPasted ? parseCoordinatePair(text) : null;
+    const pair = isPasted ? parseCoordinatePair(text, t) : null;
     if (pair) {
       location.setCoordinates(pair);
     } else {
@@ -36,7 +36,7 @@ export function CoordinateField({
   }
 
   function finishEditing() {
-    const pair = parseCoordinatePair(field.value);
+    const pair = parseCoordinatePair(field.value, t);
     if (pair) location.setCoordinates(pair);
     field.onBlur();
   }
