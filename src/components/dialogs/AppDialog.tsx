@@ -133,10 +133,11 @@ const styles = StyleSheet.create({
   },
   buttons: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // Stacked buttons have the main one on top, as in a screen's footer.
+    flexWrap: 'wrap-reverse',
     gap: SPACING.sm,
     padding: SPACING.xl,
     paddingTop: SPACING.md,
   },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: SPACING.md },
 });

@@ -10,6 +10,7 @@ import type { IconName } from '@/components/Icon';
 import { Icon } from '@/components/Icon';
 import { TONE_COLORS } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
+import { FONTS } from '@/theme/typography';
 
 const TONE_DEFAULTS = {
   info: { defaultIcon: 'information-outline', buttonVariant: 'primary' },
@@ -51,7 +52,7 @@ export function Notice({
             {title}
           </AppText>
           {body !== undefined && (
-            <AppText variant="caption" color={content}>
+            <AppText variant="caption" color={content} style={FONTS.regular}>
               {body}
             </AppText>
           )}

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   outline: { borderRadius: RADII.field, pointerEvents: 'none' },
-  message: { marginTop: SPACING.xs, marginLeft: SPACING.lg },
+  message: { marginTop: SPACING.xs },
 });

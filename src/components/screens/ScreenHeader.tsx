@@ -72,7 +72,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  header: { padding: SPACING.sm, paddingRight: SPACING.lg },
+  header: { padding: SPACING.sm, paddingTop: SPACING.md },
   titleInset: { paddingLeft: SPACING.lg + SPACING.xs },
   heading: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   title: { flexShrink: 1 },

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { AppText } from '@/components/AppText';
@@ -14,6 +15,7 @@ import { useTariffForm } from '@/components/tariffForm/useTariffForm';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
+import { SPACING } from '@/theme/tokens';
 import type { StackProps } from '@/views/navigation/routes';
 import { savePriceToken } from '@/workflows/prices/priceToken';
 import { createSite } from '@/workflows/sites/createSite';
@@ -97,7 +99,11 @@ export function AddSiteSteps() {
       // Each step starts at the top of the scroll view.
       key={stepIndex}
       title={t('siteForm.addTitle')}
-      actions={<AppText variant="caption">{stepLabel}</AppText>}
+      actions={
+        <AppText variant="caption" style={styles.stepLabel}>
+          {stepLabel}
+        </AppText>
+      }
       footer={
         <PillButton
           label={step.buttonLabel}
@@ -112,3 +118,5 @@ export function AddSiteSteps() {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ stepLabel: { marginRight: SPACING.md } });
