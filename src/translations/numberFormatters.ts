@@ -39,6 +39,11 @@ function countMwhDigits(energyKwh: number): number {
   return magnitudeKwh < 100_000 ? 2 : 1;
 }
 
+/** Amounts shown together have no decimals once one of them reaches 1,000. */
+export function countMoneyDigits(amounts: (number | null)[]): number {
+  return amounts.every(amount => Math.abs(amount ?? 0) < 1000) ? 2 : 0;
+}
+
 /** Every formatter returns `MISSING_VALUE` for null, NaN and Infinity. */
 export function createNumberFormatters(
   locale: string,
@@ -134,11 +139,10 @@ export function createNumberFormatters(
     return { value, unit: units };
   }
 
-  /** By default, amounts of 1,000 and more have no decimals. */
   function formatMoney(
     amount: number | null,
     currency: string,
-    digitCount = Math.abs(amount ?? 0) < 1000 ? 2 : 0,
+    digitCount = countMoneyDigits([amount]),
   ): string {
     return formatRounded(amount, [digitCount, digitCount], {
       style: 'currency',

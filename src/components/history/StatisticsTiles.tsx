@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Columns } from '@/components/Columns';
-import { StatTile } from '@/components/figures/StatTile';
+import type { FigureProps } from '@/components/figures/Figure';
+import { StatTiles } from '@/components/figures/StatTiles';
 import type { PeriodStatistics } from '@/domain/history/periodStatistics';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -15,24 +15,21 @@ export function StatisticsTiles({
   const { formatDayMonth, formatEnergyParts } = useFormatters();
   const noFullDayText = t('history.statistics.noFullDay');
 
-  return (
-    <Columns>
-      <StatTile
-        label={t('history.statistics.average')}
-        icon="chart-bar"
-        caption={
-          measuredDayCount > 0
-            ? t('history.statistics.averageBasis', { count: measuredDayCount })
-            : noFullDayText
-        }
-        {...formatEnergyParts(averageKwh)}
-      />
-      <StatTile
-        label={t('history.statistics.bestDay')}
-        icon="trophy-outline"
-        caption={bestDay ? formatDayMonth(bestDay.date, 'long') : noFullDayText}
-        {...formatEnergyParts(bestDay?.productionKwh ?? null)}
-      />
-    </Columns>
-  );
+  const averageFigure: FigureProps = {
+    label: t('history.statistics.average'),
+    icon: 'chart-bar',
+    caption:
+      measuredDayCount > 0
+        ? t('history.statistics.averageBasis', { count: measuredDayCount })
+        : noFullDayText,
+    ...formatEnergyParts(averageKwh),
+  };
+  const bestDayFigure: FigureProps = {
+    label: t('history.statistics.bestDay'),
+    icon: 'trophy-outline',
+    caption: bestDay ? formatDayMonth(bestDay.date, 'long') : noFullDayText,
+    ...formatEnergyParts(bestDay?.productionKwh ?? null),
+  };
+
+  return <StatTiles figures={[averageFigure, bestDayFigure]} />;
 }

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Columns } from '@/components/Columns';
+import type { FigureProps } from '@/components/figures/Figure';
 import { getSavingsColor } from '@/components/figures/getSavingsColor';
-import { StatTile } from '@/components/figures/StatTile';
+import { StatTiles } from '@/components/figures/StatTiles';
 import { isSavingsEstimated } from '@/domain/energy/money';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { DashboardProps } from './useDashboard';
 
-function ProductionTile({ dashboard }: DashboardProps) {
+function useProductionFigure({ dashboard }: DashboardProps): FigureProps {
   const { total, comparison, forecastDayKwh } = dashboard;
   const { t } = useTranslation();
   const { formatEnergy, formatEnergyParts, formatPercent } = useFormatters();
@@ -29,17 +29,17 @@ function ProductionTile({ dashboard }: DashboardProps) {
       : t('dashboard.today.belowForecast', { percent });
   }
 
-  return (
-    <StatTile
-      label={t('dashboard.today.produced')}
-      icon="white-balance-sunny"
-      caption={getCaption()}
-      {...formatEnergyParts(total?.productionKwh ?? null)}
-    />
-  );
+  return {
+    label: t('dashboard.today.produced'),
+    icon: 'white-balance-sunny',
+    caption: getCaption(),
+    ...formatEnergyParts(total?.productionKwh ?? null),
+  };
 }
 
-function SavingsTile({ dashboard: { total, site } }: DashboardProps) {
+function useSavingsFigure({
+  dashboard: { total, site },
+}: DashboardProps): FigureProps {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormatters();
   const savings = total?.savings ?? null;
@@ -55,23 +55,19 @@ function SavingsTile({ dashboard: { total, site } }: DashboardProps) {
     return roundsToZero ? undefined : t('dashboard.today.feedIn', { amount });
   }
 
-  return (
-    <StatTile
-      label={t('dashboard.today.saved')}
-      icon="piggy-bank-outline"
-      iconColor="success"
-      value={formatMoney(savings, site.currency)}
-      color={getSavingsColor(savings)}
-      caption={getCaption()}
-    />
-  );
+  return {
+    label: t('dashboard.today.saved'),
+    icon: 'piggy-bank-outline',
+    iconColor: 'success',
+    value: formatMoney(savings, site.currency),
+    color: getSavingsColor(savings),
+    caption: getCaption(),
+  };
 }
 
 export function TodayTiles({ dashboard }: DashboardProps) {
-  return (
-    <Columns>
-      <ProductionTile dashboard={dashboard} />
-      <SavingsTile dashboard={dashboard} />
-    </Columns>
-  );
+  const production = useProductionFigure({ dashboard });
+  const savings = useSavingsFigure({ dashboard });
+
+  return <StatTiles figures={[production, savings]} />;
 }

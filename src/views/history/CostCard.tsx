@@ -9,6 +9,7 @@ import { Figure } from '@/components/figures/Figure';
 import { getSavingsColor } from '@/components/figures/getSavingsColor';
 import { useActiveSite } from '@/hooks/useActiveSite';
 import { useFormatters } from '@/hooks/useFormatters';
+import { countMoneyDigits } from '@/translations/numberFormatters';
 
 import type { HistoryData } from './historyData';
 
@@ -17,6 +18,11 @@ export function CostCard({ history }: { history: HistoryData }) {
   const { t } = useTranslation();
   const { currency, assumedSelfConsumptionPct } = useActiveSite();
   const { formatMoney, formatPercent, formatPriceParts } = useFormatters();
+  const digitCount = countMoneyDigits([
+    totals.savings,
+    totals.gridCost,
+    totals.feedInIncome,
+  ]);
   const usesFallback = fallbackDayCount > 0;
   const estimateNote = t('dashboard.today.estimated', {
     percent: formatPercent(assumedSelfConsumptionPct),
@@ -34,13 +40,13 @@ export function CostCard({ history }: { history: HistoryData }) {
       <Columns>
         <Figure
           label={t('history.costs.saved')}
-          value={formatMoney(totals.savings, currency)}
+          value={formatMoney(totals.savings, currency, digitCount)}
           color={getSavingsColor(totals.savings)}
           caption={totals.hasEstimatedSavings ? estimateNote : undefined}
         />
         <Figure
           label={t('history.costs.gridCost')}
-          value={formatMoney(totals.gridCost, currency)}
+          value={formatMoney(totals.gridCost, currency, digitCount)}
         />
       </Columns>
       <Divider bold />
@@ -48,7 +54,7 @@ export function CostCard({ history }: { history: HistoryData }) {
         <Figure
           label={t('history.costs.feedIn')}
           size={18}
-          value={formatMoney(totals.feedInIncome, currency)}
+          value={formatMoney(totals.feedInIncome, currency, digitCount)}
         />
         <Figure
           label={t('history.costs.meanPrice')}
