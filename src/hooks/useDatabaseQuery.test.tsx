@@ -1,20 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildDailyTotal, buildSite, TEST_SITE_ID } from '@test/builders';
 import { findFigure } from '@test/screens/findFigure';
+import { selectTab } from '@test/screens/formActions';
 import { renderApp } from '@test/screens/renderApp';
-
-function openTab(name: string) {
-  return fireEvent.press(screen.getByRole('tab', { name }));
-}
 
 async function storeTotalWhileHistoryIsHidden() {
   const { dependencies } = await renderApp({
     sites: [buildSite()],
     dailyTotals: [buildDailyTotal()],
   });
-  await openTab('History');
-  await openTab('More');
+  await selectTab('History');
+  await selectTab('More');
   await act(() =>
     dependencies.database.upsertDailyTotals(TEST_SITE_ID, [
       buildDailyTotal({ productionKwh: 33 }),
@@ -33,7 +30,7 @@ it('does not update a hidden screen', async () => {
 it('updates a screen when it regains focus', async () => {
   await storeTotalWhileHistoryIsHidden();
 
-  await openTab('History');
+  await selectTab('History');
 
   expect(await findFigure('Produced, 33.0 kWh')).toBeOnTheScreen();
 });

@@ -20,7 +20,7 @@ export function useNotificationPermission() {
   const [systemStatus, setSystemStatus] = useState<PermissionStatus | null>(
     null,
   );
-  const [wasRefused, setWasRefused] = useState(false);
+  const [wasDenied, setWasDenied] = useState(false);
 
   useEffect(() => {
     if (!isScreenVisible) return;
@@ -36,13 +36,13 @@ export function useNotificationPermission() {
     if (systemStatus === 'granted') return true;
     const result = await notifier.requestPermission();
     setSystemStatus(result);
-    setWasRefused(result === 'denied');
+    setWasDenied(result === 'denied');
     void dispatch(updateNotifications());
     return result === 'granted';
   }
 
   // After the first refusal, Android reports `undetermined` again.
   const status: PermissionStatus | null =
-    wasRefused && systemStatus === 'undetermined' ? 'denied' : systemStatus;
+    wasDenied && systemStatus === 'undetermined' ? 'denied' : systemStatus;
   return { status, requestPermission };
 }

@@ -1,6 +1,6 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has the screen reader speak `message` after its current utterance. */
+/** Queues `message` after the current screen-reader announcement. */
 export function announceMessage(message: string): void {
   if (Platform.OS === 'ios') {
     // Without `queue`, VoiceOver speaks only the last of several messages.

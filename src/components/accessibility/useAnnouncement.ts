@@ -5,7 +5,7 @@ import { announceMessage } from './announceMessage';
 
 /**
  * Announces `message` on mount and whenever it changes, unless the screen is
- * unfocused. A live region is no substitute, because iOS has none.
+ * unfocused. iOS does not support live regions.
  */
 export function useAnnouncement(message: string | null | undefined): void {
   // Undefined outside the navigator, as in the restore dialog.

@@ -1,14 +1,14 @@
 import { useId } from 'react';
 import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { Artwork } from './Artwork';
+import { BackgroundSvg } from './BackgroundSvg';
 
 /** Fills its parent. */
 export function SkyGradient({ colors }: { colors: readonly string[] }) {
   const gradientId = useId();
 
   return (
-    <Artwork>
+    <BackgroundSvg>
       {size => (
         <>
           <Defs>
@@ -21,6 +21,6 @@ export function SkyGradient({ colors }: { colors: readonly string[] }) {
           <Rect {...size} fill={`url(#${gradientId})`} />
         </>
       )}
-    </Artwork>
+    </BackgroundSvg>
   );
 }

@@ -44,13 +44,13 @@ it('does not warn about replacing on a fresh install', async () => {
 });
 
 it('changes nothing after Cancel', async () => {
-  const phone = await pickFile(await getBackupText());
+  const app = await pickFile(await getBackupText());
   await screen.findByText('Restore this backup?');
 
   await pressButton('Cancel');
 
   expect(screen.queryByTestId('dialog')).toBeNull();
-  expect(readUserData(phone)).toEqual(phone.initialData);
+  expect(readUserData(app)).toEqual(app.initialData);
 });
 
 it("deletes the app's unencrypted copy of the file", async () => {

@@ -13,7 +13,7 @@ const RestoreContext = createContext<(() => void) | null>(null);
 
 /**
  * Runs the restore flow above the screens, because a restore unmounts the one
- * that started it. Afterwards `children` are mounted anew: navigation starts on
+ * that started it. Afterwards `children` are remounted: navigation starts on
  * the Dashboard, and no screen keeps state about the replaced data.
  */
 export function RestoreProvider({ children }: PropsWithChildren) {

@@ -37,9 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             label={option.label}
             aria-checked={isSelected}
-            onPress={() => {
-              onChange(option.value);
-            }}
+            onPress={() => onChange(option.value)}
             style={styles.segment}
           >
             <View style={[styles.indicator, isSelected && selectedBackground]}>

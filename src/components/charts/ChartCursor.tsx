@@ -12,7 +12,7 @@ import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
 import type { ChartDetail } from './chartTypes';
 
-/** A finger that moves earlier scrolls the screen; one that lifts earlier taps. */
+/** Before this delay, a drag scrolls the screen and a release is a tap. */
 export const ACTIVATION_DELAY_MS = 250;
 
 export interface CursorColumns {
@@ -48,7 +48,7 @@ function ColumnTooltip({
   );
 }
 
-/** Shows the values of the column under a finger that presses and drags. */
+/** Shows a tooltip for the touched column during a long press. */
 export function ChartCursor({
   children,
   ...columns
@@ -77,11 +77,7 @@ export function ChartCursor({
       gesture={gesture}
       touchAction={width > 0 ? 'pan-y' : undefined}
     >
-      <View
-        onLayout={event => {
-          setWidth(event.nativeEvent.layout.width);
-        }}
-      >
+      <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {children}
         {touchX !== null && columnCount > 0 && (
           <ColumnTooltip index={getColumnIndex(touchX)} {...columns} />

@@ -41,7 +41,7 @@ export function DialogModal({
     >
       <Animated.View
         entering={ENTERING_ANIMATION}
-        // A flattened view is no native ancestor, so the gesture would miss it.
+        // A flattened view is not a native ancestor, so the gesture would miss it.
         collapsable={false}
         onAccessibilityEscape={onDismiss}
         style={[styles.fill, backdrop]}

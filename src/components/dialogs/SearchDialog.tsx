@@ -59,9 +59,7 @@ function SearchList<Value extends string>({
               label={item.label}
               description={item.description}
               checked={item.value === value}
-              onPress={() => {
-                onSelect(item.value);
-              }}
+              onPress={() => onSelect(item.value)}
             />
           )}
           ListEmptyComponent={

@@ -9,14 +9,7 @@ jest.useFakeTimers();
 
 function SaveButton() {
   const { showSnackbar } = useSnackbar();
-  return (
-    <PillButton
-      label="Save"
-      onPress={() => {
-        showSnackbar('Saved');
-      }}
-    />
-  );
+  return <PillButton label="Save" onPress={() => showSnackbar('Saved')} />;
 }
 
 it('shows a message until its timeout', async () => {

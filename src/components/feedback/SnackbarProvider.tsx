@@ -45,9 +45,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
           visible
           accessibilityLiveRegion="none"
           duration={DURATION_MS}
-          onDismiss={() => {
-            setMessage(null);
-          }}
+          onDismiss={() => setMessage(null)}
           wrapperStyle={[styles.wrapper, position]}
           style={styles.snackbar}
         >

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import { PillButton } from '@/components/buttons/PillButton';
+import { pressButton } from '@test/screens/formActions';
 import { renderComponent } from '@test/screens/renderComponent';
 
 import { createFormResolver } from './createFormResolver';
@@ -39,7 +40,7 @@ function LatitudeForm({ onSave = jest.fn() }) {
 
 async function submitLatitude(text: string) {
   await fireEvent.changeText(screen.getByLabelText('Latitude'), text);
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
 
 it('submits typed text as a number', async () => {
@@ -51,12 +52,19 @@ it('submits typed text as a number', async () => {
   expect(onSave).toHaveBeenCalledWith({ lat: -33.9 });
 });
 
-it('keeps invalid text and names the valid range', async () => {
+it('names the valid range for invalid text', async () => {
   await renderComponent(<LatitudeForm />);
 
   await submitLatitude('481');
 
   expect(screen.getByText('Enter −90 to 90°.')).toBeOnTheScreen();
+});
+
+it('keeps invalid text', async () => {
+  await renderComponent(<LatitudeForm />);
+
+  await submitLatitude('481');
+
   expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('481');
 });
 

@@ -43,9 +43,7 @@ export function OutlinedInput({
         placeholderTextColor={colors.onSurfaceVariant}
         keyboardAppearance={dark ? 'dark' : 'light'}
         {...inputProps}
-        onFocus={() => {
-          setIsFocused(true);
-        }}
+        onFocus={() => setIsFocused(true)}
         onBlur={event => {
           setIsFocused(false);
           onBlur?.(event);

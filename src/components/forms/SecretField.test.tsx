@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
+import { pressButton } from '@test/screens/formActions';
 import { renderComponent } from '@test/screens/renderComponent';
 
 import { SecretField } from './SecretField';
@@ -14,7 +15,7 @@ it('hides its text until the user reveals it', async () => {
   await renderComponent(<PasswordForm />);
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Show Password' }));
+  await pressButton('Show Password');
 
   expect(screen.getByLabelText('Password')).toHaveProp(
     'secureTextEntry',

@@ -27,9 +27,7 @@ export function SecretField<Values extends FieldValues, Output>(
           label={t(isRevealed ? 'common.field.hide' : 'common.field.show', {
             label: props.label,
           })}
-          onPress={() => {
-            setIsRevealed(!isRevealed);
-          }}
+          onPress={() => setIsRevealed(!isRevealed)}
         />
       }
     />

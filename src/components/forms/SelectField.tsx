@@ -38,9 +38,7 @@ export function SelectField<Values extends FieldValues, Output>({
         hint={hint}
         error={error}
         value={selectedOption?.label ?? value}
-        onPress={() => {
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       />
       <SelectDialog
         visible={isOpen}
@@ -51,9 +49,7 @@ export function SelectField<Values extends FieldValues, Output>({
           onChangeText(selectedValue);
           onSelect?.(selectedValue);
         }}
-        onDismiss={() => {
-          setIsOpen(false);
-        }}
+        onDismiss={() => setIsOpen(false)}
       />
     </>
   );

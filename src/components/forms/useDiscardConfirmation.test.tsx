@@ -1,9 +1,10 @@
 import { NavigationContainer, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { PillButton } from '@/components/buttons/PillButton';
 import { StackScreen } from '@/components/screens/StackScreen';
+import { pressButton } from '@test/screens/formActions';
 import { renderComponent } from '@test/screens/renderComponent';
 
 import { useDiscardConfirmation } from './useDiscardConfirmation';
@@ -12,10 +13,10 @@ const Stack = createNativeStackNavigator();
 
 function FormScreen({ isDirty }: { isDirty: boolean }) {
   const navigation = useNavigation();
-  const { discardDialog, allowLeaving } = useDiscardConfirmation(isDirty);
+  const { discardDialog, allowNavigation } = useDiscardConfirmation(isDirty);
 
   function saveForm() {
-    allowLeaving();
+    allowNavigation();
     navigation.goBack();
   }
 
@@ -40,10 +41,6 @@ function renderForm({ isDirty }: { isDirty: boolean }) {
       </Stack.Navigator>
     </NavigationContainer>,
   );
-}
-
-function pressButton(name: string) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 it('leaves an unchanged form without asking', async () => {

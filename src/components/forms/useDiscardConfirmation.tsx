@@ -6,22 +6,22 @@ import { DiscardDialog } from '@/components/dialogs/DiscardDialog';
 
 /**
  * Asks before the user leaves a form with unsaved changes. Render
- * `discardDialog`, and call `allowLeaving` before navigating away after a save.
+ * `discardDialog`, and call `allowNavigation` before navigating away after a save.
  */
 export function useDiscardConfirmation(isDirty: boolean) {
   const navigation = useNavigation();
-  const isLeavingAllowed = useRef(false);
+  const isNavigationAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
 
   usePreventRemove(isDirty, ({ data }) => {
-    if (isLeavingAllowed.current) navigation.dispatch(data.action);
+    if (isNavigationAllowed.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });
 
-  function allowLeaving() {
-    isLeavingAllowed.current = true;
+  function allowNavigation() {
+    isNavigationAllowed.current = true;
   }
 
   function discardChanges() {
@@ -33,11 +33,9 @@ export function useDiscardConfirmation(isDirty: boolean) {
     <DiscardDialog
       visible={blockedAction !== null}
       onConfirm={discardChanges}
-      onDismiss={() => {
-        setBlockedAction(null);
-      }}
+      onDismiss={() => setBlockedAction(null)}
     />
   );
 
-  return { discardDialog, allowLeaving };
+  return { discardDialog, allowNavigation };
 }

@@ -100,16 +100,14 @@ export function SwitchRow({
         accessible={false}
         tabIndex={-1}
         disabled={disabled}
-        onPress={() => {
-          onChange(!checked);
-        }}
+        onPress={() => onChange(!checked)}
         style={styles.content}
       >
         <RowContent {...content} />
       </Pressable>
       <Switch
         accessible
-        // The native switch is no View, so it does not translate aria-* props.
+        // The native switch is not a View, so it does not translate aria-* props.
         accessibilityLabel={content.title}
         accessibilityState={{ checked, disabled }}
         disabled={disabled}

@@ -10,7 +10,7 @@ import { useServices } from '@/hooks/useServices';
 
 export interface PeriodSelection {
   unit: PeriodUnit;
-  /** Null follows today, also past midnight. */
+  /** Null resolves to the current date on each render. */
   date: IsoDate | null;
 }
 

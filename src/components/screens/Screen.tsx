@@ -12,7 +12,7 @@ import { useAppTheme } from '@/theme/useAppTheme';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
 /** Keeps a focused field's lower border and error text above the footer. */
-const CARET_CLEARANCE = 56;
+const CARET_BOTTOM_OFFSET = 56;
 
 export interface ScreenContentProps {
   /** Stays visible above the keyboard and the home bar. */
@@ -64,7 +64,7 @@ export function Screen({
           testID="screen-scroll-view"
           // Lets a hardware keyboard scroll a screen that has no controls.
           tabIndex={0}
-          bottomOffset={CARET_CLEARANCE + (footer ? footerHeight : 0)}
+          bottomOffset={CARET_BOTTOM_OFFSET + (footer ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={styles.scrollContent}
@@ -97,9 +97,7 @@ export function Screen({
           style={[background, footerInsets]}
         >
           <View
-            onLayout={event => {
-              setFooterHeight(event.nativeEvent.layout.height);
-            }}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.column, styles.footer]}
           >
             {footer}

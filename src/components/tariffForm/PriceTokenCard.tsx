@@ -21,7 +21,7 @@ export function PriceTokenCard({ form }: { form: TariffForm }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasToken = useAppSelector(selectHasPriceToken);
-  const [showsInstructions, setShowsInstructions] = useState(false);
+  const [areInstructionsOpen, setAreInstructionsOpen] = useState(false);
 
   useEffect(() => {
     dispatch(readPriceToken()).catch((error: unknown) =>
@@ -49,15 +49,15 @@ export function PriceTokenCard({ form }: { form: TariffForm }) {
         variant="text"
         size="small"
         label={t('tariff.token.howTo')}
-        onPress={() => setShowsInstructions(true)}
+        onPress={() => setAreInstructionsOpen(true)}
       />
       {hasToken && <RemoveTokenButton />}
       <InstructionsDialog
-        visible={showsInstructions}
+        visible={areInstructionsOpen}
         title={t('tariff.token.howTo')}
         steps={Object.values(t('tariff.token.steps', { returnObjects: true }))}
         url={PORTAL_URL}
-        onDismiss={() => setShowsInstructions(false)}
+        onDismiss={() => setAreInstructionsOpen(false)}
       />
     </Card>
   );

@@ -52,6 +52,13 @@ function countDisabledSwitches() {
 }
 
 describe('the permission', () => {
+  async function denyPermissionRequest() {
+    const app = await renderAlerts({ permission: 'undetermined' });
+    app.services.notifier.denyNextPermissionRequest();
+    await setSwitch('Daily summary', true);
+    return app;
+  }
+
   it('is requested by the first switch only', async () => {
     const { services } = await renderAlerts({ permission: 'undetermined' });
     expect(services.notifier.requestPermission).not.toHaveBeenCalled();
@@ -62,19 +69,19 @@ describe('the permission', () => {
     expect(services.notifier.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  it('disables the switches and saves no rule when it is refused', async () => {
-    const { services, getRules } = await renderAlerts({
-      permission: 'undetermined',
-    });
-    services.notifier.denyNextPermissionRequest();
-
-    await setSwitch('Daily summary', true);
+  it('disables the switches when it is denied', async () => {
+    await denyPermissionRequest();
 
     expect(countDisabledSwitches()).toBe(4);
+  });
+
+  it('saves no rule when it is denied', async () => {
+    const { getRules } = await denyPermissionRequest();
+
     expect(getRules()).toEqual([]);
   });
 
-  it('stays refused when Android reports it as undetermined again', async () => {
+  it('stays denied when Android reports it as undetermined again', async () => {
     const { services, resumeApp } = await renderAlerts({
       permission: 'undetermined',
     });

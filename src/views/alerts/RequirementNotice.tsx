@@ -13,7 +13,7 @@ interface RequirementNoticeProps {
   type: AlertType;
 }
 
-/** Explains why alerts of `type` cannot work yet, and offers the next step. */
+/** Shows the unmet precondition of `type`, with a button to its route. */
 export function RequirementNotice({ site, type }: RequirementNoticeProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -17,7 +17,7 @@ export function SummaryTimeRow({ site }: { site: Site }) {
   const { summaryTime } = useSiteRules(site);
   const today = useToday(site.timeZone);
   const timeText = formatClockTime(summaryTime);
-  const isPhoneTime =
+  const isDeviceTime =
     getLocalTimeMs(today, summaryTime, site.timeZone) ===
     getLocalTimeMs(today, summaryTime, 'system');
 
@@ -25,7 +25,7 @@ export function SummaryTimeRow({ site }: { site: Site }) {
     <DialogRow
       icon="clock-outline"
       title={t('alerts.summaryTime')}
-      value={isPhoneTime ? timeText : t('alerts.siteTime', { time: timeText })}
+      value={isDeviceTime ? timeText : t('alerts.siteTime', { time: timeText })}
       renderDialog={dialog => (
         <TimePickerDialog
           {...dialog}

@@ -4,7 +4,7 @@ import { selectSiteLink } from '@/slices/links';
 import { selectPriceTokenProblem } from '@/slices/priceTokenProblem';
 import type { RootState } from '@/slices/rootReducer';
 
-/** What an alert can lack, and the screen that provides it. */
+/** The preconditions of alerts, each with the route on which the user meets it. */
 export const REQUIREMENTS = {
   link: {
     icon: 'cloud-outline',
@@ -28,7 +28,7 @@ export const REQUIREMENTS = {
   },
 } as const;
 
-/** Returns null when alerts of `type` can work for `site`. */
+/** Returns null when `site` meets every precondition of `type`. */
 export function selectUnmetRequirement(
   state: RootState,
   site: Site,

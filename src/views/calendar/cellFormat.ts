@@ -11,7 +11,7 @@ interface CellFormat {
   digitCount: number;
 }
 
-function countKwhDigits(scaleMaxKwh: number): number {
+function getKwhDigitCount(scaleMaxKwh: number): number {
   if (scaleMaxKwh <= 2) return 2;
   return scaleMaxKwh <= 20 ? 1 : 0;
 }
@@ -31,6 +31,6 @@ export function getCellFormat(
   return {
     unit: 'kWh',
     kwhPerUnit: 1,
-    digitCount: countKwhDigits(scaleMaxKwh),
+    digitCount: getKwhDigitCount(scaleMaxKwh),
   };
 }

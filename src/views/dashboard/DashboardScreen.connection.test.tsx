@@ -105,7 +105,7 @@ it.each([
   ['auth_failed', 'Fix connection'],
   ['untested', 'Enter keys'],
 ])(
-  'leads from the link status "%s" to Inverter Link',
+  'navigates from the link status "%s" to Inverter Link',
   async (status, buttonName) => {
     const { onNavigate } = await renderDashboard({
       links: [buildInverterLink({ status })],

@@ -59,7 +59,7 @@ it.each([
     setSyncFailure({ siteId: TEST_SITE_ID, stage: 'prices', failure }),
   ],
 ])(
-  'leads from the fallback note to the tariff with "%s"',
+  'navigates from the fallback note to the tariff with "%s"',
   async (buttonName, action) => {
     const { onNavigate } = await renderDashboard({ sites, actions: [action] });
 

@@ -119,7 +119,7 @@ describe('without a reading', () => {
     ).toBeOnTheScreen();
   });
 
-  it('leads from an unlinked site to Inverter Link', async () => {
+  it('navigates from an unlinked site to Inverter Link', async () => {
     const { onNavigate } = await renderDashboard({ ...NO_DATA, links: [] });
 
     await userEvent.press(
@@ -149,7 +149,7 @@ describe('site switcher', () => {
     ).toBeOnTheScreen();
   });
 
-  it('leads to Site Setup', async () => {
+  it('navigates to Site Setup', async () => {
     const { onNavigate } = await renderDashboard();
 
     await userEvent.press(screen.getByRole('button', { name: /Switch site$/ }));

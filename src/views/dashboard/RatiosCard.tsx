@@ -20,7 +20,7 @@ import { SPACING } from '@/theme/tokens';
 import { RatioRing } from './RatioRing';
 import type { DashboardProps } from './useDashboard';
 
-/** At font scale 1. With less room, the text moves below the ring. */
+/** At font scale 1. Below this width, the text wraps under the ring. */
 const MIN_TEXT_WIDTH = 150;
 
 interface RatioRowProps {

@@ -11,7 +11,7 @@ import { addDays } from '@/domain/time/isoDate';
 import type { TimeSpan } from '@/domain/time/localTime';
 import { getDaySpan } from '@/domain/time/localTime';
 
-/** Below this share of the day's forecast, a few watt-hours swing the percentage. */
+/** Below this share of `forecastDayKwh`, the relative deviation is dominated by noise. */
 const MIN_COMPARABLE_SHARE = 0.03;
 
 export type DashboardData = ReturnType<typeof loadDashboard>;

@@ -24,14 +24,18 @@ const LEGEND_UNIT_WIDTH = 32;
 
 interface EnergyCardProps {
   history: HistoryData;
-  onOpenBar?: (date: IsoDate) => void;
+  onBarPress?: (date: IsoDate) => void;
 }
 
-function PeriodChart({ history, onOpenBar }: EnergyCardProps) {
+function PeriodChart({ history, onBarPress }: EnergyCardProps) {
   const { period, energy, dateBuckets, hourBuckets } = history;
   if (period.unit !== 'day')
     return (
-      <DateChart period={period} buckets={dateBuckets} onOpenBar={onOpenBar} />
+      <DateChart
+        period={period}
+        buckets={dateBuckets}
+        onBarPress={onBarPress}
+      />
     );
   if (hourBuckets.length === 0) return <DailyTotalBar energy={energy} />;
   return <HourChart period={period} buckets={hourBuckets} />;
@@ -75,7 +79,7 @@ function EnergyLegend({ energy, valueLength }: EnergyLegendProps) {
   );
 }
 
-export function EnergyCard({ history, onOpenBar }: EnergyCardProps) {
+export function EnergyCard({ history, onBarPress }: EnergyCardProps) {
   const { energy } = history;
   const { t } = useTranslation();
   const { formatEnergyParts } = useFormatters();
@@ -93,7 +97,7 @@ export function EnergyCard({ history, onOpenBar }: EnergyCardProps) {
         <Figure label={t('history.produced')} size={size} {...production} />
         <Figure label={t('history.consumed')} size={size} {...consumption} />
       </Columns>
-      <PeriodChart history={history} onOpenBar={onOpenBar} />
+      <PeriodChart history={history} onBarPress={onBarPress} />
       <Divider bold />
       <EnergyLegend energy={energy} valueLength={valueLength} />
       {energy.selfSuppliedKwh !== null && <BatteryNote />}

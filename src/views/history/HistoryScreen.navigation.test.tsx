@@ -33,14 +33,14 @@ describe('drill-down', () => {
     await pressButton(/^20 May, Produced/);
   }
 
-  it('leads from a year through a month to a day', async () => {
+  it('navigates from a year through a month to a day', async () => {
     await openDayFromYear();
 
     expect(getPeriodButton()).toHaveAccessibleName(/20 May 2026/);
     expect(screen.getByRole('radio', { name: 'Day' })).toBeChecked();
   });
 
-  it('leads from a week to a day', async () => {
+  it('navigates from a week to a day', async () => {
     await renderHistory();
     await selectOption('Week');
     await pressButton('Previous week');

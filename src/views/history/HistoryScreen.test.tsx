@@ -138,7 +138,7 @@ describe('day', () => {
 });
 
 describe('without history', () => {
-  it('leads an unlinked site to Inverter Link', async () => {
+  it('navigates from an unlinked site to Inverter Link', async () => {
     const { onNavigate } = await renderHistory({ links: [], dailyTotals: [] });
 
     await pressButton('Connect inverter');

@@ -57,7 +57,7 @@ export function HistoryScreen() {
         }
       />
       <PeriodStepper {...periodProps} onSelectDate={selectDate} />
-      <PeriodDetails {...periodProps} onOpenBar={openChildPeriod} />
+      <PeriodDetails {...periodProps} onBarPress={openChildPeriod} />
     </TabScreen>
   );
 }

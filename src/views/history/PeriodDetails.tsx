@@ -19,13 +19,13 @@ import { PowerCurveCard } from './PowerCurveCard';
 import { RatioTiles } from './RatioTiles';
 
 interface PeriodDetailsProps extends PeriodProps {
-  onOpenBar?: (date: IsoDate) => void;
+  onBarPress?: (date: IsoDate) => void;
 }
 
 export function PeriodDetails({
   period,
   historyRange,
-  onOpenBar,
+  onBarPress,
 }: PeriodDetailsProps) {
   const { t } = useTranslation();
   const site = useActiveSite();
@@ -66,7 +66,7 @@ export function PeriodDetails({
           body={t('history.missing.body', { count: 1 })}
         />
       )}
-      <EnergyCard history={history} onOpenBar={onOpenBar} />
+      <EnergyCard history={history} onBarPress={onBarPress} />
       <BackfillCard siteId={site.id} />
       <RatioTiles totals={history.totals} />
       <CostCard history={history} />

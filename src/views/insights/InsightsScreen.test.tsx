@@ -28,14 +28,19 @@ function renderInsights({ site = {}, ...options } = {}) {
   });
 }
 
-it('shows the savings, the share paid back and the break-even month', async () => {
+it('shows the total savings', async () => {
   await renderInsights();
 
   expect(await findFigure('Saved since June 2025, €1,548')).toBeOnTheScreen();
-  expect(screen.getByText('33% paid back')).toBeOnTheScreen();
-  expect(
-    screen.getByText('Pays for itself around June 2028'),
-  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['the share paid back', '33% paid back'],
+  ['the break-even month', 'Pays for itself around June 2028'],
+])('shows %s', async (_description, expectedText) => {
+  await renderInsights();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('shows when a system was paid off', async () => {
@@ -46,7 +51,7 @@ it('shows when a system was paid off', async () => {
   ).toBeOnTheScreen();
 });
 
-it('leads to the site form when the system cost is 0', async () => {
+it('navigates to the site form when the system cost is 0', async () => {
   const { onNavigate } = await renderInsights({ site: { systemCost: 0 } });
 
   await pressButton('Add system cost');

@@ -54,7 +54,7 @@ export function LinkEditor({ site, link, storedCredentials }: LinkEditorProps) {
   const form = useLinkForm(site, link, storedCredentials);
   const brand = useWatch({ control: form.control, name: 'brand' });
   const { dirtyFields } = form.formState;
-  const { discardDialog, allowLeaving } = useDiscardConfirmation(
+  const { discardDialog, allowNavigation } = useDiscardConfirmation(
     Boolean(dirtyFields.credentials ?? dirtyFields.plantIds),
   );
 
@@ -74,7 +74,7 @@ export function LinkEditor({ site, link, storedCredentials }: LinkEditorProps) {
     if (!navigation.isFocused()) return;
     haptics.playSuccess();
     dispatch(setActiveSite(site.id));
-    allowLeaving();
+    allowNavigation();
     navigation.popTo('Home', { screen: 'Dashboard' });
   }
 
@@ -133,7 +133,7 @@ export function LinkEditor({ site, link, storedCredentials }: LinkEditorProps) {
           siteId={site.id}
           disabled={isBusy}
           onDisconnected={() => {
-            allowLeaving();
+            allowNavigation();
             goBack();
           }}
         />

@@ -15,15 +15,18 @@ async function renderWithNorth(phoneSettings = {}, options = {}) {
 }
 
 describe('guidance', () => {
-  it('shows the direction, the tilt and which way to move', async () => {
+  it.each([
+    ['azimuth', /Panel faces, 163°\sSouth/],
+    ['tilt', /28\.0°, Raise by/],
+  ])('shows the measured %s', async (_axis, name) => {
     await renderWithNorth();
 
-    expect(
-      screen.getByRole('group', { name: /Panel faces, 163°\sSouth/ }),
-    ).toBeVisible();
-    expect(
-      screen.getByRole('group', { name: /28\.0°, Raise by/ }),
-    ).toBeVisible();
+    expect(screen.getByRole('group', { name })).toBeVisible();
+  });
+
+  it('shows the rotation to the target', async () => {
+    await renderWithNorth();
+
     expect(screen.getByText('Turn 17° clockwise')).toBeVisible();
   });
 
@@ -49,7 +52,7 @@ describe('guidance', () => {
     ['200', 'Turn 37° clockwise'],
     ['400', 'Enter 0 to 359°.'],
   ])(
-    'answers a typed target of %s° with "%s"',
+    'responds to a typed target of %s° with "%s"',
     async (typedText, expectedText) => {
       const { pressButton } = await renderWithNorth();
       await pressButton('Target: Best all year');
@@ -115,7 +118,7 @@ describe('states', () => {
     ).toBeVisible();
   });
 
-  it('asks for north again once the gyroscope has carried it too long', async () => {
+  it('asks for north again once the gyroscope reference has expired', async () => {
     const { advanceSeconds } = await renderWithNorth();
 
     await advanceSeconds(210, { isFieldDisturbed: true });
@@ -145,12 +148,13 @@ describe('resources', () => {
 
   it('keeps the display awake until it closes', async () => {
     const { services, pressButton } = await renderOrientation();
-    const allowSleep = services.device.keepScreenAwake.mock.results[0].value;
-    expect(allowSleep).not.toHaveBeenCalled();
+    const releaseWakeLock =
+      services.device.keepScreenAwake.mock.results[0].value;
+    expect(releaseWakeLock).not.toHaveBeenCalled();
 
     await pressButton('Back');
 
-    expect(allowSleep).toHaveBeenCalled();
+    expect(releaseWakeLock).toHaveBeenCalled();
   });
 });
 

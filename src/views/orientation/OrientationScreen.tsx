@@ -18,7 +18,7 @@ import { useSensorAvailability } from './useSensorAvailability';
 
 const Stack = createNativeStackNavigator<OrientationRoutes>();
 
-/** The stack is nested so that the gyroscope carries north between its screens. */
+/** The stack is nested so that its screens share one session and its north reference. */
 export function OrientationScreen({
   navigation,
   route: { params },

@@ -8,11 +8,11 @@ import { useSampleState } from './useSampleState';
 /** Emits 2 s of samples at 50 Hz, each in a React batch of its own. */
 async function countRenders(processSample) {
   const onRender = jest.fn();
-  function Probe() {
+  function SampleConsumer() {
     onRender(useSampleState(processSample));
     return null;
   }
-  const { services } = await renderWithProviders(<Probe />);
+  const { services } = await renderWithProviders(<SampleConsumer />);
   onRender.mockClear();
 
   for (const index of range(100)) {

@@ -10,7 +10,7 @@ const NO_SENSORS: SensorAvailability = {
   hasMagnetometer: false,
 };
 
-/** Null until the platform has answered. */
+/** Null until `getAvailability` has settled. */
 export function useSensorAvailability(): SensorAvailability | null {
   const { motionSensors } = useServices();
   const [availability, setAvailability] = useState<SensorAvailability | null>(

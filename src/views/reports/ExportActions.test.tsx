@@ -29,19 +29,22 @@ async function startPrinting() {
 it.each([
   ['Share PDF', 'pdf'],
   ['Share CSV', 'csv'],
-])('"%s" shares a file whose name is no path', async (label, format) => {
-  const { services } = await renderReports({
-    sites: [buildSite({ name: '<b>=1+1/../x' })],
-  });
+])(
+  '"%s" shares a file whose name has no path separator',
+  async (label, format) => {
+    const { services } = await renderReports({
+      sites: [buildSite({ name: '<b>=1+1/../x' })],
+    });
 
-  await pressButton(label);
+    await pressButton(label);
 
-  await waitFor(() =>
-    expect(services.files.sharedFiles).toMatchObject([
-      { format, name: `Sunvane-b-1-1-x_2026-06-01_2026-06-15.${format}` },
-    ]),
-  );
-});
+    await waitFor(() =>
+      expect(services.files.sharedFiles).toMatchObject([
+        { format, name: `Sunvane-b-1-1-x_2026-06-01_2026-06-15.${format}` },
+      ]),
+    );
+  },
+);
 
 it('shows progress while the file is created', async () => {
   await startPrinting();
@@ -72,13 +75,13 @@ it.each([
   expect(services.files.shareFile).not.toHaveBeenCalled();
 });
 
-it('lets the display sleep again after Cancel', async () => {
+it('releases the wake lock after Cancel', async () => {
   const { services } = await startPrinting();
-  const releaseDisplay = services.device.keepScreenAwake.mock.results[0].value;
+  const releaseWakeLock = services.device.keepScreenAwake.mock.results[0].value;
 
   await pressButton('Cancel');
 
-  expect(releaseDisplay).toHaveBeenCalledTimes(1);
+  expect(releaseWakeLock).toHaveBeenCalledTimes(1);
 });
 
 it('can export again after Cancel', async () => {

@@ -61,17 +61,13 @@ export function ExportActions({ site, range, summary }: ExportActionsProps) {
           disabled={
             runningFormat === 'pdf' || summary.firstReadingDate === null
           }
-          onPress={() => {
-            shareReport('csv');
-          }}
+          onPress={() => shareReport('csv')}
         />
         <PillButton
           label={t('reports.pdf.share')}
           loading={runningFormat === 'pdf'}
           disabled={runningFormat === 'csv'}
-          onPress={() => {
-            shareReport('pdf');
-          }}
+          onPress={() => shareReport('pdf')}
         />
       </Columns>
     </>

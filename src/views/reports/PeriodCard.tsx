@@ -19,12 +19,12 @@ const DATE_FIELD_WIDTH = 156;
 interface PeriodCardProps extends PresetChipsProps {
   range: DateRange;
   /** The dates that can be picked. */
-  history: DateRange;
+  historyRange: DateRange;
 }
 
 export function PeriodCard({
   range,
-  history,
+  historyRange,
   selection,
   onSelect,
 }: PeriodCardProps) {
@@ -32,7 +32,7 @@ export function PeriodCard({
   const { formatDate } = useFormatters();
   const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
 
-  /** Moves the other bound along, so the range is never inverted. */
+  /** Clamps the other bound, so that `from` never exceeds `to`. */
   function selectDate(date: IsoDate) {
     onSelect(
       editedBound === 'from'
@@ -50,9 +50,7 @@ export function PeriodCard({
             key={bound}
             label={t(`reports.${bound}`)}
             value={formatDate(range[bound], 'short')}
-            onPress={() => {
-              setEditedBound(bound);
-            }}
+            onPress={() => setEditedBound(bound)}
           />
         ))}
       </Columns>
@@ -60,13 +58,11 @@ export function PeriodCard({
         <DatePickerDialog
           visible
           title={t(`reports.${editedBound}`)}
-          value={getLaterDate(range[editedBound], history.from)}
-          minDate={history.from}
-          maxDate={history.to}
+          value={getLaterDate(range[editedBound], historyRange.from)}
+          minDate={historyRange.from}
+          maxDate={historyRange.to}
           onSelect={selectDate}
-          onDismiss={() => {
-            setEditedBound(null);
-          }}
+          onDismiss={() => setEditedBound(null)}
         />
       )}
     </Card>

@@ -34,9 +34,7 @@ export function PresetChips({ selection, onSelect }: PresetChipsProps) {
             role="radio"
             label={label}
             aria-checked={isSelected}
-            onPress={() => {
-              onSelect(name);
-            }}
+            onPress={() => onSelect(name)}
             style={styles.target}
           >
             <View

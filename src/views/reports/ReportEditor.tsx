@@ -30,16 +30,18 @@ export function ReportEditor({ initialRange }: { initialRange?: DateRange }) {
     initialRange ?? 'thisMonth',
   );
   const site = useAppSelector(state => selectSite(state, siteId)) ?? activeSite;
-  const history = useHistoryRange(site);
+  const historyRange = useHistoryRange(site);
   const range = useMemo(
-    () => history && resolveRange(selection, history),
-    [selection, history],
+    () => historyRange && resolveRange(selection, historyRange),
+    [selection, historyRange],
   );
   const summary = useDatabaseQuery(
     useCallback(
       (reader: DatabaseReader) =>
-        history && range && loadRangeSummary(reader, site, range, history.to),
-      [site, range, history],
+        historyRange &&
+        range &&
+        loadRangeSummary(reader, site, range, historyRange.to),
+      [site, range, historyRange],
     ),
   );
 
@@ -60,12 +62,12 @@ export function ReportEditor({ initialRange }: { initialRange?: DateRange }) {
       }
     >
       <SitePicker site={site} onSelectSite={setSiteId} />
-      {history && range ? (
+      {historyRange && range ? (
         <>
           <BackfillCard siteId={site.id} />
           <PeriodCard
             range={range}
-            history={history}
+            historyRange={historyRange}
             selection={selection}
             onSelect={setSelection}
           />

@@ -39,9 +39,7 @@ export function SitePicker({ site, onSelectSite }: SitePickerProps) {
         options={sites.map(({ id, name }) => ({ value: id, label: name }))}
         value={site.id}
         onSelect={onSelectSite}
-        onDismiss={() => {
-          setIsOpen(false);
-        }}
+        onDismiss={() => setIsOpen(false)}
       />
     </>
   );

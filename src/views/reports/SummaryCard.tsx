@@ -18,7 +18,7 @@ interface SummaryCardProps {
   currency: string;
 }
 
-/** What the selected range holds, and what each format would contain. */
+/** The totals of the selected range and a description of each export format. */
 export function SummaryCard({ summary, currency }: SummaryCardProps) {
   const { t } = useTranslation();
   const { formatEnergyParts, formatMoney } = useFormatters();

@@ -23,8 +23,8 @@ type PresetName = (typeof PRESET_NAMES)[number];
 /** A preset follows the current date and the selected site. */
 export type RangeSelection = PresetName | DateRange;
 
-function getPresetRange(name: PresetName, history: DateRange): DateRange {
-  const today = history.to;
+function getPresetRange(name: PresetName, historyRange: DateRange): DateRange {
+  const today = historyRange.to;
   switch (name) {
     case 'last7Days':
       return { from: addDays(today, -6), to: today };
@@ -37,22 +37,23 @@ function getPresetRange(name: PresetName, history: DateRange): DateRange {
     case 'lastYear':
       return getYearRange(getYear(today) - 1);
     case 'allTime':
-      return history;
+      return historyRange;
   }
 }
 
 /**
- * Limits the selection to `history`, which runs from the first stored day to
+ * Limits the selection to `historyRange`, which runs from the first stored day to
  * today. A selection entirely outside it keeps its dates.
  */
 export function resolveRange(
   selection: RangeSelection,
-  history: DateRange,
+  historyRange: DateRange,
 ): DateRange {
   const range =
     typeof selection === 'string'
-      ? getPresetRange(selection, history)
+      ? getPresetRange(selection, historyRange)
       : selection;
-  const hasOverlap = range.to >= history.from && range.from <= history.to;
-  return hasOverlap ? clampDateRange(range, history) : range;
+  const hasOverlap =
+    range.to >= historyRange.from && range.from <= historyRange.to;
+  return hasOverlap ? clampDateRange(range, historyRange) : range;
 }

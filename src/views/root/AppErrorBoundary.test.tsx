@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { pressButton } from '@test/screens/formActions';
 import { renderComponent } from '@test/screens/renderComponent';
 
 import { AppErrorBoundary } from './AppErrorBoundary';
@@ -21,7 +22,7 @@ it('renders its children again after "Try again"', async () => {
   );
 
   shouldThrow = false;
-  await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(screen.getByText('Dashboard')).toBeOnTheScreen();
 });

@@ -26,9 +26,7 @@ export function AppErrorBoundary({ children }: { children: ReactNode }) {
   return (
     <ErrorBoundary
       FallbackComponent={ErrorFallback}
-      onError={error => {
-        logError('Rendering failed', error);
-      }}
+      onError={error => logError('Rendering failed', error)}
     >
       {children}
     </ErrorBoundary>

@@ -77,9 +77,7 @@ export function EquipmentFields({
         quantity={{ value: formatDecimal(capacity), unit }}
         range={{ min: 0, max }}
         step={step}
-        onChange={value => {
-          setField(capacityField, formatNumberInput(value));
-        }}
+        onChange={value => setField(capacityField, formatNumberInput(value))}
       />
       {capacity === 0 && cost > 0 && (
         <Notice

@@ -16,7 +16,7 @@ import { SPACING } from '@/theme/tokens';
 
 import { CashFlowChart } from './CashFlowChart';
 import { roundYearlySavings } from './roundYearlySavings';
-import { usePaybackText } from './usePaybackText';
+import { usePaybackFormatter } from './usePaybackFormatter';
 
 interface EstimateProps {
   method: keyof Simulation;
@@ -25,7 +25,7 @@ interface EstimateProps {
 
 function PaybackFigure({ method, estimate: { paybackYears } }: EstimateProps) {
   const { t } = useTranslation();
-  const formatPayback = usePaybackText();
+  const formatPayback = usePaybackFormatter();
 
   return (
     <View style={styles.payback}>

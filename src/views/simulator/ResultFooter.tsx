@@ -11,7 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
 
 import { roundYearlySavings } from './roundYearlySavings';
-import { usePaybackText } from './usePaybackText';
+import { usePaybackFormatter } from './usePaybackFormatter';
 
 /** Only the result of the last keystroke or slider step is announced. */
 const ANNOUNCEMENT_DEBOUNCE_MS = 1000;
@@ -35,7 +35,7 @@ export function ResultFooter({
 }: ResultFooterProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const formatPayback = usePaybackText();
+  const formatPayback = usePaybackFormatter();
   const estimate = simulation.history ?? simulation.bestCase;
   const { paybackYears } = estimate;
 

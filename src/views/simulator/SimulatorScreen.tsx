@@ -73,9 +73,7 @@ function Simulator() {
         <LabeledIconButton
           icon="bookmark-multiple-outline"
           label={t('simulator.scenarios.title')}
-          onPress={() => {
-            setDialog('list');
-          }}
+          onPress={() => setDialog('list')}
         />
       }
       footer={

@@ -36,16 +36,20 @@ function createUpgradeSchema(
   { createNumberSchema, createCostSchema }: FieldSchemas,
   currency: string,
 ) {
-  const zeroIfEmpty = z.string().transform(text => text.trim() || '0');
+  const emptyAsZeroSchema = z.string().transform(text => text.trim() || '0');
   const { addKwp, batteryKwh, panelCost, batteryCost, priceChangePct } =
     SCENARIO_RANGES;
 
   return z.object({
-    addKwp: zeroIfEmpty.pipe(createNumberSchema(addKwp, 'kWp')),
-    batteryKwh: zeroIfEmpty.pipe(createNumberSchema(batteryKwh, 'kWh')),
-    panelCost: zeroIfEmpty.pipe(createCostSchema(panelCost, currency)),
-    batteryCost: zeroIfEmpty.pipe(createCostSchema(batteryCost, currency)),
-    priceChangePct: zeroIfEmpty.pipe(createNumberSchema(priceChangePct, '%')),
+    addKwp: emptyAsZeroSchema.pipe(createNumberSchema(addKwp, 'kWp')),
+    batteryKwh: emptyAsZeroSchema.pipe(createNumberSchema(batteryKwh, 'kWh')),
+    panelCost: emptyAsZeroSchema.pipe(createCostSchema(panelCost, currency)),
+    batteryCost: emptyAsZeroSchema.pipe(
+      createCostSchema(batteryCost, currency),
+    ),
+    priceChangePct: emptyAsZeroSchema.pipe(
+      createNumberSchema(priceChangePct, '%'),
+    ),
   });
 }
 

@@ -11,7 +11,7 @@ import type { StackProps } from '@/views/navigation/routes';
 import { parseCoordinates } from './location/parseCoordinates';
 import type { LocationInput } from './location/useLocationInput';
 import type { SystemForm } from './useSystemForm';
-import { AS_USER_INPUT } from './useSystemForm';
+import { USER_INPUT_OPTIONS } from './useSystemForm';
 
 type ScreenProps = StackProps<'SiteSetup'>;
 
@@ -32,9 +32,9 @@ export function MeasureButton({ form, location }: MeasureButtonProps) {
   useEffect(() => {
     if (!measured) return;
     const { tiltDeg, azimuthDeg } = measured;
-    setValue('tiltDeg', formatNumberInput(tiltDeg), AS_USER_INPUT);
+    setValue('tiltDeg', formatNumberInput(tiltDeg), USER_INPUT_OPTIONS);
     if (azimuthDeg !== null)
-      setValue('azimuthDeg', formatNumberInput(azimuthDeg), AS_USER_INPUT);
+      setValue('azimuthDeg', formatNumberInput(azimuthDeg), USER_INPUT_OPTIONS);
     // Otherwise a return to this step would overwrite later edits.
     navigation.setParams({ measured: undefined });
   }, [measured, setValue, formatNumberInput, navigation]);
@@ -43,7 +43,7 @@ export function MeasureButton({ form, location }: MeasureButtonProps) {
   function resolveCoordinates() {
     const { lat, lon } = form.getValues();
     return lat || lon
-      ? parseCoordinates({ lat, lon })
+      ? parseCoordinates({ lat, lon }, t)
       : location.requestCoordinates();
   }
 

@@ -30,7 +30,7 @@ export function SiteEditor({ site }: { site: Site }) {
   const costForm = useCostForm(site.currency, today, site);
   const isSystemDirty = systemForm.formState.isDirty;
   const isCostDirty = costForm.formState.isDirty;
-  const { discardDialog, allowLeaving } = useDiscardConfirmation(
+  const { discardDialog, allowNavigation } = useDiscardConfirmation(
     isSystemDirty || isCostDirty,
   );
 
@@ -38,7 +38,7 @@ export function SiteEditor({ site }: { site: Site }) {
     costForm.handleSubmit(async cost => {
       await dispatch(editSite(site.id, { ...system, ...cost }));
       showSnackbar(t('siteForm.saved'));
-      allowLeaving();
+      allowNavigation();
       goBack();
     })(),
   );

@@ -1,19 +1,11 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen } from '@testing-library/react-native';
 
-import { PillButton } from '@/components/buttons/PillButton';
 import { selectSites } from '@/slices/sites';
 import { buildSite } from '@test/builders';
-import {
-  fillFields,
-  pressButton,
-  selectOption,
-} from '@test/screens/formActions';
-import { renderWithProviders } from '@test/screens/renderWithProviders';
+import { fillFields, pressButton } from '@test/screens/formActions';
+import { openSiteSetup } from '@test/screens/openSiteSetup';
 
-import { SiteSetupScreen } from './SiteSetupScreen';
-
-const Stack = createNativeStackNavigator();
+jest.mock('@/log');
 
 const SYSTEM_FIELDS = {
   Name: ' Barn ',
@@ -23,48 +15,6 @@ const SYSTEM_FIELDS = {
   Latitude: '48.137',
   Longitude: '11.575',
 };
-
-function OrientationStub({ navigation }) {
-  const measured = { tiltDeg: 28, azimuthDeg: 205 };
-  return (
-    <PillButton
-      label="Use values"
-      onPress={() =>
-        navigation.popTo('SiteSetup', { measured }, { merge: true })
-      }
-    />
-  );
-}
-
-function InverterLinkStub({ navigation }) {
-  return (
-    <PillButton label="Connect later" onPress={() => navigation.goBack()} />
-  );
-}
-
-/** Opens the form for a new site, or for `site`. */
-async function openSiteSetup(site?) {
-  const app = await renderWithProviders(
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Home">
-        {({ navigation }) => (
-          <PillButton
-            label="Open form"
-            onPress={() =>
-              navigation.navigate('SiteSetup', { siteId: site?.id })
-            }
-          />
-        )}
-      </Stack.Screen>
-      <Stack.Screen name="SiteSetup" component={SiteSetupScreen} />
-      <Stack.Screen name="Orientation" component={OrientationStub} />
-      <Stack.Screen name="InverterLink" component={InverterLinkStub} />
-    </Stack.Navigator>,
-    { sites: site ? [site] : [] },
-  );
-  await pressButton('Open form');
-  return app;
-}
 
 async function completeSteps() {
   await fillFields(SYSTEM_FIELDS);
@@ -172,73 +122,6 @@ describe('adding a site', () => {
     expect(
       await screen.findByRole('button', { name: 'Currency, SEK' }),
     ).toBeVisible();
-  });
-});
-
-describe('the location', () => {
-  it('distributes a pasted pair over both fields', async () => {
-    await openSiteSetup();
-
-    await fillFields({ Latitude: '33.87° S, 151.21° E' });
-
-    expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('−33.87');
-    expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('151.21');
-  });
-
-  it('proposes the time zone of the device location', async () => {
-    await openSiteSetup();
-
-    await pressButton('Use my location');
-
-    expect(await screen.findByText('Europe/Berlin')).toBeVisible();
-  });
-
-  it('keeps a selected time zone when the coordinates change', async () => {
-    await openSiteSetup();
-    await pressButton(/^Time zone/);
-    await fillFields({ Search: 'vienna' });
-    await selectOption('Europe/Vienna');
-
-    await fillFields({ Latitude: '48.137, 11.575' });
-
-    expect(screen.getByText('Europe/Vienna')).toBeVisible();
-  });
-
-  it.each([
-    ['denied', 'Location access is off'],
-    ['unavailable', "Couldn't find your location"],
-  ])('explains the status "%s"', async (status, message) => {
-    const { services } = await openSiteSetup();
-    services.location.setStatus(status);
-
-    await pressButton('Use my location');
-
-    expect(await screen.findByText(message)).toBeVisible();
-  });
-});
-
-describe('measuring with the phone', () => {
-  it('fills in the angles and keeps the other fields', async () => {
-    await openSiteSetup();
-    await fillFields({ Name: 'Barn' });
-
-    await pressButton('Measure with this phone');
-    await pressButton('Use values');
-
-    expect(screen.getByLabelText('Tilt')).toHaveDisplayValue('28');
-    expect(screen.getByLabelText('Direction')).toHaveDisplayValue('205');
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Barn');
-  });
-
-  it('asks for coordinates when the location is denied', async () => {
-    const { services } = await openSiteSetup();
-    services.location.setStatus('denied');
-
-    await pressButton('Measure with this phone');
-
-    expect(
-      await screen.findByText(/^Enter the location first/),
-    ).toBeOnTheScreen();
   });
 });
 

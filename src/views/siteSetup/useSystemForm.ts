@@ -18,8 +18,8 @@ export type SystemValues = Pick<
   'name' | 'capacityKwp' | 'tiltDeg' | 'azimuthDeg' | 'lat' | 'lon' | 'timeZone'
 >;
 
-/** Options for `setValue` that make a value count as typed. */
-export const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
+/** Options for `setValue` that mark the field dirty and validate it. */
+export const USER_INPUT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 /** The fields that describe the panels and their location. */
 export function useSystemForm(site?: Site) {
@@ -30,7 +30,7 @@ export function useSystemForm(site?: Site) {
   function createCoordinateSchema(axis: CoordinateAxis) {
     return z
       .string()
-      .transform(text => parseCoordinate(text, axis))
+      .transform(text => parseCoordinate(text, axis, t))
       .pipe(z.number(t(`siteForm.invalid.${axis}`)));
   }
 

@@ -28,13 +28,13 @@ function TariffEditor({ site }: { site: Site }) {
   const goBack = useGoBack();
   const link = useAppSelector(state => selectSiteLink(state, site.id));
   const form = useTariffForm(site);
-  const { discardDialog, allowLeaving } = useDiscardConfirmation(
+  const { discardDialog, allowNavigation } = useDiscardConfirmation(
     form.formState.isDirty,
   );
   const { submitValues, unconfirmedValues, saveValues, cancelSave, isSaving } =
     useSaveTariff(site, () => {
       showSnackbar(t('tariff.saved'));
-      allowLeaving();
+      allowNavigation();
       goBack();
     });
 

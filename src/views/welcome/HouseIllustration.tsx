@@ -79,7 +79,7 @@ function House() {
   );
 }
 
-/** Takes the height that the text leaves, and crops the sky when that is short. */
+/** Fills the remaining height. A shorter frame crops the top of the drawing. */
 export function HouseIllustration() {
   return (
     <View aria-hidden style={styles.frame}>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Artwork } from '@/components/artwork/Artwork';
+import { BackgroundSvg } from '@/components/artwork/BackgroundSvg';
 import { SPACING } from '@/theme/tokens';
 
 import { FlowLine } from './FlowLine';
@@ -21,7 +21,7 @@ export function FlowDiagram({
   return (
     <View style={styles.diagram}>
       <View style={styles.lines}>
-        <Artwork>
+        <BackgroundSvg>
           {size =>
             flows.map((flow, index) => (
               <FlowLine
@@ -33,7 +33,7 @@ export function FlowDiagram({
               />
             ))
           }
-        </Artwork>
+        </BackgroundSvg>
       </View>
       <View style={styles.nodes}>
         {flows.map(flow => (

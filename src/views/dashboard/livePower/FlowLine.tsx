@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
 
-import type { Size } from '@/components/artwork/Artwork';
+import type { Size } from '@/components/artwork/BackgroundSvg';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useAppTheme } from '@/theme/useAppTheme';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
-import { Artwork } from '@/components/artwork/Artwork';
+import { BackgroundSvg } from '@/components/artwork/BackgroundSvg';
 import { SkyGradient } from '@/components/artwork/SkyGradient';
 import { FigureGroup } from '@/components/figures/FigureGroup';
 import { Quantity } from '@/components/figures/Quantity';
@@ -54,7 +54,7 @@ export function SkyCard({
           labelParts={[label, joinQuantity(quantity)]}
           style={styles.figure}
         >
-          <Artwork>
+          <BackgroundSvg>
             {size =>
               isSunUp ? (
                 <SunArc
@@ -66,7 +66,7 @@ export function SkyCard({
                 <NightArc size={size} />
               )
             }
-          </Artwork>
+          </BackgroundSvg>
           <AppText variant="caption" align="center" style={styles.label}>
             {label}
           </AppText>

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import type { Size } from '@/components/artwork/Artwork';
+import type { Size } from '@/components/artwork/BackgroundSvg';
 import { SKY_COLORS } from '@/theme/colors';
 
 /** From the card's edge to the ends of the arc. */

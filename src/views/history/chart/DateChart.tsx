@@ -10,11 +10,11 @@ import { EnergyChart } from './EnergyChart';
 interface DateChartProps {
   period: Period;
   buckets: DateBucket[];
-  onOpenBar?: (date: IsoDate) => void;
+  onBarPress?: (date: IsoDate) => void;
 }
 
 /** One bar for each day of a week or month, or for each month of a year. */
-export function DateChart({ period, buckets, onOpenBar }: DateChartProps) {
+export function DateChart({ period, buckets, onBarPress }: DateChartProps) {
   const {
     formatDay,
     formatDayMonth,
@@ -38,7 +38,7 @@ export function DateChart({ period, buckets, onOpenBar }: DateChartProps) {
     energy,
     isMissing,
     onPress:
-      onOpenBar && (energy || isMissing) ? () => onOpenBar(date) : undefined,
+      onBarPress && (energy || isMissing) ? () => onBarPress(date) : undefined,
   }));
 
   return (

@@ -14,7 +14,7 @@ import { DIAL_SIZE } from '@/views/orientation/instruments/CompassRose';
 import { useDirectionFormatter } from '@/views/orientation/useDirectionFormatter';
 
 import { useGuidance } from './useGuidance';
-import { useHint } from './useHint';
+import { useReadingHint } from './useReadingHint';
 
 /** The text inside the dial must fit between the compass points. */
 const MAX_DIAL_FONT_SCALE = 1.15;
@@ -32,7 +32,7 @@ export function DirectionCard({ measurement, targetDeg }: DirectionCardProps) {
   const isCompact = useWindowDimensions().width < MIN_LARGE_VALUE_WINDOW_WIDTH;
   const { alignment, bearingDeg, pose } = measurement;
   const guidance = useGuidance('azimuth', alignment.azimuth);
-  const hint = useHint(measurement);
+  const hint = useReadingHint(measurement);
 
   const isFlat = pose === 'flat';
   const isOnTarget = alignment.azimuth?.isOnTarget ?? false;

@@ -32,7 +32,7 @@ function HelpStep({ stepNumber, title, body }: HelpStepProps) {
   );
 }
 
-/** Its dialog opens by itself on first use. */
+/** The dialog is initially open until `hasSeenHelp` is true. */
 export function HelpButton() {
   const { t } = useTranslation();
   const { formatDegrees } = useFormatters();

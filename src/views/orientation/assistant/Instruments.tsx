@@ -6,7 +6,7 @@ import { DirectionCard } from './DirectionCard';
 import { NoDirectionCard } from './NoDirectionCard';
 import { TiltCard } from './TiltCard';
 import { useFeedback } from './useFeedback';
-import { useHint } from './useHint';
+import { useReadingHint } from './useReadingHint';
 
 interface InstrumentsProps {
   measurement: Measurement;
@@ -14,7 +14,7 @@ interface InstrumentsProps {
 }
 
 export function Instruments({ measurement, target }: InstrumentsProps) {
-  const hint = useHint(measurement);
+  const hint = useReadingHint(measurement);
   useFeedback(measurement);
   const { north, pose } = measurement;
   const directionStatus = pose === 'faceDown' ? pose : north.status;

@@ -73,7 +73,7 @@ interface NoDirectionCardProps {
   hint: string;
 }
 
-/** Replaces the dial: says why there is no direction, and offers alternatives. */
+/** Replaces the dial while there is no azimuth, with the text and actions for `reason`. */
 export function NoDirectionCard({ reason, hint }: NoDirectionCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<OrientationNavigation>();

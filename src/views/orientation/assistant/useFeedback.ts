@@ -9,18 +9,18 @@ import { isNorthResolved } from '@/domain/orientation/session/northAcquisition';
 import { useServices } from '@/hooks/useServices';
 
 import { useGuidance } from './useGuidance';
-import { useHint } from './useHint';
+import { useReadingHint } from './useReadingHint';
 
 /** Long enough for a screen reader to finish the previous announcement. */
 const ANNOUNCEMENT_INTERVAL_MS = 4000;
 
 function useRisingEdge(condition: boolean, callback: () => void): void {
   const isFocused = useIsFocused();
-  const handleRise = useEffectEvent(() => {
+  const handleRisingEdge = useEffectEvent(() => {
     if (isFocused) callback();
   });
   useEffect(() => {
-    if (condition) handleRise();
+    if (condition) handleRisingEdge();
   }, [condition]);
 }
 
@@ -49,7 +49,7 @@ export function useFeedback(measurement: Measurement): void {
   const message = compact([
     azimuthGuidance?.text,
     tiltGuidance?.text,
-    useHint(measurement),
+    useReadingHint(measurement),
   ]).join('\n');
 
   useThrottledAnnouncement(reading && isNorthResolved(north) ? message : null);

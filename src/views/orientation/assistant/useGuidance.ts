@@ -17,7 +17,7 @@ const AXES = {
   },
 } as const;
 
-/** Says which way to move the panel on one axis. */
+/** Returns the instruction that reduces the deviation on `axis`. */
 export function useGuidance(
   axis: keyof typeof AXES,
   alignment: AxisAlignment | null,

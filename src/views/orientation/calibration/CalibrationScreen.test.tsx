@@ -18,6 +18,13 @@ function createServicesAt(now) {
 }
 
 describe('compass', () => {
+  async function runPlanarSweep() {
+    const assistant = await openCalibration('Calibrate compass');
+    assistant.phone.startScript('planarSweep');
+    await assistant.advanceSeconds(21);
+    return assistant;
+  }
+
   it('repairs a stale OS calibration with a figure eight', async () => {
     const { phone, advanceSeconds, pressButton } = await openCalibration(
       'Calibrate compass',
@@ -32,14 +39,15 @@ describe('compass', () => {
     expect(screen.getByText('163°')).toBeVisible();
   });
 
-  it('says why a planar sweep is rejected, and stores nothing', async () => {
-    const { phone, advanceSeconds, store } =
-      await openCalibration('Calibrate compass');
-
-    phone.startScript('planarSweep');
-    await advanceSeconds(21);
+  it('shows why a planar sweep is rejected', async () => {
+    await runPlanarSweep();
 
     expect(screen.getByText(/^The phone only turned one way/)).toBeVisible();
+  });
+
+  it('stores no offset after a rejected sweep', async () => {
+    const { store } = await runPlanarSweep();
+
     expect(selectCalibration(store.getState()).hardIronOffsetUt).toBeNull();
   });
 

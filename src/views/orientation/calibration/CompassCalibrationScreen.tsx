@@ -13,8 +13,8 @@ import type { OrientationProps } from '@/views/orientation/routes';
 import { useSession } from '@/views/orientation/SessionProvider';
 import { useSampleState } from '@/views/orientation/useSampleState';
 
+import { CalibrationResultScreen } from './CalibrationResultScreen';
 import { SweepProgress } from './SweepProgress';
-import { VerdictScreen } from './VerdictScreen';
 
 export function CompassCalibrationScreen({
   navigation,
@@ -39,7 +39,7 @@ export function CompassCalibrationScreen({
   if (state.status !== 'sweeping') {
     const isAccepted = state.status === 'accepted';
     return (
-      <VerdictScreen
+      <CalibrationResultScreen
         screenTitle={t('calibration.compass.title')}
         isAccepted={isAccepted}
         acceptedTitle={t('calibration.compass.doneTitle')}

@@ -15,7 +15,7 @@ import { useSession } from '@/views/orientation/SessionProvider';
 import { useSampleState } from '@/views/orientation/useSampleState';
 
 import { LevelIllustration } from './calibrationIllustrations';
-import { VerdictScreen } from './VerdictScreen';
+import { CalibrationResultScreen } from './CalibrationResultScreen';
 
 export function LevelCalibrationScreen({
   navigation,
@@ -38,7 +38,7 @@ export function LevelCalibrationScreen({
 
   if (state.status === 'accepted' || state.status === 'rejected') {
     return (
-      <VerdictScreen
+      <CalibrationResultScreen
         screenTitle={t('calibration.level.title')}
         isAccepted={state.status === 'accepted'}
         acceptedTitle={t('calibration.level.doneTitle')}

@@ -16,30 +16,33 @@ import { Quantity } from '@/components/figures/Quantity';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
-import { Drawing, PhoneShape } from '@/views/orientation/illustrations/shapes';
+import {
+  PhoneShape,
+  ScaledSvg,
+} from '@/views/orientation/illustrations/shapes';
 import { buildRadialPath } from '@/views/orientation/instruments/polarPaths';
 
 const RING_SIZE = 288;
-const TO_CENTRE = `translate(${RING_SIZE / 2} ${RING_SIZE / 2})`;
+const CENTER_TRANSFORM = `translate(${RING_SIZE / 2} ${RING_SIZE / 2})`;
 const SEGMENT_COUNT = 36;
 const ANNOUNCEMENT_STEP_PCT = 25;
 const LOOP_DURATION_MS = 3600;
 const START_PHASE_RAD = 0.55;
 
-function calculateEightPoint(phaseRad: number) {
+function calculateFigureEightPoint(phaseRad: number) {
   'worklet';
   return { x: 80 * Math.sin(phaseRad), y: -38 * Math.sin(2 * phaseRad) };
 }
 
-const EIGHT_PATH = `M${range(72)
-  .map(index => calculateEightPoint((index * Math.PI) / 36))
+const FIGURE_EIGHT_PATH = `M${range(72)
+  .map(index => calculateFigureEightPoint((index * Math.PI) / 36))
   .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
   .join('L')}z`;
 
 function ExamplePhone() {
   const phaseRad = useSharedValue(START_PHASE_RAD);
   const pose = useAnimatedStyle(() => {
-    const { x, y } = calculateEightPoint(phaseRad.get());
+    const { x, y } = calculateFigureEightPoint(phaseRad.get());
     return {
       transform: [
         { translateX: x },
@@ -58,9 +61,9 @@ function ExamplePhone() {
 
   return (
     <Animated.View style={[styles.phone, pose]}>
-      <Drawing width={44} height={80}>
+      <ScaledSvg width={44} height={80}>
         <PhoneShape transform="translate(22 40)" />
-      </Drawing>
+      </ScaledSvg>
     </Animated.View>
   );
 }
@@ -85,8 +88,8 @@ export function SweepProgress({ progressPct }: { progressPct: number }) {
       style={styles.container}
     >
       <View style={styles.ring}>
-        <Drawing width={RING_SIZE} height={RING_SIZE}>
-          <G transform={TO_CENTRE}>
+        <ScaledSvg width={RING_SIZE} height={RING_SIZE}>
+          <G transform={CENTER_TRANSFORM}>
             {range(SEGMENT_COUNT).map(index => (
               <Path
                 key={index}
@@ -98,13 +101,13 @@ export function SweepProgress({ progressPct }: { progressPct: number }) {
               />
             ))}
             <Path
-              d={EIGHT_PATH}
+              d={FIGURE_EIGHT_PATH}
               stroke={colors.onSurfaceVariant}
               strokeWidth={2}
               strokeDasharray="2 7"
             />
           </G>
-        </Drawing>
+        </ScaledSvg>
         <ExamplePhone />
       </View>
       <Quantity {...formatPercentParts(progressPct)} size={52} />

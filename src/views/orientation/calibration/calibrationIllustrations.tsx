@@ -2,8 +2,8 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useAppTheme } from '@/theme/useAppTheme';
 import {
-  Drawing,
   PhoneShape,
+  ScaledSvg,
   SunShape,
 } from '@/views/orientation/illustrations/shapes';
 import { buildArcPath } from '@/views/orientation/instruments/polarPaths';
@@ -14,7 +14,7 @@ const TURN_ARROW = `${buildArcPath(-110, 0, 96)}m-10 -9l10 9l-10 10`;
 export function LevelIllustration({ isTurned }: { isTurned: boolean }) {
   const { colors } = useAppTheme();
   return (
-    <Drawing width={300} height={260}>
+    <ScaledSvg width={300} height={260}>
       <Rect width={300} height={260} rx={28} fill={colors.surfaceVariant} />
       <Path
         d="M0 65h300M0 130h300M0 195h300"
@@ -36,7 +36,7 @@ export function LevelIllustration({ isTurned }: { isTurned: boolean }) {
           </G>
         )}
       </G>
-    </Drawing>
+    </ScaledSvg>
   );
 }
 
@@ -44,7 +44,7 @@ export function LevelIllustration({ isTurned }: { isTurned: boolean }) {
 export function ShadowIllustration() {
   const { colors } = useAppTheme();
   return (
-    <Drawing width={300} height={260}>
+    <ScaledSvg width={300} height={260}>
       <Rect width={300} height={260} rx={28} fill={colors.primaryContainer} />
       <G transform="translate(140 126) rotate(48)">
         <SunShape transform="translate(0 118)" />
@@ -67,6 +67,6 @@ export function ShadowIllustration() {
           strokeWidth={4}
         />
       </G>
-    </Drawing>
+    </ScaledSvg>
   );
 }

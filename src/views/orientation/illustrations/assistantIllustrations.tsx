@@ -3,7 +3,7 @@ import { Circle, Ellipse, G, Path, Text } from 'react-native-svg';
 import { FONTS } from '@/theme/typography';
 import { useAppTheme } from '@/theme/useAppTheme';
 
-import { Drawing, PhoneShape, RackShape, SunShape } from './shapes';
+import { PhoneShape, RackShape, ScaledSvg, SunShape } from './shapes';
 
 const SIZE = { width: 300, height: 160 };
 const CLEARANCE_TEXT = '1 m';
@@ -22,7 +22,7 @@ function NeedleShape({ transform }: { transform: string }) {
 export function ClearanceIllustration() {
   const { colors } = useAppTheme();
   return (
-    <Drawing {...SIZE}>
+    <ScaledSvg {...SIZE}>
       <SunShape transform="translate(188 26) scale(0.75)" />
       <Path d="M4 150h292" stroke={colors.outlineVariant} strokeWidth={3} />
       <RackShape transform="translate(6 50)" />
@@ -43,14 +43,14 @@ export function ClearanceIllustration() {
       </Text>
       <PhoneShape transform="translate(266 86) scale(1.15)" />
       <NeedleShape transform="translate(266 90)" />
-    </Drawing>
+    </ScaledSvg>
   );
 }
 
 export function DisturbanceIllustration() {
   const { colors } = useAppTheme();
   return (
-    <Drawing {...SIZE}>
+    <ScaledSvg {...SIZE}>
       <G stroke={colors.production} strokeWidth={2.5} strokeDasharray="2 8">
         <Ellipse cx={136} cy={80} rx={104} ry={62} />
         <Ellipse cx={136} cy={80} rx={128} ry={77} />
@@ -58,18 +58,18 @@ export function DisturbanceIllustration() {
       <RackShape transform="translate(70 38) scale(0.88)" />
       <PhoneShape transform="translate(252 82) rotate(12) scale(1.15)" />
       <NeedleShape transform="translate(251 86) rotate(-70)" />
-    </Drawing>
+    </ScaledSvg>
   );
 }
 
 export function PhoneOnPanelIllustration() {
   const { colors } = useAppTheme();
   return (
-    <Drawing {...SIZE}>
+    <ScaledSvg {...SIZE}>
       <SunShape transform="translate(34 30) scale(0.75)" />
       <Path d="M24 152h252" stroke={colors.outlineVariant} strokeWidth={3} />
       <RackShape transform="translate(52 18) scale(1.33)" />
       <PhoneShape transform="translate(152 68) skewX(-20) scale(0.92 0.8)" />
-    </Drawing>
+    </ScaledSvg>
   );
 }

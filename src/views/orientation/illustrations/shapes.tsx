@@ -5,17 +5,17 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { SKY_COLORS } from '@/theme/colors';
 import { useAppTheme } from '@/theme/useAppTheme';
 
-interface DrawingProps {
+interface ScaledSvgProps {
   width: number;
   height: number;
 }
 
 /** Decorative art that shrinks to the width of its parent. */
-export function Drawing({
+export function ScaledSvg({
   width,
   height,
   children,
-}: PropsWithChildren<DrawingProps>) {
+}: PropsWithChildren<ScaledSvgProps>) {
   const size = {
     width: '100%',
     maxWidth: width,

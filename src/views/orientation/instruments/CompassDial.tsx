@@ -17,7 +17,7 @@ interface CompassDialProps {
   isOnTarget: boolean;
 }
 
-/** Fills a square parent. It follows the sensors without rendering. */
+/** Fills a square parent. It animates on the UI thread, without a React render. */
 export const CompassDial = memo(function CompassDial({
   targetDeg,
   isOnTarget,

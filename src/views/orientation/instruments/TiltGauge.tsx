@@ -24,7 +24,7 @@ interface TiltGaugeProps {
   isOnTarget: boolean;
 }
 
-/** The panel from the side, over the target band. It follows the sensors without rendering. */
+/** The panel from the side, over the target band. It animates on the UI thread. */
 export const TiltGauge = memo(function TiltGauge({
   targetDeg,
   hasReading,

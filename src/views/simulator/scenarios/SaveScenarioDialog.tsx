@@ -72,9 +72,7 @@ export function SaveScenarioDialog({
           size="small"
           icon="plus"
           label={t('simulator.scenarios.saveAsNew')}
-          onPress={() => {
-            saving.start(null);
-          }}
+          onPress={() => saving.start(null)}
         />
       )}
     </AppDialog>

@@ -4,7 +4,7 @@ import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
 import { ListRow } from '@/components/lists/ListRow';
 import type { Scenario } from '@/domain/entities/scenario';
 import { useFormatters } from '@/hooks/useFormatters';
-import { usePaybackText } from '@/views/simulator/usePaybackText';
+import { usePaybackFormatter } from '@/views/simulator/usePaybackFormatter';
 
 interface ScenarioRowProps {
   scenario: Scenario;
@@ -15,7 +15,7 @@ interface ScenarioRowProps {
 export function ScenarioRow({ scenario, onPress, onDelete }: ScenarioRowProps) {
   const { t } = useTranslation();
   const { formatDecimal } = useFormatters();
-  const formatPayback = usePaybackText();
+  const formatPayback = usePaybackFormatter();
   const { name } = scenario;
   const capacities = `${formatDecimal(scenario.addKwp)} kWp · ${formatDecimal(scenario.batteryKwh)} kWh`;
   const payback = t('simulator.scenarios.bestCase', {

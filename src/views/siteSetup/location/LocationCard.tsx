@@ -56,7 +56,7 @@ export function LocationCard({ form, location }: LocationCardProps) {
         name="timeZone"
         label={t('siteForm.timeZone')}
         options={timeZoneOptions}
-        onSelect={location.keepTimeZone}
+        onSelect={location.markTimeZoneCustom}
       />
       <AppText variant="caption">{t('siteForm.locationPurpose')}</AppText>
     </Card>

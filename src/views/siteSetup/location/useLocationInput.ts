@@ -1,13 +1,14 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { round } from 'es-toolkit/math/round';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Coordinates } from '@/domain/entities/site';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import type { LocationResult } from '@/services';
 import type { SystemForm } from '@/views/siteSetup/useSystemForm';
-import { AS_USER_INPUT } from '@/views/siteSetup/useSystemForm';
+import { USER_INPUT_OPTIONS } from '@/views/siteSetup/useSystemForm';
 
 import { parseCoordinates } from './parseCoordinates';
 
@@ -18,6 +19,7 @@ export type LocationInput = ReturnType<typeof useLocationInput>;
 
 /** Fills in the coordinates of `form`, and the time zone until the user selects one. */
 export function useLocationInput(form: SystemForm) {
+  const { t } = useTranslation();
   const { location } = useServices();
   const { formatNumberInput } = useFormatters();
   const [status, setStatus] = useState<
@@ -25,7 +27,7 @@ export function useLocationInput(form: SystemForm) {
   >('idle');
 
   function findTimeZone() {
-    const coordinates = parseCoordinates(form.getValues());
+    const coordinates = parseCoordinates(form.getValues(), t);
     return coordinates ? lookUpTimeZone(coordinates.lat, coordinates.lon) : '';
   }
 
@@ -36,13 +38,13 @@ export function useLocationInput(form: SystemForm) {
   function proposeTimeZone() {
     const timeZone = findTimeZone();
     if (timeZone && !isTimeZoneCustom)
-      form.setValue('timeZone', timeZone, AS_USER_INPUT);
+      form.setValue('timeZone', timeZone, USER_INPUT_OPTIONS);
   }
 
   function setCoordinates(coordinates: Coordinates) {
     for (const axis of ['lat', 'lon'] as const) {
       const degrees = round(coordinates[axis], COORDINATE_DIGIT_COUNT);
-      form.setValue(axis, formatNumberInput(degrees), AS_USER_INPUT);
+      form.setValue(axis, formatNumberInput(degrees), USER_INPUT_OPTIONS);
     }
     proposeTimeZone();
   }
@@ -61,6 +63,6 @@ export function useLocationInput(form: SystemForm) {
     requestCoordinates,
     setCoordinates,
     proposeTimeZone,
-    keepTimeZone: () => setIsTimeZoneCustom(true),
+    markTimeZoneCustom: () => setIsTimeZoneCustom(true),
   };
 }

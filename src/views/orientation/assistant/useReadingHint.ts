@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Measurement } from '@/domain/orientation/measurementSession';
 
-/** Says whether the reading is held, steady or still moving. */
-export function useHint({
+/** Returns the text for the hold status and the steadiness of a reading. */
+export function useReadingHint({
   holdStatus,
   isSteady,
   pose,

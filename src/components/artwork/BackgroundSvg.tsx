@@ -9,7 +9,11 @@ export interface Size {
 }
 
 /** A decorative SVG that fills its parent and is drawn at the parent's size. */
-export function Artwork({ children }: { children: (size: Size) => ReactNode }) {
+export function BackgroundSvg({
+  children,
+}: {
+  children: (size: Size) => ReactNode;
+}) {
   const [size, setSize] = useState<Size | null>(null);
 
   return (

@@ -10,7 +10,7 @@ import { Instruction } from '@/views/orientation/Instruction';
 
 const DISC_SIZE = 136;
 
-interface VerdictScreenProps {
+interface CalibrationResultScreenProps {
   screenTitle: string;
   isAccepted: boolean;
   acceptedTitle: string;
@@ -19,14 +19,14 @@ interface VerdictScreenProps {
   onDone: () => void;
 }
 
-export function VerdictScreen({
+export function CalibrationResultScreen({
   screenTitle,
   isAccepted,
   acceptedTitle,
   body,
   onRetry,
   onDone,
-}: VerdictScreenProps) {
+}: CalibrationResultScreenProps) {
   const { t } = useTranslation();
   const { container, content } =
     TONE_COLORS[isAccepted ? 'success' : 'warning'];

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 /** Returns a formatter for `paybackYears`. */
-export function usePaybackText() {
+export function usePaybackFormatter() {
   const { t } = useTranslation();
 
   return (paybackYears: number | null): string => {
