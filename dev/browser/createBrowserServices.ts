@@ -1,3 +1,5 @@
+import { Info } from 'luxon';
+
 import { device } from '@/platform/device';
 import { lifecycle } from '@/platform/lifecycle';
 import { random } from '@/platform/random';
@@ -39,7 +41,12 @@ export async function createBrowserServices({
   await persistPermission(switches.notifications);
   memory.files.subscribeToShares(downloadFile);
 
-  const locale = { ...memory.device.getLocale(), languageTags };
+  const locale = {
+    ...memory.device.getLocale(),
+    languageTags,
+    uses24HourClock: null,
+    firstWeekday: Info.getStartOfWeek({ locale: languageTags[0] }),
+  };
   const foreground = createObservable(true);
   lifecycle.subscribeToChanges(foreground.setValue);
 

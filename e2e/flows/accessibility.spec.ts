@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 
+import { createScreenVisitor } from '../support/screenVisitor';
 import { SCREEN_VISITS } from '../support/screenVisits';
 import { test } from '../support/test';
 
@@ -30,9 +31,11 @@ for (const colorScheme of ['light', 'dark'] as const) {
       // Contrast must not be measured during a fade.
       await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
 
-      await visitScreens(page, async screenName => {
-        expect.soft(await listViolations(page), screenName).toEqual([]);
-      });
+      await visitScreens(
+        createScreenVisitor(page, 'en-GB', async screenName => {
+          expect.soft(await listViolations(page), screenName).toEqual([]);
+        }),
+      );
     });
   }
 }

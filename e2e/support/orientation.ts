@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { MotionScriptName } from '../../dev/motion/motionScripts';
 import type { PhoneSettings } from '../../dev/motion/phoneSettings';
 import { openApp } from './openApp';
+import { openMoreRow } from './setupActions';
 
 /** Without noise, so that the rounded angles do not depend on timing. */
 export async function openAssistant(
@@ -11,8 +12,7 @@ export async function openAssistant(
 ) {
   await openApp(page, { fixture: 'unlinked' });
   await advancePhone(page, 0, { hasNoise: false, ...phoneSettings });
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Orientation' }).click();
+  await openMoreRow(page, /^Orientation/);
 }
 
 /** Also matches a list row, whose label continues with its value. */

@@ -3,14 +3,14 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { openApp } from './openApp';
+import { openMoreRow } from './setupActions';
 
 export async function openReports(
   page: Page,
   parameters: Record<string, string>,
 ) {
   await openApp(page, parameters);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Reports/ }).click();
+  await openMoreRow(page, /^Reports/);
 }
 
 /** The preview downloads a shared file, and a PDF as the HTML that a phone prints. */

@@ -1,126 +1,157 @@
-import type { Page } from '@playwright/test';
-
-import { enableAlerts } from './alerts';
 import { openApp } from './openApp';
-import { clickButton, openAssistant } from './orientation';
-import {
-  fillFields,
-  openMoreRow,
-  pressButton,
-  PRICE_FIELDS,
-  SYSTEM_FIELDS,
-} from './setupActions';
+import { advancePhone } from './orientation';
+import type { ScreenVisitor } from './screenVisitor';
 
-/** Called once for each screen and dialog, while it is open. */
-type Inspect = (screenName: string) => Promise<void>;
+async function visitSetup(visitor: ScreenVisitor) {
+  await openApp(visitor.page, { storage: 'key_lost' });
+  await visitor.waitForButton('recovery.startAgain');
+  await visitor.inspect('recovery');
+  await visitor.visitEach({ 'recovery.startAgain': 'common.cancel' });
 
-/** Opens the screen or dialog behind each button, inspects it and closes it. */
-async function visitEach(
-  page: Page,
-  inspect: Inspect,
-  closeLabelByButton: Record<string, string>,
-) {
-  for (const [name, closeLabel] of Object.entries(closeLabelByButton)) {
-    await page.getByRole('button', { name }).first().click();
-    await inspect(name);
-    await pressButton(page, closeLabel);
-  }
+  await openApp(visitor.page);
+  await visitor.inspectAndClose('welcome', 'welcome.addSite');
+  await visitor.pressButton('siteForm.nextTariff');
+  await visitor.inspect('siteForm.errors');
+  await visitor.enterTexts({
+    'siteForm.name': 'Home roof',
+    'siteForm.capacity': '9.8',
+    'siteForm.tilt': '35',
+    'siteForm.direction': '180',
+    'siteForm.lat': '48.137, 11.575',
+  });
+  await visitor.visitEach({
+    'siteForm.timeZone': 'common.close',
+    'common.back': 'common.discard.cancel',
+  });
+  await visitor.visitScreen('siteForm.nextTariff');
+  await visitor.visitEach({ 'tariff.currency': 'common.close' });
+  await visitor.enterTexts({
+    'tariff.fixedTariff.fixed': '0.32',
+    'tariff.feedInTariff': '0.08',
+  });
+  await visitor.visitScreen('siteForm.nextCost');
+  await visitor.visitEach({ 'siteForm.installDate': 'common.close' });
 }
 
-async function visitTab(page: Page, inspect: Inspect, name: string) {
-  await page.getByRole('tab', { name }).click();
-  await inspect(name);
-}
-
-async function visitSetup(page: Page, inspect: Inspect) {
-  await openApp(page, { storage: 'key_lost' });
-  await page.getByRole('button', { name: 'Start again' }).waitFor();
-  await inspect('Recovery');
-
-  await openApp(page);
-  await page.getByRole('button', { name: 'Add site' }).waitFor();
-  await inspect('Welcome');
-  await pressButton(page, 'Add site');
-  await pressButton(page, 'Next: tariff');
-  await inspect('System step with errors');
-  await fillFields(page, SYSTEM_FIELDS);
-  await pressButton(page, 'Next: tariff');
-  await fillFields(page, PRICE_FIELDS);
-  await inspect('Tariff step');
-  await pressButton(page, 'Next: cost');
-  await inspect('Cost step');
-  await visitEach(page, inspect, { 'Install date': 'Close' });
-}
-
-async function visitTabs(page: Page, inspect: Inspect) {
+async function visitTabs(visitor: ScreenVisitor) {
+  const { page, t } = visitor;
   await openApp(page, { fixture: 'demo' });
-  await visitTab(page, inspect, 'Dashboard');
-  await visitEach(page, inspect, { 'Switch site': 'Close' });
-  await visitTab(page, inspect, 'History');
-  await visitTab(page, inspect, 'Calendar');
-  await visitEach(page, inspect, { 'Select date': 'Close', '16 May': 'Back' });
-  await visitTab(page, inspect, 'Insights');
-  await visitTab(page, inspect, 'More');
-  await visitEach(page, inspect, {
-    'Upgrade simulator': 'Back',
-    Reports: 'Back',
-    'Site details': 'Back',
-    Inverter: 'Back',
-    Tariff: 'Back',
+  await visitor.visitOption('tab', 'navigation.dashboard');
+  await page
+    .getByRole('button', { name: t('dashboard.header.switchSite') })
+    .click();
+  await visitor.inspectAndClose('dashboard.sites', 'common.close');
+
+  await visitor.visitOption('tab', 'navigation.history');
+  await visitor.visitOption('radio', 'history.units.day');
+  await visitor.visitOption('radio', 'history.units.week');
+  await visitor.visitOption('radio', 'history.units.year');
+
+  await visitor.visitOption('tab', 'navigation.calendar');
+  await page
+    .getByRole('button', { name: t('common.picker.selectDate') })
+    .click();
+  await visitor.inspectAndClose('history.selectMonth', 'common.close');
+  await page.getByRole('button').filter({ hasText: /^16/ }).first().click();
+  await visitor.inspectAndClose('history.dayTitle', 'common.back');
+
+  await visitor.visitOption('tab', 'navigation.insights');
+}
+
+async function visitTools(visitor: ScreenVisitor) {
+  await openApp(visitor.page, { fixture: 'demo' });
+  await visitor.visitOption('tab', 'navigation.more');
+  await visitor.visitEach({
+    'reports.title': 'common.back',
+    'siteForm.editTitle': 'common.back',
   });
 
-  await openMoreRow(page, /^Alerts/);
-  await enableAlerts(page, ['Daily summary', 'Low production', 'Price spike']);
-  await inspect('Alerts');
-  await visitEach(page, inspect, {
-    'Summary time': 'Cancel',
-    'Production threshold': 'Cancel',
-    'Price threshold': 'Cancel',
+  await visitor.visitScreen('inverterLink.title');
+  await visitor.visitEach({
+    'inverterLink.howTo': 'common.close',
+    'inverterLink.disconnect.row': 'common.cancel',
+  });
+  await visitor.pressButton('common.back');
+
+  await visitor.visitScreen('tariff.title');
+  await visitor.visitEach({
+    'tariff.priceZone': 'common.close',
+    'tariff.token.howTo': 'common.close',
+  });
+  await visitor.pressButton('common.back');
+
+  await visitor.pressButton('alerts.title');
+  await visitor.selectControl('switch', 'alerts.name.daily_summary');
+  await visitor.selectControl('switch', 'alerts.name.low_production');
+  await visitor.selectControl('switch', 'alerts.name.price_spike');
+  await visitor.visitEach({
+    'alerts.summaryTime': 'common.cancel',
+    'alerts.lowProduction.title': 'common.cancel',
+    'alerts.priceSpike.title': 'common.cancel',
+  });
+  await visitor.inspectAndClose('alerts.title', 'common.back');
+
+  await visitor.pressButton('simulator.title');
+  await visitor.enterTexts({
+    'simulator.fields.panels.cost': '2900',
+    'simulator.fields.battery.cost': '4500',
+  });
+  await visitor.inspect('simulator.title');
+  await visitor.visitEach({
+    'simulator.scenarios.save': 'common.cancel',
+    'simulator.scenarios.title': 'common.close',
   });
 }
 
-async function visitSettings(page: Page, inspect: Inspect) {
+async function visitSettings(visitor: ScreenVisitor) {
+  await openApp(visitor.page, { fixture: 'unlinked' });
+  await visitor.waitForButton('dashboard.connection.connect');
+  await visitor.inspect('dashboard.unlinked');
+  await visitor.selectControl('tab', 'navigation.more');
+  await visitor.visitScreen('settings.title');
+  await visitor.visitEach({
+    'settings.language': 'common.close',
+    'settings.theme.title': 'common.close',
+    'settings.units.title': 'common.close',
+    'settings.refresh.title': 'common.cancel',
+    'settings.deleteAll.row': 'common.cancel',
+    'backup.title': 'common.back',
+  });
+
+  await visitor.visitScreen('settings.sites.title');
+  await visitor.page.getByRole('button', { name: 'kWp' }).click();
+  await visitor.visitEach({ 'settings.sites.delete': 'common.cancel' });
+  await visitor.inspectAndClose('settings.site', 'common.back');
+  await visitor.pressButton('common.back');
+
+  await visitor.visitScreen('about.title');
+  await visitor.visitEach({ 'about.licenses.title': 'common.back' });
+}
+
+async function visitOrientation(visitor: ScreenVisitor) {
+  const { page, t } = visitor;
   await openApp(page, { fixture: 'unlinked' });
-  await openMoreRow(page, /^Settings/);
-  await inspect('Settings');
-  await visitEach(page, inspect, {
-    Language: 'Close',
-    Theme: 'Close',
-    'Refresh interval': 'Cancel',
-    'Delete all data': 'Cancel',
-    'Backup and restore': 'Back',
-  });
+  await advancePhone(page, 0, { hasNoise: false });
+  await visitor.selectControl('tab', 'navigation.more');
+  await visitor.visitEach({ 'more.orientation': 'orientation.help.dismiss' });
+  await visitor.inspectAndClose('orientation.north', 'orientation.north.find');
+  await page
+    .getByText(t('orientation.dial.clockwise', { angle: '17°' }))
+    .waitFor();
+  await visitor.inspect('orientation.dial');
+  await page
+    .getByRole('button', { name: t('orientation.target.best') })
+    .click();
+  await visitor.inspectAndClose('orientation.target', 'common.cancel');
+  await visitor.visitScreen('orientation.hold');
+  await visitor.visitEach({ 'orientation.save.title': 'common.cancel' });
+  await visitor.pressButton('orientation.measureAgain');
 
-  await pressButton(page, /^Manage sites/);
-  await inspect('Sites');
-  await visitEach(page, inspect, { kWp: 'Back' });
-  await pressButton(page, 'Back');
-
-  await pressButton(page, /^About/);
-  await inspect('About');
-  await visitEach(page, inspect, { 'Open-source licences': 'Back' });
-}
-
-async function visitOrientation(page: Page, inspect: Inspect) {
-  await openAssistant(page);
-  await page.getByRole('button', { name: 'Got it' }).waitFor();
-  await inspect('Orientation help');
-  await clickButton(page, 'Got it');
-  await inspect('Find north');
-  await clickButton(page, 'Find north');
-  await page.getByText('Turn 17° clockwise').waitFor();
-  await inspect('Assistant');
-  await visitEach(page, inspect, { 'Target:': 'Cancel' });
-  await clickButton(page, 'Hold reading');
-  await visitEach(page, inspect, { 'Save to site': 'Cancel' });
-  await clickButton(page, 'Measure again');
-
-  await clickButton(page, 'Calibration');
-  await inspect('Calibration');
-  await visitEach(page, inspect, {
-    'Calibrate compass': 'Back',
-    'Calibrate level': 'Back',
-    'North from the sun': 'Back',
+  await visitor.visitScreen('calibration.title');
+  await visitor.visitEach({
+    'calibration.compass.title': 'common.back',
+    'calibration.level.title': 'common.back',
+    'calibration.sun.title': 'common.back',
   });
 }
 
@@ -128,6 +159,7 @@ async function visitOrientation(page: Page, inspect: Inspect) {
 export const SCREEN_VISITS = {
   setup: visitSetup,
   tabs: visitTabs,
+  tools: visitTools,
   settings: visitSettings,
   orientation: visitOrientation,
 };

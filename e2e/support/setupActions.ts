@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { escapeRegExp } from 'es-toolkit';
 
 import { TEST_LOGINS } from '../../dev/testLogins';
 
@@ -18,8 +19,15 @@ export const SOLIS_FIELDS = {
   'Key secret': TEST_LOGINS.solis.keySecret,
 };
 
+/** A string also matches a list row, whose label continues with its value. */
+export function getButton(page: Page, name: string | RegExp) {
+  const pattern =
+    typeof name === 'string' ? new RegExp(`^${escapeRegExp(name)}(,|$)`) : name;
+  return page.getByRole('button', { name: pattern });
+}
+
 export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
+  await getButton(page, name).click();
 }
 
 export async function selectOption(page: Page, name: string | RegExp) {

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 
+import { openMoreRow, pressButton } from './setupActions';
+
 export const COSTS = { 'Panel cost': '2900', 'Battery cost': '4500' };
 
 export async function openSimulator(page: Page) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Upgrade simulator/ }).click();
+  await openMoreRow(page, /^Upgrade simulator/);
 }
 
 export async function fillUpgrade(
@@ -20,8 +21,8 @@ export async function fillUpgrade(
 }
 
 export async function saveScenario(page: Page, name: string) {
-  await page.getByRole('button', { name: 'Save scenario' }).click();
+  await pressButton(page, 'Save scenario');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await pressButton(page, 'Save');
   await expect(page.getByTestId('dialog')).toBeHidden();
 }

@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+import type { ParseKeys } from 'i18next';
+
+import { createTranslator } from './createTranslator';
+import { fillFields, getButton } from './setupActions';
+
+/** Called once for each screen and dialog, while it is open. */
+type Inspect = (screenName: string) => Promise<void>;
+
+type ValueByKey<Value> = Partial<Record<ParseKeys, Value>>;
+
+export type ScreenVisitor = ReturnType<typeof createScreenVisitor>;
+
+/** Operates controls by translation key, in the language of `locale`. */
+export function createScreenVisitor(
+  page: Page,
+  locale: string,
+  inspect: Inspect,
+) {
+  const t = createTranslator(locale);
+
+  function waitForButton(key: ParseKeys) {
+    return getButton(page, t(key)).first().waitFor();
+  }
+
+  function pressButton(key: ParseKeys) {
+    return getButton(page, t(key)).first().click();
+  }
+
+  function selectControl(role: 'radio' | 'switch' | 'tab', key: ParseKeys) {
+    return page
+      .getByRole(role, { name: t(key) })
+      .first()
+      .click();
+  }
+
+  async function enterTexts(textByKey: ValueByKey<string>) {
+    for (const [key, text] of Object.entries(textByKey)) {
+      await fillFields(page, { [t(key as ParseKeys)]: text });
+    }
+  }
+
+  async function inspectAndClose(screenName: string, closeKey: ParseKeys) {
+    await waitForButton(closeKey);
+    await inspect(screenName);
+    await pressButton(closeKey);
+  }
+
+  /** Opens the screen or dialog behind each button, inspects it and closes it. */
+  async function visitEach(closeKeyByButtonKey: ValueByKey<ParseKeys>) {
+    for (const [key, closeKey] of Object.entries(closeKeyByButtonKey)) {
+      await pressButton(key as ParseKeys);
+      await inspectAndClose(key, closeKey);
+    }
+  }
+
+  async function visitScreen(buttonKey: ParseKeys) {
+    await pressButton(buttonKey);
+    await inspect(buttonKey);
+  }
+
+  async function visitOption(role: 'radio' | 'tab', key: ParseKeys) {
+    await selectControl(role, key);
+    await inspect(key);
+  }
+
+  return {
+    page,
+    t,
+    inspect,
+    waitForButton,
+    pressButton,
+    selectControl,
+    enterTexts,
+    inspectAndClose,
+    visitEach,
+    visitScreen,
+    visitOption,
+  };
+}
