@@ -111,8 +111,8 @@ module.exports = defineConfig(
       ],
       '@typescript-eslint/no-require-imports': [
         'error',
-        // Assets, and the one of its two entries that dev/index.ts evaluates.
-        { allow: ['\\.(png|ttf)$', 'Entry$'] },
+        // Assets, and what is evaluated on demand: a language or a dev entry.
+        { allow: ['\\.(png|ttf)$', '/languages/', 'Entry$'] },
       ],
       '@typescript-eslint/no-unused-vars': [
         'error',

@@ -17,7 +17,7 @@ const MAX_ENGLISH_SHARE = 0.08;
 const MAX_ENGLISH_WORD_COUNT = 3;
 
 function readTexts(language) {
-  return flattenObject(require(`./languages/${language}.json`));
+  return flattenObject(jest.requireActual(`./languages/${language}.json`));
 }
 
 function listPlaceholders(text) {

@@ -25,7 +25,8 @@ it('loads only the active language and English', () => {
 });
 
 it.each(LANGUAGES)('loads the file of %s', language => {
-  const expectedText = require(`./languages/${language}.json`).welcome.headline;
+  const expectedText = jest.requireActual(`./languages/${language}.json`)
+    .welcome.headline;
 
   expect(localize(language).t('welcome.headline')).toBe(expectedText);
 });
