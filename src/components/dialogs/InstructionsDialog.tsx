@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { NumberedStep } from '@/components/lists/NumberedStep';
 import { useServices } from '@/hooks/useServices';
 import { logError } from '@/log';
-import { RADII, SPACING } from '@/theme/tokens';
-import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
 import type { DialogProps } from './AppDialog';
 import { AppDialog } from './AppDialog';
@@ -23,7 +21,6 @@ export function InstructionsDialog({
 }: InstructionsDialogProps) {
   const { t } = useTranslation();
   const { device } = useServices();
-  const numberBackground = useBackgroundStyle('secondaryContainer');
 
   function openWebsite() {
     device
@@ -38,29 +35,10 @@ export function InstructionsDialog({
       action={{ label: t('common.openWebsite'), onPress: openWebsite }}
     >
       {steps.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
-          <View style={[styles.number, numberBackground]}>
-            <AppText variant="captionStrong" color="onSecondaryContainer">
-              {index + 1}
-            </AppText>
-          </View>
-          <AppText selectable style={styles.text}>
-            {step}
-          </AppText>
-        </View>
+        <NumberedStep key={step} stepNumber={index + 1}>
+          <AppText selectable>{step}</AppText>
+        </NumberedStep>
       ))}
     </AppDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  number: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: SPACING.xl,
-    minHeight: SPACING.xl,
-    borderRadius: RADII.pill,
-  },
-  text: { flex: 1, minWidth: 0 },
-});

@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import type { ColorName } from '@/theme/colors';
 import { createTextStyle, TABULAR_FIGURES } from '@/theme/typography';
 import type { QuantityParts } from '@/translations/numberFormatters';
+import { MISSING_VALUE } from '@/translations/numberFormatters';
 
 /** Digits cannot wrap, so larger values follow the font scale less. */
 const SIZE_METRICS = {
@@ -33,13 +34,14 @@ export function Quantity({
 }: QuantityProps) {
   const { unitSize, maxFontScale } = SIZE_METRICS[size];
   const lineHeight = Math.round(size * 1.22);
+  const isMissing = value === MISSING_VALUE;
 
   return (
     <AppText
-      color={color}
+      color={isMissing ? 'onSurfaceVariant' : color}
       maxFontSizeMultiplier={maxFontScale}
       style={[
-        createTextStyle('bold', size, lineHeight),
+        createTextStyle(isMissing ? 'regular' : 'bold', size, lineHeight),
         TABULAR_FIGURES,
         style,
       ]}

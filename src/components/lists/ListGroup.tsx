@@ -50,7 +50,7 @@ export function ListGroup({
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
-  title: { marginHorizontal: SPACING.sm },
+  title: { marginTop: SPACING.xs, marginHorizontal: SPACING.sm },
   card: { borderRadius: RADII.card, paddingVertical: SPACING.xxs },
   divider: { marginLeft: SPACING.lg, marginRight: SPACING.lg },
   iconInset: { marginLeft: SPACING.lg + ICON_TILE_SIZE + SPACING.md },

@@ -67,7 +67,7 @@ export function ListRow({
           style={styles.content}
         >
           <RowContent {...content} />
-          {!accessory && (
+          {!accessory && !content.destructive && (
             <Icon name="chevron-right" size={22} color="onSurfaceVariant" />
           )}
         </AppPressable>

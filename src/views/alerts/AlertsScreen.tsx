@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { ListFootnote } from '@/components/lists/ListFootnote';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { StackScreen } from '@/components/screens/StackScreen';
 import type { Site } from '@/domain/entities/site';
@@ -9,7 +8,6 @@ import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useSiteRules } from '@/hooks/useSiteRules';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSite } from '@/slices/sites';
-import { SPACING } from '@/theme/tokens';
 import type { StackProps } from '@/views/navigation/routes';
 
 import { AlertSwitch } from './AlertSwitch';
@@ -63,9 +61,7 @@ function SiteAlerts({ site }: { site: Site }) {
       {enabledTypes.includes('price_spike') && (
         <RequirementNotice site={site} type="price_spike" />
       )}
-      <AppText variant="caption" style={styles.footnote}>
-        {t('alerts.timing')}
-      </AppText>
+      <ListFootnote>{t('alerts.timing')}</ListFootnote>
     </StackScreen>
   );
 }
@@ -74,7 +70,3 @@ export function AlertsScreen({ route }: StackProps<'Alerts'>) {
   const site = useAppSelector(state => selectSite(state, route.params.siteId));
   return site && <SiteAlerts key={site.id} site={site} />;
 }
-
-const styles = StyleSheet.create({
-  footnote: { marginHorizontal: SPACING.sm },
-});

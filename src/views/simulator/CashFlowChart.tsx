@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BarChart } from '@/components/charts/BarChart';
+import { CaptionedChart } from '@/components/charts/CaptionedChart';
 import { Icon } from '@/components/Icon';
 import { MAX_PAYBACK_YEARS } from '@/domain/entities/scenario';
 import type { UpgradeEstimate } from '@/domain/simulator/simulateUpgrade';
@@ -10,9 +11,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
 
 const DEFAULT_YEAR_COUNT = 20;
-const PLOT_HEIGHT = 104;
+const PLOT_HEIGHT = 96;
 /** Equals the plot with its labels, so the sliders below do not move. */
-const PLACEHOLDER_HEIGHT = 132;
+const PLACEHOLDER_HEIGHT = 142;
 
 interface CashFlowChartProps {
   estimate: UpgradeEstimate;
@@ -38,7 +39,7 @@ function getBalanceColor(balance: number) {
 
 export function CashFlowChart({ estimate, currency }: CashFlowChartProps) {
   const { t } = useTranslation();
-  const { formatMoney, formatAxisNumber } = useFormatters();
+  const { formatMoney, formatAxisNumber, getCurrencySymbol } = useFormatters();
   const { paybackYears } = estimate;
   const yearCount =
     paybackYears !== null && paybackYears <= DEFAULT_YEAR_COUNT
@@ -60,38 +61,43 @@ export function CashFlowChart({ estimate, currency }: CashFlowChartProps) {
   }
 
   return (
-    <BarChart
-      height={PLOT_HEIGHT}
-      summary={t('simulator.chart.summary', {
-        first: formatBalance(0),
-        last: formatBalance(yearCount - 1),
-        year: yearCount,
-      })}
-      bars={balances.map(value => ({
-        segments: [
-          {
-            value,
-            color: getBalanceColor(value),
-            opacity: value < 0 ? 0.5 : 1,
-          },
-        ],
-      }))}
-      xLabels={listLabelYears(yearCount, paybackYears).map(year => ({
-        x: year - 1,
-        text: String(year),
-      }))}
-      formatYLabel={value => (value > 0 ? '+' : '') + formatAxisNumber(value)}
-      describeBar={index => ({
-        title: t('simulator.year', { year: index + 1 }),
-        rows: [
-          {
-            label: t('simulator.chart.balance'),
-            value: formatBalance(index),
-            color: getBalanceColor(balances[index] ?? 0),
-          },
-        ],
-      })}
-    />
+    <CaptionedChart
+      caption={t('simulator.chart.balance')}
+      unit={getCurrencySymbol(currency)}
+    >
+      <BarChart
+        height={PLOT_HEIGHT}
+        summary={t('simulator.chart.summary', {
+          first: formatBalance(0),
+          last: formatBalance(yearCount - 1),
+          year: yearCount,
+        })}
+        bars={balances.map(value => ({
+          segments: [
+            {
+              value,
+              color: getBalanceColor(value),
+              opacity: value < 0 ? 0.5 : 1,
+            },
+          ],
+        }))}
+        xLabels={listLabelYears(yearCount, paybackYears).map(year => ({
+          x: year - 1,
+          text: String(year),
+        }))}
+        formatYLabel={value => (value > 0 ? '+' : '') + formatAxisNumber(value)}
+        describeBar={index => ({
+          title: t('simulator.year', { year: index + 1 }),
+          rows: [
+            {
+              label: t('simulator.chart.balance'),
+              value: formatBalance(index),
+              color: getBalanceColor(balances[index] ?? 0),
+            },
+          ],
+        })}
+      />
+    </CaptionedChart>
   );
 }
 

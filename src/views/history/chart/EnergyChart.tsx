@@ -1,9 +1,8 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { BarChart } from '@/components/charts/BarChart';
+import { CaptionedChart } from '@/components/charts/CaptionedChart';
 import type {
   AxisLabel,
   ChartBar,
@@ -14,10 +13,9 @@ import type { EnergyBreakdown } from '@/domain/history/energyBreakdown';
 import type { EnergyBucket } from '@/domain/history/energyBuckets';
 import type { Period } from '@/domain/history/period';
 import { useFormatters } from '@/hooks/useFormatters';
-import { SPACING } from '@/theme/tokens';
 
 const CHART_HEIGHT = 188;
-const TICK_COUNT = 5;
+const TICK_COUNT = 4;
 
 const BAR_UNITS = {
   day: 'hour',
@@ -93,25 +91,16 @@ export function EnergyChart({ period, columns, xLabels }: EnergyChartProps) {
   }
 
   return (
-    <View style={styles.chart}>
-      <View aria-hidden style={styles.captionRow}>
-        <AppText
-          variant="axisLabel"
-          color="onSurfaceVariant"
-          style={styles.hint}
-        >
-          {t(
-            period.unit === 'day'
-              ? 'history.chart.holdHint'
-              : 'history.chart.tapHint',
-          )}
-        </AppText>
-        <AppText variant="axisLabel" color="onSurfaceVariant">
-          {t(`history.chart.unitPer.${BAR_UNITS[period.unit]}`, {
-            unit: energyUnit,
-          })}
-        </AppText>
-      </View>
+    <CaptionedChart
+      caption={t(
+        period.unit === 'day'
+          ? 'history.chart.holdHint'
+          : 'history.chart.tapHint',
+      )}
+      unit={t(`history.chart.unitPer.${BAR_UNITS[period.unit]}`, {
+        unit: energyUnit,
+      })}
+    >
       <BarChart
         summary={t('history.chart.summary', {
           period: periodTitle,
@@ -130,17 +119,6 @@ export function EnergyChart({ period, columns, xLabels }: EnergyChartProps) {
         approximateTickCount={TICK_COUNT}
         animationKey={periodTitle}
       />
-    </View>
+    </CaptionedChart>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { gap: SPACING.xs },
-  captionRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
-  },
-  hint: { flexGrow: 1 },
-});

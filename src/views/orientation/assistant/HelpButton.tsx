@@ -1,34 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
 import { AppDialog } from '@/components/dialogs/AppDialog';
 import { Badge } from '@/components/feedback/Badge';
-import { Icon } from '@/components/Icon';
+import { NumberedStep } from '@/components/lists/NumberedStep';
 import { TOLERANCE_DEG } from '@/domain/orientation/session/alignment';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { markHelpSeen, selectHasSeenHelp } from '@/slices/orientation';
-import { SPACING } from '@/theme/tokens';
 import { PhoneOnPanelIllustration } from '@/views/orientation/illustrations/assistantIllustrations';
 
 interface HelpStepProps {
-  stepNumber: 1 | 2 | 3;
+  stepNumber: number;
   title: string;
   body: string;
 }
 
 function HelpStep({ stepNumber, title, body }: HelpStepProps) {
   return (
-    <View accessible style={styles.step}>
-      <Icon name={`numeric-${stepNumber}-circle`} color="primary" />
-      <View style={styles.stepText}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText color="onSurfaceVariant">{body}</AppText>
-      </View>
-    </View>
+    <NumberedStep stepNumber={stepNumber}>
+      <AppText variant="bodyStrong">{title}</AppText>
+      <AppText color="onSurfaceVariant">{body}</AppText>
+    </NumberedStep>
   );
 }
 
@@ -85,8 +80,3 @@ export function HelpButton() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { flexDirection: 'row', gap: SPACING.md },
-  stepText: { flex: 1, paddingTop: SPACING.xxs },
-});

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
+import { ListFootnote } from '@/components/lists/ListFootnote';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { StackScreen } from '@/components/screens/StackScreen';
@@ -68,9 +68,7 @@ export function CalibrationScreen({
           onPress={() => navigation.navigate('LevelCalibration')}
         />
       </ListGroup>
-      <AppText variant="caption" align="center">
-        {t('calibration.limits')}
-      </AppText>
+      <ListFootnote>{t('calibration.limits')}</ListFootnote>
     </StackScreen>
   );
 }
