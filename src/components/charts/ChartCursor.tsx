@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     minWidth: 2,
     borderRadius: 2,
-    opacity: 0.18,
+    opacity: 0.14,
   },
   tooltip: {
     position: 'absolute',
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.field,
+    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.24)',
   },
   left: { left: -SPACING.sm },
   right: { right: -SPACING.xl - SPACING.xs },

@@ -56,6 +56,7 @@ function VisibleDialog({
               size="small"
               label={t('common.done')}
               onPress={confirmDate}
+              style={styles.doneButton}
             />
           }
         />
@@ -84,4 +85,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.hero,
     borderTopRightRadius: RADII.hero,
   },
+  doneButton: { marginRight: SPACING.sm },
 });
