@@ -22,7 +22,7 @@ module.exports = ({ config }) => ({
   ...config,
   ios: {
     ...config.ios,
-    infoPlist: { ...config.ios.infoPlist, ...readPurposeTexts('en') },
+    infoPlist: { ...config.ios?.infoPlist, ...readPurposeTexts('en') },
   },
   locales: Object.fromEntries(
     languages.map(language => [language, { ios: readPurposeTexts(language) }]),

@@ -1,6 +1,6 @@
+import { useFonts } from 'expo-font';
 import type { PropsWithChildren } from 'react';
 import { useEffect } from 'react';
-import { useFonts } from 'expo-font';
 
 import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useServices } from '@/hooks/useServices';
