@@ -4,13 +4,21 @@ import { PillButton } from '@/components/buttons/PillButton';
 
 import { useStartRestore } from './RestoreProvider';
 
-export function RestoreBackupButton({ disabled }: { disabled?: boolean }) {
+interface RestoreBackupButtonProps {
+  variant?: 'primary' | 'tonal';
+  disabled?: boolean;
+}
+
+export function RestoreBackupButton({
+  variant = 'tonal',
+  disabled,
+}: RestoreBackupButtonProps) {
   const { t } = useTranslation();
   const startRestore = useStartRestore();
 
   return (
     <PillButton
-      variant="tonal"
+      variant={variant}
       label={t('welcome.restoreBackup')}
       disabled={disabled}
       onPress={startRestore}

@@ -30,6 +30,7 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
   // A lock is normally temporary, so it takes a failed retry to offer erasing.
   const cause = status === 'locked' && hasRetryFailed ? 'still_locked' : status;
   const canErase = isStorageErasable(status) && cause !== 'locked';
+  const isKeyFailure = status === 'locked' || status === 'key_lost';
 
   async function retryStart() {
     if ((await dispatch(startApp())) === 'ready') return;
@@ -49,11 +50,12 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
     <Screen
       footer={
         <>
+          {canErase && <RestoreBackupButton variant="primary" />}
           <PillButton
+            variant={canErase ? 'tonal' : 'primary'}
             label={t('common.retry')}
             onPress={() => void retryStart()}
           />
-          {canErase && <RestoreBackupButton />}
           {canErase && (
             <PillButton
               variant="text"
@@ -65,7 +67,7 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
       }
     >
       <EmptyState
-        illustration="lock"
+        illustration={isKeyFailure ? 'lock' : 'document'}
         title={t(`recovery.${cause}.title`)}
         message={t(`recovery.${cause}.message`)}
       />
