@@ -16,7 +16,15 @@ const OPTIONS = {
   network: ['online', 'offline'],
   location: ['found', 'denied', 'unavailable'],
   notifications: ['undetermined', 'granted', 'denied'],
-  storage: ['ready', 'locked', 'key_lost', 'full'],
+  storage: [
+    'ready',
+    'locked',
+    'key_lost',
+    'corrupt',
+    'newer_format',
+    'unavailable',
+    'full',
+  ],
 } as const;
 
 export type SwitchName = keyof typeof OPTIONS;

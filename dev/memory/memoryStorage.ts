@@ -2,6 +2,8 @@ import type { CredentialStore, EncryptedStorage } from '@/services';
 
 import type { Switches } from '../switches';
 
+const NEWER_MANIFEST = JSON.stringify({ formatVersion: 999, generation: 1 });
+
 export function createMemoryStorage(
   values: Map<string, string>,
   storageSwitch: Switches['storage'],
@@ -16,7 +18,11 @@ export function createMemoryStorage(
   return {
     openStorage() {
       const state = storageSwitch.getValue();
-      const result = state === 'full' ? 'ready' : state;
+      if (state === 'unavailable') {
+        return Promise.reject(new Error('The storage file cannot be opened'));
+      }
+      const result =
+        state === 'locked' || state === 'key_lost' ? state : 'ready';
       isOpen = result === 'ready';
       return Promise.resolve(result);
     },
@@ -33,7 +39,12 @@ export function createMemoryStorage(
       getOpenValues().clear();
       if (storageSwitch.getValue() === 'full') storageSwitch.setValue('ready');
     },
-    readValue: key => getOpenValues().get(key),
+    readValue(key) {
+      const state = storageSwitch.getValue();
+      if (state === 'corrupt') throw new Error(`Key "${key}" is unreadable`);
+      if (state === 'newer_format' && key === 'manifest') return NEWER_MANIFEST;
+      return getOpenValues().get(key);
+    },
     writeValue(key, value) {
       if (storageSwitch.getValue() === 'full') {
         throw new Error(`No space left to write key "${key}"`);

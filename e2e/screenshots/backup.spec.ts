@@ -1,33 +1,14 @@
-import type { Page } from '@playwright/test';
-import { expect } from '@playwright/test';
-
 import {
   downloadBackup,
   openBackupScreen,
   pickBackupFile,
 } from '../support/backupActions';
+import { captureState } from '../support/captureState';
+import { delayBatches } from '../support/delayBatches';
 import { openApp } from '../support/openApp';
 import { saveScreenshot } from '../support/saveScreenshot';
 import { pressButton } from '../support/setupActions';
 import { test } from '../support/test';
-
-const BATCH_DELAY_MS = 150;
-
-async function captureState(page: Page, name: string, expectedText: string) {
-  await expect(page.getByText(expectedText)).toBeVisible({ timeout: 30_000 });
-  await saveScreenshot(page, name);
-}
-
-/** Lengthens the zero timeouts between batches, so that progress stays visible. */
-async function delayBatches(page: Page) {
-  await page.evaluate(batchDelayMs => {
-    const startTimer = window.setTimeout.bind(window);
-    Object.assign(window, {
-      setTimeout: (handler: TimerHandler, delayMs?: number) =>
-        startTimer(handler, delayMs === 0 ? batchDelayMs : delayMs),
-    });
-  }, BATCH_DELAY_MS);
-}
 
 test('backup and restore', async ({ page }) => {
   await openApp(page, { fixture: 'demo' });
@@ -83,18 +64,4 @@ test('restore from Welcome', async ({ page }) => {
   await captureState(page, 'restore-welcome', 'Restore this backup?');
   await page.setViewportSize({ width: 320, height: 568 });
   await saveScreenshot(page, 'restore-narrow');
-});
-
-test('locked storage', async ({ page }) => {
-  await openApp(page, { storage: 'locked' });
-  await captureState(page, 'recovery-locked', 'Unlock your phone');
-  await pressButton(page, 'Try again');
-  await captureState(page, 'recovery-still-locked', 'still locked');
-});
-
-test('lost key', async ({ page }) => {
-  await openApp(page, { storage: 'key_lost' });
-  await captureState(page, 'recovery-key-lost', "can't be unlocked");
-  await pressButton(page, 'Start again');
-  await captureState(page, 'recovery-erase', 'Erase and start again?');
 });

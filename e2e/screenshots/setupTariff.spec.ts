@@ -1,4 +1,6 @@
 import { TEST_PRICE_TOKEN } from '../../dev/testLogins';
+import { captureState } from '../support/captureState';
+import { delayBatches } from '../support/delayBatches';
 import { openApp } from '../support/openApp';
 import { saveScreenshot } from '../support/saveScreenshot';
 import {
@@ -52,4 +54,25 @@ test('a tariff change of an unmetered site', async ({ page }) => {
   await selectOption(page, /^CHF/);
   await pressButton(page, 'Save');
   await saveScreenshot(page, 'tariff-currency-change');
+});
+
+test('token deletion', async ({ page }) => {
+  await openApp(page, { fixture: 'demo' });
+  await openMoreRow(page, /^Tariff/);
+  await saveScreenshot(page, 'tariff-token-saved', { fullHeight: true });
+
+  await pressButton(page, 'Delete token');
+  await captureState(page, 'tariff-token-deletion', 'Delete the token?');
+});
+
+test('repricing progress', async ({ page }) => {
+  await openApp(page, { fixture: 'demo' });
+  await openMoreRow(page, /^Tariff/);
+  await fillFields(page, { 'Feed-in tariff': '0.1' });
+  await pressButton(page, 'Save');
+  await selectOption(page, /^To all history/);
+
+  await delayBatches(page);
+  await pressButton(page, 'Apply');
+  await captureState(page, 'tariff-repricing', 'Recalculating your savings');
 });
