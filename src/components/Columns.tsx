@@ -5,18 +5,32 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/theme/tokens';
 
 interface ColumnsProps {
-  /** At font scale 1. Children wrap to a new row below this width. */
-  minColumnWidth?: number;
+  /**
+   * At font scale 1. Children wrap to a new row below this width. `auto` is the
+   * width of each child's unwrapped text, so the columns can differ.
+   */
+  minColumnWidth?: number | 'auto';
+  /** Keeps the values of figures on one line when only one label wraps. */
+  isBottomAligned?: boolean;
   children: ReactNode;
 }
 
 /** Lays its children out side by side at equal widths. */
-export function Columns({ minColumnWidth = 120, children }: ColumnsProps) {
+export function Columns({
+  minColumnWidth = 120,
+  isBottomAligned = false,
+  children,
+}: ColumnsProps) {
   const { fontScale } = useWindowDimensions();
-  const basisStyle = { flexBasis: minColumnWidth * Math.max(fontScale, 1) };
+  const basisStyle = {
+    flexBasis:
+      minColumnWidth === 'auto'
+        ? undefined
+        : minColumnWidth * Math.max(fontScale, 1),
+  };
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isBottomAligned && styles.bottomAligned]}>
       {Children.map(
         children,
         child =>
@@ -30,5 +44,6 @@ export function Columns({ minColumnWidth = 120, children }: ColumnsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  column: { flexGrow: 1, flexShrink: 1 },
+  bottomAligned: { alignItems: 'flex-end' },
+  column: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

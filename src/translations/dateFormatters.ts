@@ -50,6 +50,15 @@ export function createDateFormatters(
     return formatUtc(`2000-01-01T${time}:00Z`, timeOptions);
   }
 
+  /** Formats an `HH` hour for an axis: "18" or "6 pm". */
+  function formatHour(hour: string): string {
+    if (is24HourClock) return hour;
+    return formatUtc(`2000-01-01T${hour}:00:00Z`, {
+      hour: 'numeric',
+      hourCycle: 'h12',
+    });
+  }
+
   /** "5 Apr 2026, 14:05" */
   function formatDateTime(instant: Instant, timeZone: string): string {
     return getDateFormat({
@@ -101,19 +110,23 @@ export function createDateFormatters(
     return formatUtc(date, { weekday: width });
   }
 
-  /** "30 Mar – 5 Apr 2026" */
+  /** "30 Mar – 5 Apr 2026", or "2026. márc. 30. – ápr. 5." if the year is first. */
   function formatDateRange({ from, to }: DateRange): string {
+    const year = from.slice(0, 4);
+    const start = formatDate(from, 'short');
     const end = formatDate(to, 'short');
     if (from === to) return end;
-    const isSameYear = from.slice(0, 4) === to.slice(0, 4);
-    const start = isSameYear ? formatDayMonth(from) : formatDate(from, 'short');
-    return `${start} – ${end}`;
+    if (!to.startsWith(year)) return `${start} – ${end}`;
+    return start.startsWith(year)
+      ? `${start} – ${formatDayMonth(to)}`
+      : `${formatDayMonth(from)} – ${end}`;
   }
 
   return {
     is24HourClock,
     formatTime,
     formatClockTime,
+    formatHour,
     formatDateTime,
     formatDay,
     formatDayMonth,

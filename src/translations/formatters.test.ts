@@ -91,11 +91,31 @@ describe('dates', () => {
     );
   });
 
+  it('starts a date range with the year in a year-first locale', () => {
+    const range = { from: '2026-03-30', to: '2026-04-05' };
+
+    expect(buildFormatters({ locale: 'hu' }).formatDateRange(range)).toBe(
+      '2026. márc. 30. – ápr. 5.',
+    );
+  });
+
   it("prefers the device's clock setting to the locale's", () => {
     expect(
       buildFormatters({ uses24HourClock: false }).formatClockTime('20:00'),
     ).toMatch(/^8:00\spm$/);
   });
+
+  it.each([
+    [true, /^18$/],
+    [false, /^6\spm$/],
+  ])(
+    'omits the minutes of an hour when uses24HourClock is %s',
+    (uses24HourClock, expected) => {
+      expect(buildFormatters({ uses24HourClock }).formatHour('18')).toMatch(
+        expected,
+      );
+    },
+  );
 
   it("uses the locale's clock when the device reports none", () => {
     expect(buildFormatters({ locale: 'en-US' }).is24HourClock).toBe(false);

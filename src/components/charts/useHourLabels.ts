@@ -8,12 +8,12 @@ const HOURS = ['00', '06', '12', '18', '24'];
 
 /** The labels of a day's time axis. `x` is in epoch milliseconds. */
 export function useHourLabels(date: IsoDate, timeZone: string): AxisLabel[] {
-  const { is24HourClock, formatClockTime } = useFormatters();
+  const { is24HourClock, formatHour } = useFormatters();
 
   // Five labels with "am" and "pm" would overlap on a narrow phone.
   return (is24HourClock ? HOURS : HOURS.slice(1, -1)).map(hour => ({
     x: getLocalTimeMs(date, `${hour}:00`, timeZone),
-    text: is24HourClock ? hour : formatClockTime(`${hour}:00`),
+    text: formatHour(hour),
   }));
 }
 

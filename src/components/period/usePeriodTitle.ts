@@ -1,3 +1,5 @@
+import { upperFirst } from 'es-toolkit/string/upperFirst';
+
 import type { Period } from '@/domain/history/period';
 import { getYear } from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -8,11 +10,12 @@ export function usePeriodTitle({ unit, date, range }: Period): string {
 
   switch (unit) {
     case 'day':
-      return formatWeekdayDate(date);
+      return upperFirst(formatWeekdayDate(date));
     case 'week':
-      return formatDateRange(range);
+      // Non-breaking spaces let a long title wrap only after the dash.
+      return formatDateRange(range).replace(/(?<!–) /g, '\u00A0');
     case 'month':
-      return formatMonthYear(date);
+      return upperFirst(formatMonthYear(date));
     case 'year':
       return String(getYear(date));
   }

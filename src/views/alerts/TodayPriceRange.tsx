@@ -29,7 +29,7 @@ export function TodayPriceRange({ site }: { site: Site }) {
 
   return (
     <Card color="background">
-      <Columns minColumnWidth={96}>
+      <Columns minColumnWidth="auto">
         <Figure
           label={t('alerts.priceSpike.lowest')}
           size={18}

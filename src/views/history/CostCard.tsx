@@ -50,7 +50,7 @@ export function CostCard({ history }: { history: HistoryData }) {
         />
       </Columns>
       <Divider bold />
-      <Columns>
+      <Columns isBottomAligned>
         <Figure
           label={t('history.costs.feedIn')}
           size={18}

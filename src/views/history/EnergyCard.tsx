@@ -18,10 +18,6 @@ import type { HistoryData } from './historyData';
 /** With a longer value, a unit would wrap on a 320-point screen. */
 const MAX_SHORT_VALUE_LENGTH = 5;
 
-/** A legend figure needs this width per character of its value, plus its unit. */
-const LEGEND_CHARACTER_WIDTH = 11;
-const LEGEND_UNIT_WIDTH = 32;
-
 interface EnergyCardProps {
   history: HistoryData;
   onBarPress?: (date: IsoDate) => void;
@@ -41,12 +37,7 @@ function PeriodChart({ history, onBarPress }: EnergyCardProps) {
   return <HourChart period={period} buckets={hourBuckets} />;
 }
 
-interface EnergyLegendProps {
-  energy: EnergyBreakdown;
-  valueLength: number;
-}
-
-function EnergyLegend({ energy, valueLength }: EnergyLegendProps) {
+function EnergyLegend({ energy }: { energy: EnergyBreakdown }) {
   const { t } = useTranslation();
   const { formatEnergyParts } = useFormatters();
   if (energy.selfSuppliedKwh === null && energy.importKwh === null) {
@@ -54,9 +45,7 @@ function EnergyLegend({ energy, valueLength }: EnergyLegendProps) {
   }
 
   return (
-    <Columns
-      minColumnWidth={valueLength * LEGEND_CHARACTER_WIDTH + LEGEND_UNIT_WIDTH}
-    >
+    <Columns minColumnWidth="auto">
       <Figure
         label={t('history.selfUsed')}
         swatchColor="selfSupplied"
@@ -99,7 +88,7 @@ export function EnergyCard({ history, onBarPress }: EnergyCardProps) {
       </Columns>
       <PeriodChart history={history} onBarPress={onBarPress} />
       <Divider bold />
-      <EnergyLegend energy={energy} valueLength={valueLength} />
+      <EnergyLegend energy={energy} />
       {energy.selfSuppliedKwh !== null && <BatteryNote />}
     </Card>
   );

@@ -15,7 +15,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { InsightsProps } from './calculateInsights';
 import { useComparisonRows } from './useComparisonRows';
 
-const MONTHS_PER_LABEL = 2;
 const FORECAST_BAR_OPACITY = 0.18;
 
 export function YearCard({
@@ -28,6 +27,7 @@ export function YearCard({
     formatEnergy,
     formatEnergyParts,
     formatMonthName,
+    formatMonthYear,
   } = useFormatters();
   const listComparisonRows = useComparisonRows();
 
@@ -77,7 +77,7 @@ export function YearCard({
       throw new RangeError(`index must be 0 to 11, received ${index}`);
 
     return {
-      title: formatMonthName(yearMonth.month),
+      title: formatMonthYear(yearMonth.month),
       rows: listComparisonRows(yearMonth),
     };
   }
@@ -100,15 +100,14 @@ export function YearCard({
             variant: 'dashed',
           },
         ]}
-        xLabels={yearMonths.flatMap(({ month }, x) =>
-          x % MONTHS_PER_LABEL === 0
-            ? { x, text: formatMonthName(month, 'short') }
-            : [],
-        )}
+        xLabels={yearMonths.map(({ month }, x) => ({
+          x,
+          text: formatMonthName(month, 'narrow'),
+        }))}
         describeBar={describeBar}
       />
       <Divider bold />
-      <Columns minColumnWidth={136}>
+      <Columns minColumnWidth="auto">
         <Figure
           swatchColor="production"
           label={t('insights.produced')}

@@ -63,6 +63,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
+    // Too narrow for four chips, so a tablet also shows two rows of three.
+    maxWidth: 380,
     marginVertical: -SPACING.xs,
   },
   target: {

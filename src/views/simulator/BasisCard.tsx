@@ -29,7 +29,7 @@ export function BasisCard({ baseline, currency }: BasisCardProps) {
 
   return (
     <Card title={t('simulator.basis.title')}>
-      <Columns>
+      <Columns isBottomAligned>
         <Figure
           size={18}
           label={t('simulator.basis.selfConsumption')}
@@ -43,7 +43,7 @@ export function BasisCard({ baseline, currency }: BasisCardProps) {
           {...formatEnergyParts(baseline.yearlyExportKwh)}
         />
       </Columns>
-      <Columns>
+      <Columns isBottomAligned>
         <Figure
           size={18}
           label={t('simulator.basis.importPrice')}

@@ -18,6 +18,9 @@ import { CashFlowChart } from './CashFlowChart';
 import { roundYearlySavings } from './roundYearlySavings';
 import { usePaybackFormatter } from './usePaybackFormatter';
 
+/** Fits a four-digit amount and its unit on one line. */
+const MIN_BREAKDOWN_WIDTH = 144;
+
 interface EstimateProps {
   method: keyof Simulation;
   estimate: UpgradeEstimate;
@@ -87,7 +90,7 @@ export function ResultCard({
       </Columns>
       <CashFlowChart estimate={history ?? bestCase} currency={currency} />
       <Divider bold />
-      <Columns>
+      <Columns minColumnWidth={MIN_BREAKDOWN_WIDTH} isBottomAligned>
         {history && (
           <SavingsBreakdown
             method="history"

@@ -87,5 +87,5 @@ export function ResultFooter({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   result: { flex: 1, paddingLeft: SPACING.xs },
-  button: { maxWidth: '55%' },
+  button: { maxWidth: '45%', paddingHorizontal: SPACING.lg },
 });

@@ -63,7 +63,7 @@ export function PriceChart({ prices, site, date, nowMs }: PriceChartProps) {
         describeBar={describeBar}
         animationKey={date}
       />
-      <Columns>
+      <Columns isBottomAligned>
         <Figure
           label={t('dashboard.prices.lowest', {
             time: formatTime(lowest.startMs, timeZone),
