@@ -3,25 +3,25 @@ import { expect } from '@playwright/test';
 import { openApp } from '../support/openApp';
 import {
   advancePhone,
-  clickButton,
   openAssistant,
   startPhoneScript,
 } from '../support/orientation';
+import { pressButton } from '../support/setupActions';
 import { test } from '../support/test';
 
 test('calibrates, aligns, saves and finds the values on the site', async ({
   page,
 }) => {
   await openAssistant(page, { hasStaleOsCalibration: true });
-  await clickButton(page, 'Got it');
-  await clickButton(page, 'Find north');
+  await pressButton(page, 'Got it');
+  await pressButton(page, 'Find north');
 
-  await clickButton(page, 'Calibrate compass');
+  await pressButton(page, 'Calibrate compass');
   await expect(page.getByText('Draw a figure eight')).toBeVisible();
   await startPhoneScript(page, 'figureEight');
   await advancePhone(page, 15);
-  await clickButton(page, 'Done');
-  await clickButton(page, 'Find north');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Find north');
   await expect(page.getByText('Turn 17° clockwise')).toBeVisible();
   await advancePhone(page, 10);
 
@@ -31,8 +31,8 @@ test('calibrates, aligns, saves and finds the values on the site', async ({
     isFieldDisturbed: true,
   });
   await expect(page.getByText('On target · 1° off')).toBeVisible();
-  await clickButton(page, 'Save to site');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save to site');
+  await pressButton(page, 'Save');
 
   await page.getByRole('button', { name: 'Site details' }).click();
   await expect(page.getByRole('textbox', { name: /Tilt/ })).toHaveValue('38');
@@ -44,15 +44,15 @@ test('calibrates, aligns, saves and finds the values on the site', async ({
 test('returns a measurement to the site form', async ({ page }) => {
   await openApp(page, { fixture: 'empty' });
   await advancePhone(page, 0, { hasNoise: false });
-  await clickButton(page, 'Add site');
-  await clickButton(page, 'Measure with this phone');
-  await clickButton(page, 'Got it');
-  await clickButton(page, 'Find north');
+  await pressButton(page, 'Add site');
+  await pressButton(page, 'Measure with this phone');
+  await pressButton(page, 'Got it');
+  await pressButton(page, 'Find north');
   await expect(page.getByText('Turn 17° clockwise')).toBeVisible();
   await advancePhone(page, 10, { tiltDeg: 25 });
 
   await startPhoneScript(page, 'lift');
-  await clickButton(page, 'Use these values');
+  await pressButton(page, 'Use these values');
 
   await expect(page.getByRole('textbox', { name: /Tilt/ })).toHaveValue('25');
   await expect(page.getByRole('textbox', { name: /Direction/ })).toHaveValue(

@@ -3,11 +3,11 @@ import { expect } from '@playwright/test';
 
 import {
   advancePhone,
-  clickButton,
   openAssistant,
   startPhoneScript,
 } from '../support/orientation';
 import { saveScreenshot } from '../support/saveScreenshot';
+import { pressButton } from '../support/setupActions';
 import { test } from '../support/test';
 
 async function captureState(page: Page, name: string, expectedText: string) {
@@ -18,23 +18,23 @@ async function captureState(page: Page, name: string, expectedText: string) {
 test('orientation: measuring', async ({ page }) => {
   await openAssistant(page);
   await captureState(page, 'help', 'How to measure');
-  await clickButton(page, 'Got it');
+  await pressButton(page, 'Got it');
   await captureState(page, 'find-north', 'Start a metre');
-  await clickButton(page, 'Find north');
+  await pressButton(page, 'Find north');
   await captureState(page, 'finding-north', 'Finding north');
   await captureState(page, 'adjusting', 'Turn 17° clockwise');
 
-  await clickButton(page, 'Target: Best all year');
+  await pressButton(page, 'Target: Best all year');
   await page.getByRole('radio', { name: 'My own values' }).click();
   await captureState(page, 'target', 'My own values');
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
 
-  await clickButton(page, 'Hold reading');
+  await pressButton(page, 'Hold reading');
   await captureState(page, 'held', 'Reading held');
-  await clickButton(page, 'Save to site');
+  await pressButton(page, 'Save to site');
   await captureState(page, 'save', 'Yearly forecast');
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Measure again');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Measure again');
 
   await advancePhone(page, 4, { tiltDeg: 38, azimuthDeg: 181 });
   await captureState(page, 'on-target', 'On target · 1° off');
@@ -45,14 +45,14 @@ test('orientation: measuring', async ({ page }) => {
 
 test('orientation: conditions', async ({ page }) => {
   await openAssistant(page, { isFieldDisturbed: true });
-  await clickButton(page, 'Got it');
-  await clickButton(page, 'Find north');
+  await pressButton(page, 'Got it');
+  await pressButton(page, 'Find north');
   await captureState(page, 'disturbed', 'Magnetic disturbance');
-  await clickButton(page, 'Measure tilt only');
+  await pressButton(page, 'Measure tilt only');
   await captureState(page, 'tilt-only', "won't be measured");
 
   await advancePhone(page, 4, { isFieldDisturbed: false, tiltDeg: 2 });
-  await clickButton(page, 'Find north');
+  await pressButton(page, 'Find north');
   await captureState(page, 'flat', 'Nearly flat');
   await advancePhone(page, 4, { isFaceDown: true });
   await captureState(page, 'face-down', 'Turn the phone over');
@@ -69,40 +69,40 @@ test('orientation: conditions', async ({ page }) => {
   await captureState(page, 'expired', 'North is out of date');
 
   await advancePhone(page, 2, { isFieldDisturbed: false, isIndoors: true });
-  await clickButton(page, 'Find north');
+  await pressButton(page, 'Find north');
   await captureState(page, 'low-accuracy', 'Compass accuracy is low');
 });
 
 test('orientation: calibration', async ({ page }) => {
   await openAssistant(page, { tiltDeg: 1, hasCameraBump: true });
-  await clickButton(page, 'Got it');
-  await clickButton(page, 'Calibration');
+  await pressButton(page, 'Got it');
+  await pressButton(page, 'Calibration');
   await captureState(page, 'calibration', 'For this phone');
 
-  await clickButton(page, 'Calibrate compass');
+  await pressButton(page, 'Calibrate compass');
   await startPhoneScript(page, 'planarSweep');
   await advancePhone(page, 3);
   await captureState(page, 'compass-sweep', 'Draw a figure eight');
   await advancePhone(page, 20);
   await captureState(page, 'compass-rejected', 'only turned one way');
-  await clickButton(page, 'Try again');
+  await pressButton(page, 'Try again');
   await startPhoneScript(page, 'figureEight');
   await advancePhone(page, 12);
   await captureState(page, 'compass-accepted', 'The quality is good');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 
-  await clickButton(page, 'Calibrate level');
+  await pressButton(page, 'Calibrate level');
   await captureState(page, 'level-first', 'Step 1 of 2');
-  await clickButton(page, 'Take reading');
+  await pressButton(page, 'Take reading');
   await captureState(page, 'level-second', 'Step 2 of 2');
   await advancePhone(page, 5, { spinDeg: 180 });
-  await clickButton(page, 'Take reading');
+  await pressButton(page, 'Take reading');
   await captureState(page, 'level-accepted', 'corrected by 1.2°');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 
-  await clickButton(page, 'North from the sun');
+  await pressButton(page, 'North from the sun');
   await captureState(page, 'sun', 'Phone is flat');
-  await clickButton(page, 'Set north');
+  await pressButton(page, 'Set north');
   await advancePhone(page, 4, { tiltDeg: 30 });
   await captureState(page, 'sun-north', 'Sun north');
 });
@@ -111,6 +111,6 @@ test('orientation: missing sensors', async ({ page }) => {
   await openAssistant(page, { hasAccelerometer: false });
   await captureState(page, 'no-sensor', 'Sensor not available');
   await openAssistant(page, { hasMagnetometer: false });
-  await clickButton(page, 'Got it');
+  await pressButton(page, 'Got it');
   await captureState(page, 'no-compass', 'This phone has no compass');
 });

@@ -30,9 +30,12 @@ function inspectTextNodes() {
   }
 
   function findDefect(node: Node, element: Element) {
+    // Sc is a currency sign and Co is a glyph of the icon font.
     // A hyphen or a soft hyphen ends a match, so a line may break there.
     const words = [
-      ...(node.textContent ?? '').matchAll(/[\p{L}\d]+([.,]\d+)*/gu),
+      ...(node.textContent ?? '').matchAll(
+        /[\p{L}\p{Sc}\p{Co}\d]+([.,]\d+)*/gu,
+      ),
     ];
     const rectsByWord = words.map(word =>
       getLineRects(node, word.index, word.index + word[0].length),

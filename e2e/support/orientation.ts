@@ -15,13 +15,6 @@ export async function openAssistant(
   await openMoreRow(page, /^Orientation/);
 }
 
-/** Also matches a list row, whose label continues with its value. */
-export function clickButton(page: Page, name: string) {
-  return page
-    .getByRole('button', { name: new RegExp(`^${name}(,|$)`) })
-    .click();
-}
-
 /** Applies `changes` to the simulated phone and emits that duration at once. */
 export function advancePhone(
   page: Page,
