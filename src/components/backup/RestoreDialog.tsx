@@ -83,7 +83,11 @@ export function RestoreDialog({
             label: t('common.retry'),
             onPress: () => confirmRestore(step.backup),
           },
-          children: <AppText role="alert">{t('common.saveFailed')}</AppText>,
+          children: (
+            <AppText role="alert" color="onSurfaceVariant">
+              {t('common.saveFailed')}
+            </AppText>
+          ),
         };
     }
   }

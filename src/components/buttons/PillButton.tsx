@@ -17,6 +17,7 @@ const VARIANT_COLORS = {
   warning: { container: 'warning', content: 'onWarning' },
   danger: { container: 'error', content: 'onError' },
   text: { container: undefined, content: 'primary' },
+  dangerText: { container: undefined, content: 'error' },
 } as const;
 
 export interface ButtonAction {

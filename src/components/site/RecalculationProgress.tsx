@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
-import { ProgressBar } from '@/components/feedback/ProgressBar';
+import { ProgressCard } from '@/components/feedback/ProgressCard';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectRecalculationProgress } from '@/slices/syncActivity';
 
@@ -13,15 +12,9 @@ export function RecalculationProgress({ siteId }: { siteId: string }) {
   if (progress === null) return null;
 
   return (
-    <>
-      <AppText aria-hidden variant="caption">
-        {t('tariff.recalculating')}
-      </AppText>
-      <ProgressBar
-        label={t('tariff.recalculating')}
-        progressPct={progress * 100}
-        height={6}
-      />
-    </>
+    <ProgressCard
+      label={t('tariff.recalculating')}
+      progressPct={progress * 100}
+    />
   );
 }

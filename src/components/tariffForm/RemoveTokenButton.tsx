@@ -14,7 +14,7 @@ export function RemoveTokenButton() {
   return (
     <>
       <PillButton
-        variant="text"
+        variant="dangerText"
         size="small"
         label={t('tariff.token.remove')}
         onPress={removal.requestConfirmation}

@@ -68,9 +68,7 @@ export function LicensesScreen() {
           title={selection.name}
           onDismiss={() => setSelection(null)}
         >
-          <AppText variant="caption" color="onSurface">
-            {getLicenseText(selection)}
-          </AppText>
+          <AppText variant="caption">{getLicenseText(selection)}</AppText>
         </AppDialog>
       )}
     </StackScreen>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { PillButton } from '@/components/buttons/PillButton';
-import { ExportProgress } from '@/components/feedback/ExportProgress';
 import { Notice } from '@/components/feedback/Notice';
+import { ProgressCard } from '@/components/feedback/ProgressCard';
 import { useFileExport } from '@/hooks/useFileExport';
 import { useAppDispatch } from '@/hooks/useStore';
 import { createBackup } from '@/workflows/backup/createBackup';
@@ -29,7 +29,7 @@ export function BackupActions() {
   return (
     <>
       {progressPct !== null && (
-        <ExportProgress
+        <ProgressCard
           label={t('backup.create.progress')}
           progressPct={progressPct}
           onCancel={cancelExport}

@@ -58,7 +58,7 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
           />
           {canErase && (
             <PillButton
-              variant="text"
+              variant="dangerText"
               label={t('recovery.startAgain')}
               onPress={() => setIsConfirmingErase(true)}
             />

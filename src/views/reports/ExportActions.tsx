@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/buttons/PillButton';
 import { Columns } from '@/components/Columns';
-import { ExportProgress } from '@/components/feedback/ExportProgress';
 import { Notice } from '@/components/feedback/Notice';
+import { ProgressCard } from '@/components/feedback/ProgressCard';
 import type { DateRange } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { useFileExport } from '@/hooks/useFileExport';
@@ -40,7 +40,7 @@ export function ExportActions({ site, range, summary }: ExportActionsProps) {
     <>
       {state.status === 'idle' && <ReadingsNotice summary={summary} />}
       {progressPct !== null && (
-        <ExportProgress
+        <ProgressCard
           label={t('reports.creating')}
           progressPct={progressPct}
           onCancel={cancelExport}

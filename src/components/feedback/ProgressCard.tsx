@@ -10,17 +10,17 @@ import { SPACING } from '@/theme/tokens';
 
 import { ProgressBar } from './ProgressBar';
 
-interface ExportProgressProps {
+interface ProgressCardProps {
   label: string;
   progressPct: number;
-  onCancel: () => void;
+  onCancel?: () => void;
 }
 
-export function ExportProgress({
+export function ProgressCard({
   label,
   progressPct,
   onCancel,
-}: ExportProgressProps) {
+}: ProgressCardProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   useAnnouncement(label);
@@ -29,23 +29,21 @@ export function ExportProgress({
     <Card style={styles.card}>
       <View style={styles.progress}>
         <View aria-hidden style={styles.labels}>
-          <AppText
-            variant="bodyStrong"
-
-            style={styles.title}
-          >
+          <AppText variant="bodyStrong" style={styles.title}>
             {label}
           </AppText>
           <AppText variant="caption">{formatPercent(progressPct)}</AppText>
         </View>
         <ProgressBar label={label} progressPct={progressPct} height={6} />
       </View>
-      <PillButton
-        variant="text"
-        size="small"
-        label={t('common.cancel')}
-        onPress={onCancel}
-      />
+      {onCancel && (
+        <PillButton
+          variant="text"
+          size="small"
+          label={t('common.cancel')}
+          onPress={onCancel}
+        />
+      )}
     </Card>
   );
 }
