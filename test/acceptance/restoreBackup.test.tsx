@@ -26,7 +26,7 @@ describe('with a dark theme and a backup with a light theme', () => {
     });
 
     await pressButton('Restore');
-    await screen.findByText('Backup restored');
+    await screen.findByText('Backup restored.');
 
     expect(screen.getByText('Home roof')).toHaveStyle({
       color: lightColors.onSurface,
@@ -43,7 +43,7 @@ describe('with a dark theme and a backup with a light theme', () => {
 
   it('the restored history appears', async () => {
     await pressButton('Restore');
-    await screen.findByText('Backup restored');
+    await screen.findByText('Backup restored.');
 
     await selectTab('History');
     await selectOption('Month');

@@ -98,5 +98,5 @@ it('restores on a retry after a failed write', async () => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+  expect(await screen.findByText('Backup restored.')).toBeOnTheScreen();
 });

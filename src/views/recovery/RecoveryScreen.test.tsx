@@ -93,7 +93,7 @@ describe.each(['locked', 'key_lost', 'corrupt'])(
       await pressButton('Restore backup');
       await pressButton('Restore');
 
-      await screen.findByText('Backup restored');
+      await screen.findByText('Backup restored.');
       expect(screen.getByText('Home roof')).toBeVisible();
     });
   },

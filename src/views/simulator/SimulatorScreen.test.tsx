@@ -97,7 +97,7 @@ describe('scenarios', () => {
     await fillFields({ Name: ' Cellar battery ' });
     await pressButton('Save');
 
-    await screen.findByText('Scenario saved');
+    await screen.findByText('Scenario saved.');
     expect(store.getState().scenarios).toMatchObject([
       {
         name: 'Cellar battery',
@@ -140,7 +140,7 @@ describe('scenarios', () => {
       await pressButton('Save scenario');
       await pressButton(buttonName);
 
-      await screen.findByText('Scenario saved');
+      await screen.findByText('Scenario saved.');
       expect(store.getState().scenarios).toMatchObject(expectedScenarios);
     },
   );
