@@ -119,7 +119,7 @@ async function visitSettings(visitor: ScreenVisitor) {
   });
 
   await visitor.visitScreen('settings.sites.title');
-  await visitor.page.getByRole('button', { name: 'kWp' }).click();
+  await visitor.page.getByRole('button', { name: 'Home roof' }).click();
   await visitor.visitEach({ 'settings.sites.delete': 'common.cancel' });
   await visitor.inspectAndClose('settings.site', 'common.back');
   await visitor.pressButton('common.back');

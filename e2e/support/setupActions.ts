@@ -21,9 +21,11 @@ export const SOLIS_FIELDS = {
 
 /** A string also matches a list row, whose label continues with its value. */
 export function getButton(page: Page, name: string | RegExp) {
-  const pattern =
-    typeof name === 'string' ? new RegExp(`^${escapeRegExp(name)}(,|$)`) : name;
-  return page.getByRole('button', { name: pattern });
+  if (name instanceof RegExp) return page.getByRole('button', { name });
+
+  // Playwright normalizes the non-breaking spaces of an accessible name.
+  const pattern = escapeRegExp(name.replace(/\s/g, ' '));
+  return page.getByRole('button', { name: new RegExp(`^${pattern}(,|$)`) });
 }
 
 export async function pressButton(page: Page, name: string | RegExp) {
