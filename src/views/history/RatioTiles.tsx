@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
@@ -24,7 +24,9 @@ function RatioTile({ label, ratioPct, remainderColor }: RatioTileProps) {
 
   return (
     <Card style={styles.tile}>
-      <Figure label={label} {...formatPercentParts(ratioPct)} />
+      <View style={styles.figure}>
+        <Figure label={label} {...formatPercentParts(ratioPct)} />
+      </View>
       {ratioPct !== null && (
         <ProportionBar
           height={BAR_HEIGHT}
@@ -59,4 +61,6 @@ export function RatioTiles({ totals }: { totals: PeriodTotals }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm },
+  // At 320 points, "Autoconsommation" needs part of the card's padding.
+  figure: { marginRight: -SPACING.md },
 });
