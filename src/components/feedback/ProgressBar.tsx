@@ -21,10 +21,10 @@ export function ProgressBar({
   height = 12,
 }: ProgressBarProps) {
   const { colors } = useAppTheme();
-  const clampedPct = clamp(progressPct, 0, 100);
+  const roundedPct = Math.round(clamp(progressPct, 0, 100));
   const trackStyle = { height, backgroundColor: colors.outlineVariant };
   const fillStyle = {
-    width: `${clampedPct}%`,
+    width: `${roundedPct}%`,
     backgroundColor: colors[color],
   } as const;
 
@@ -35,7 +35,7 @@ export function ProgressBar({
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(clampedPct)}
+      aria-valuenow={roundedPct}
       style={[styles.bar, trackStyle]}
     >
       <View style={[styles.bar, fillStyle]} />

@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { AppPressable } from '@/components/buttons/AppPressable';
 import { Icon } from '@/components/Icon';
 import { RADII, SPACING } from '@/theme/tokens';
+import { FONTS } from '@/theme/typography';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 import type { OrientationNavigation } from '@/views/orientation/routes';
 
@@ -31,7 +32,7 @@ export function CalibrationPrompt() {
         <AppText variant="bodyStrong" color="warning">
           {title}
         </AppText>
-        <AppText variant="caption" color="warning">
+        <AppText variant="caption" color="warning" style={FONTS.regular}>
           {body}
         </AppText>
       </View>

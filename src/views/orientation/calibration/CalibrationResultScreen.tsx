@@ -37,14 +37,14 @@ export function CalibrationResultScreen({
       title={screenTitle}
       footer={
         <>
+          {isAccepted && (
+            <PillButton label={t('common.done')} onPress={onDone} />
+          )}
           <PillButton
             variant={isAccepted ? 'tonal' : 'primary'}
             label={t('common.retry')}
             onPress={onRetry}
           />
-          {isAccepted && (
-            <PillButton label={t('common.done')} onPress={onDone} />
-          )}
         </>
       }
     >
