@@ -60,7 +60,7 @@ export function RatioTiles({ totals }: { totals: PeriodTotals }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },
+  tile: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm },
   // At 320 points, "Autoconsommation" needs part of the card's padding.
   figure: { marginRight: -SPACING.md },
 });
