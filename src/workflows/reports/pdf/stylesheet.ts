@@ -20,6 +20,7 @@ html {
 }
 body {
   width: ${PAGE_WIDTH}px;
+  background: ${colors.surface};
   color: ${colors.onSurface};
   font: 11.5px/1.35 -apple-system, Roboto, Arial, sans-serif;
   font-variant-numeric: tabular-nums;
