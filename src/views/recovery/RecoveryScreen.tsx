@@ -30,6 +30,7 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
   // A lock is normally temporary, so it takes a failed retry to offer erasing.
   const cause = status === 'locked' && hasRetryFailed ? 'still_locked' : status;
   const canErase = isStorageErasable(status) && cause !== 'locked';
+  const isPermanent = status === 'key_lost' || status === 'corrupt';
   const isKeyFailure = status === 'locked' || status === 'key_lost';
 
   async function retryStart() {
@@ -50,12 +51,13 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
     <Screen
       footer={
         <>
-          {canErase && <RestoreBackupButton variant="primary" />}
+          {isPermanent && <RestoreBackupButton variant="primary" />}
           <PillButton
-            variant={canErase ? 'tonal' : 'primary'}
+            variant={isPermanent ? 'tonal' : 'primary'}
             label={t('common.retry')}
             onPress={() => void retryStart()}
           />
+          {cause === 'still_locked' && <RestoreBackupButton />}
           {canErase && (
             <PillButton
               variant="dangerText"
