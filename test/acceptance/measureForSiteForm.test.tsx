@@ -89,3 +89,14 @@ describe('measuring from the site form', () => {
     ]);
   });
 });
+
+it('leads to the typed angles on a phone without sensors', async () => {
+  const { phone } = await renderAppOnPanel([SITE]);
+  phone.updateSettings({ hasAccelerometer: false });
+  await selectTab('More');
+  await pressButton(/^Orientation assistant/);
+
+  await pressButton('Site details');
+
+  expectFields({ Tilt: '35', Direction: '180' });
+});

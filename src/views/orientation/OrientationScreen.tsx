@@ -36,15 +36,32 @@ export function OrientationScreen({
     else navigation.popTo('SiteSetup', { measured }, { merge: true });
   }
 
+  function openSiteForm() {
+    if (!navigation.isFocused()) return;
+    if (site) navigation.replace('SiteSetup', { siteId: site.id });
+    else navigation.goBack();
+  }
+
   if (coordinates === null) return null;
   if (!availability?.hasAccelerometer)
-    return <SensorFallbackScreen isWaiting={availability === null} />;
+    return (
+      <SensorFallbackScreen
+        isWaiting={availability === null}
+        onOpenSiteForm={openSiteForm}
+      />
+    );
 
   return (
     <SessionProvider coordinates={coordinates} availability={availability}>
       <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="Assistant">
-          {() => <AssistantScreen site={site} onFinish={finishMeasurement} />}
+          {() => (
+            <AssistantScreen
+              site={site}
+              onFinish={finishMeasurement}
+              onOpenSiteForm={openSiteForm}
+            />
+          )}
         </Stack.Screen>
         <Stack.Screen name="Calibration" component={CalibrationScreen} />
         <Stack.Screen

@@ -7,8 +7,16 @@ import { StackScreen } from '@/components/screens/StackScreen';
 
 const SENSOR_TIMEOUT_MS = 4000;
 
+interface SensorFallbackScreenProps {
+  isWaiting: boolean;
+  onOpenSiteForm: () => void;
+}
+
 /** A sensor that is still awaited after the timeout counts as unavailable. */
-export function SensorFallbackScreen({ isWaiting }: { isWaiting: boolean }) {
+export function SensorFallbackScreen({
+  isWaiting,
+  onOpenSiteForm,
+}: SensorFallbackScreenProps) {
   const { t } = useTranslation();
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
@@ -26,6 +34,7 @@ export function SensorFallbackScreen({ isWaiting }: { isWaiting: boolean }) {
           illustration="panel"
           title={t('orientation.noSensor.title')}
           message={t('orientation.noSensor.body')}
+          action={{ label: t('siteForm.editTitle'), onPress: onOpenSiteForm }}
         />
       )}
     </StackScreen>

@@ -29,9 +29,14 @@ interface AssistantScreenProps {
   /** Null while measuring for the site form. */
   site: Site | null;
   onFinish: (reading: PanelReading) => void;
+  onOpenSiteForm: () => void;
 }
 
-export function AssistantScreen({ site, onFinish }: AssistantScreenProps) {
+export function AssistantScreen({
+  site,
+  onFinish,
+  onOpenSiteForm,
+}: AssistantScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<OrientationNavigation>();
   const { session, coordinates } = useSession();
@@ -51,7 +56,8 @@ export function AssistantScreen({ site, onFinish }: AssistantScreenProps) {
 
   useEffect(() => session.setTarget(target), [session, target]);
 
-  if (measurement === null) return <SensorFallbackScreen isWaiting />;
+  if (measurement === null)
+    return <SensorFallbackScreen isWaiting onOpenSiteForm={onOpenSiteForm} />;
 
   return (
     <StackScreen
