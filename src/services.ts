@@ -177,7 +177,7 @@ export interface DeviceService {
   setWindowBackground(color: string): void;
 }
 
-/** Everything that touches the network or the device. An entry point creates it. */
+/** The app's only access to I/O and native modules, injected by an entry point. */
 export interface Services {
   inverterProviders: Record<InverterBrand, InverterProvider>;
   priceProvider: PriceProvider;

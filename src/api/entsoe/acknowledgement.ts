@@ -4,7 +4,7 @@ import { parseWithSchema, sanitizeProviderMessage } from '@/api/parseResponse';
 import type { ProviderErrorKind } from '@/api/ProviderError';
 import { ProviderError } from '@/api/ProviderError';
 
-/** Omits the reason code, which is 999 for missing data and failures alike. */
+/** Only `text` distinguishes "no data" from a failure: both have reason code 999. */
 const acknowledgementSchema = z.object({
   Reason: z.array(z.object({ text: z.string() })),
 });

@@ -72,7 +72,7 @@ export function createSolisProvider(
 
   async function assertPlantIsListed(connection: PlantConnection) {
     const plants = await listPlants(connection);
-    // An empty list can be a server fault on an account that has stations.
+    // A server fault can also return an empty list, so it says nothing about `plantId`.
     if (plants.length === 0) return;
     if (!plants.some(plant => plant.id === connection.plantId)) {
       throw new ProviderError(

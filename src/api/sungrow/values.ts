@@ -5,7 +5,7 @@ const MAX_MEASUREMENT = 1e15;
 
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/i;
 
-/** IDs and status codes are strings or numbers, depending on the endpoint. */
+/** Normalizes an ID or status code to a string; some endpoints send an integer. */
 export const codeSchema = z
   .union([z.string().regex(/^[\w-]{1,64}$/), z.int()])
   .transform(String);

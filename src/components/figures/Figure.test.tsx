@@ -4,7 +4,7 @@ import { renderComponent } from '@test/screens/renderComponent';
 
 import { Figure } from './Figure';
 
-it('is read as one phrase with its unit', async () => {
+it('joins its name, value and unit in one accessibility label', async () => {
   await renderComponent(
     <Figure label="Best day" value="55.9" unit="kWh" caption="5 April" />,
   );

@@ -47,7 +47,7 @@ export function getTodayFigures({
   return { productionKwh, savings, measuredAtMs: lastReadingMs };
 }
 
-/** A notification's text is fixed when it is scheduled, so only today's has figures. */
+/** Only today's summary has figures, because no code runs at delivery time. */
 export function planSummaries(snapshot: SiteSnapshot): Alert[] {
   const { link, today } = snapshot;
   if (link === null) return [];

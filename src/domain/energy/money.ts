@@ -50,7 +50,7 @@ function listPricedIntervals({ readings, prices }: DayInput) {
   return intervals;
 }
 
-/** The difference between the daily total and the readings has the mean price. */
+/** Energy that the readings do not account for is valued at `meanPrice`. */
 function createMarketValuation(day: DayInput): Valuation {
   const intervals = listPricedIntervals(day);
   const meanPrice = calculateMeanPrice(day.prices);

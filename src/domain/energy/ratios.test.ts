@@ -24,7 +24,7 @@ describe('calculateSelfSuppliedKwh', () => {
     ).toBe(19);
   });
 
-  it('is negative while a battery charges from the grid', () => {
+  it('is negative when import exceeds consumption', () => {
     expect(calculateSelfSuppliedKwh(buildEnergyTotals({ importKwh: 17 }))).toBe(
       -2,
     );
@@ -33,7 +33,7 @@ describe('calculateSelfSuppliedKwh', () => {
 
 describe('calculateSelfConsumptionPct', () => {
   it.each([
-    ['60 for 20 kWh production and 8 kWh export', buildEnergyTotals(), 60],
+    ['60 when 8 of 20 kWh are exported', buildEnergyTotals(), 60],
     [
       '0 when export exceeds production',
       buildEnergyTotals({ exportKwh: 21 }),

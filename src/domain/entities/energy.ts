@@ -34,7 +34,7 @@ export type EnergyTotals = z.infer<typeof energyTotalsSchema>;
 export type LiveReading = z.infer<typeof liveReadingSchema>;
 
 /**
- * The energy of the 5-minute interval that starts at `ts`. For all time
+ * Five minutes of energy, counted from `ts`. For all time
  * series, the site ID is part of the storage key.
  */
 export interface Reading {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const vector3Schema = z.tuple([z.number(), z.number(), z.number()]);
 
-/** Device axes: +x right, +y to the top edge, +z out of the screen. */
+/** Right-handed device frame. In portrait, x points right, y up and z at the user. */
 export type Vector3 = z.infer<typeof vector3Schema>;
 
 /** A vector is null where the phone lacks that sensor or it has not reported. */

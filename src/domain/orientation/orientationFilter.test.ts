@@ -41,9 +41,9 @@ describe('geometry', () => {
 
       const estimate = filter.processSample({
         timestampSeconds: 0,
-        accelerationMps2: [3.153, 3.757, 8.496],
+        accelerationMps2: [-4.608, -1.677, 8.493],
         rotationRateRadps: [0, 0, 0],
-        magneticFieldUt: [4.56, -16.56, -45.18],
+        magneticFieldUt: [4.36, 16.6, -45.15],
       });
 
       expect(estimate).toMatchObject(matchOrientation(30, expectedDeg, 1));

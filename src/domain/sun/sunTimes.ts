@@ -6,7 +6,7 @@ import { DAY_MS } from '@/domain/time/durations';
 import type { TimeSpan } from '@/domain/time/localTime';
 import { getLocalTimeMs } from '@/domain/time/localTime';
 
-/** Epoch milliseconds. Sunrise and sunset are null in polar day and polar night. */
+/** Epoch milliseconds. A polar day or night has a null sunrise and sunset. */
 export interface SunTimes {
   sunriseMs: number | null;
   solarNoonMs: number;

@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { navigationThemes } from '@/theme/themes';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { AboutScreen } from '@/views/about/AboutScreen';
-import { LicensesScreen } from '@/views/about/LicensesScreen';
+import { PackageLicensesScreen } from '@/views/about/PackageLicensesScreen';
 import { AlertsScreen } from '@/views/alerts/AlertsScreen';
 import { BackupScreen } from '@/views/backup/BackupScreen';
 import { DayScreen } from '@/views/history/DayScreen';
@@ -45,7 +45,7 @@ export function RootNavigator() {
         <Stack.Screen name="Sites" component={SitesScreen} />
         <Stack.Screen name="Site" component={SiteScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="Licenses" component={PackageLicensesScreen} />
         <Stack.Screen name="Reports" component={ReportsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

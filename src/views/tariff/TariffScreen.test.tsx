@@ -116,7 +116,7 @@ describe('prices', () => {
     expect(screen.getByText(/^Fixed price · €0\.27/)).toBeVisible();
   });
 
-  it('saves the assumed self-consumption of an unmetered site', async () => {
+  it('saves the typed self-consumption when the plant has no meter', async () => {
     const { waitForSavedSite } = await renderTariff({}, [
       buildInverterLink({ hasMeter: false }),
     ]);

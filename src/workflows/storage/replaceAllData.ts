@@ -9,8 +9,8 @@ import { finishReplacement } from './finishReplacement';
 import { markSecretsObsolete } from './obsoleteSecrets';
 
 /**
- * Replaces the state and the time series atomically: after a failure or a kill
- * at any write, the app opens with all of the old data or all of the new.
+ * Replaces the state and the time series atomically: no failed write or
+ * terminated process can leave a mixture of two generations.
  * The secrets are deleted with the old data.
  */
 export function replaceAllData(

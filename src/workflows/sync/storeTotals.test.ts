@@ -86,7 +86,7 @@ it("replaces the last counters when the provider's total appears a day late", as
   expect(readTotal(TEST_DATE).productionKwh).toBe(41.5);
 });
 
-it('fills the gap after the app was closed for days', async () => {
+it('loads the days since the last sync', async () => {
   const { syncAtTime, inverter, readTotal, readReadings } =
     await createSyncedStore();
   inverter.setData({

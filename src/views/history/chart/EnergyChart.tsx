@@ -56,7 +56,7 @@ interface EnergyChartProps {
   xLabels: AxisLabel[];
 }
 
-/** Stacks self-supplied energy and export above zero, and import below it. */
+/** Production (self-supply plus export) is the positive bar, import the negative one. */
 export function EnergyChart({ period, columns, xLabels }: EnergyChartProps) {
   const { t } = useTranslation();
   const { convertEnergy, energyUnit, formatAxisNumber, formatEnergy } =

@@ -16,7 +16,7 @@ async function saveToSite({ pressButton, store }) {
   return selectActiveSite(store.getState());
 }
 
-it('shows the old and new values and the change in the forecast', async () => {
+it('compares the saved and measured angles and their forecasts', async () => {
   const { pressButton } = await holdReading();
 
   await pressButton('Save to site');

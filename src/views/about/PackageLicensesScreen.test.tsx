@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { fillFields, pressButton } from '@test/screens/formActions';
 import { renderWithProviders } from '@test/screens/renderWithProviders';
 
-import { LicensesScreen } from './LicensesScreen';
+import { PackageLicensesScreen } from './PackageLicensesScreen';
 
 it('shows the license text of a search result', async () => {
-  await renderWithProviders(<LicensesScreen />);
+  await renderWithProviders(<PackageLicensesScreen />);
 
   await fillFields({ Search: ' Luxon ' });
   await pressButton('luxon, MIT');
@@ -17,7 +17,7 @@ it('shows the license text of a search result', async () => {
 });
 
 it('shows a message when no package matches', async () => {
-  await renderWithProviders(<LicensesScreen />);
+  await renderWithProviders(<PackageLicensesScreen />);
 
   await fillFields({ Search: 'no-such-package' });
 

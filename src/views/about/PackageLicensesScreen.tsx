@@ -21,7 +21,7 @@ function RowDivider() {
   return <Divider bold style={styles.divider} />;
 }
 
-export function LicensesScreen() {
+export function PackageLicensesScreen() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [selection, setSelection] = useState<PackageLicense | null>(null);
