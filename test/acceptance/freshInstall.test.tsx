@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { selectSites } from '@/slices/sites';
 import { renderApp } from '@test/screens/renderApp';
 
-describe('a fresh install', () => {
+describe('acceptance check 1: a fresh install', () => {
   it('offers to add a site or restore a backup', async () => {
     await renderApp();
 

@@ -76,7 +76,7 @@ describe.each(BRAND_CASES)('linking a $displayName inverter', brandCase => {
     return app;
   }
 
-  it('shows the current power and its time after a test with valid keys', async () => {
+  it('acceptance check 2: valid keys lead to the current power and its time', async () => {
     const { store } = await renderLinkedApp();
 
     expect(selectSiteLink(store.getState(), TEST_SITE_ID).status).toBe('ok');
@@ -86,7 +86,7 @@ describe.each(BRAND_CASES)('linking a $displayName inverter', brandCase => {
     expect(screen.getByText(/^Updated (just now|5 min ago)/)).toBeVisible();
   });
 
-  it('reports a wrong key and does not store it', async () => {
+  it('acceptance check 3: a wrong key is reported and not stored', async () => {
     const { store, services } = await renderLinkedApp();
 
     await openInverterLink();

@@ -9,7 +9,7 @@ import {
 import { renderApp } from '@test/screens/renderApp';
 import { getBackupText, OLD_DATA_SEED } from '@test/stores/backups';
 
-describe('with a dark theme and a backup with a light theme', () => {
+describe('acceptance check 10: a light-theme backup in a dark-theme app', () => {
   beforeEach(async () => {
     const backupText = await getBackupText();
     const { services } = await renderApp(OLD_DATA_SEED);

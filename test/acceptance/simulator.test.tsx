@@ -11,7 +11,7 @@ import {
 import { renderApp } from '@test/screens/renderApp';
 import { buildRecentDays } from '@test/timeSeries';
 
-it('check 7: a battery of 0 kWh saves nothing and lengthens the payback', async () => {
+it('acceptance check 7: a battery of 0 kWh saves nothing and lengthens the payback', async () => {
   await renderApp({ sites: [buildSite()], dailyTotals: buildRecentDays(365) });
   await selectTab('More');
   await pressButton(/^Upgrade simulator/);
