@@ -5,7 +5,6 @@ import type { BrowserServices } from './browser/createBrowserServices';
 import { writeParameter } from './browser/queryParameters';
 import type { DevClock } from './devClock';
 import type { FixtureName } from './fixtures/fixtures';
-import type { SharedFile } from './memory/memoryFiles';
 import type { SimulatedPhone } from './motion/simulatedPhone';
 import type { Switches, SwitchName, SwitchValues } from './switches';
 
@@ -25,7 +24,6 @@ export interface DevControls {
   listScheduledNotifications: () => LocalNotification[];
   listDeliveredNotifications: () => LocalNotification[];
   tapNotification: (siteId: string) => void;
-  listSharedFiles: () => SharedFile[];
 }
 
 declare global {
@@ -43,7 +41,7 @@ interface DevControlsOptions {
 }
 
 export function createDevControls({
-  services: { lifecycle, notifier, files },
+  services: { lifecycle, notifier },
   clock,
   switches,
   phone,
@@ -68,9 +66,8 @@ export function createDevControls({
     },
     resumeApp,
     phone,
-    listScheduledNotifications: notifier.listScheduled,
-    listDeliveredNotifications: notifier.listDelivered,
+    listScheduledNotifications: notifier.listScheduledNotifications,
+    listDeliveredNotifications: notifier.listDeliveredNotifications,
     tapNotification: notifier.tapNotification,
-    listSharedFiles: () => files.sharedFiles,
   };
 }

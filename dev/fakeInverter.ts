@@ -59,12 +59,12 @@ export function createFakeInverter({
     const plant = Object.values(PLANTS).find(({ id }) => id === plantId);
     if (!plant) throw createCloudError(brand, 'plant_not_found');
 
-    const weather = getWeatherModel(
+    const weatherModel = getWeatherModel(
       findInstallation?.(connection) ?? DEFAULT_INSTALLATION,
     );
     return createPlantSimulator({
       plant,
-      weather,
+      weatherModel,
       timeZone,
       lastReportMs: getLastReportMs(),
     });

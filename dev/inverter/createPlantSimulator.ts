@@ -20,7 +20,7 @@ import type { WeatherModel } from './weather';
 
 interface PlantSimulatorOptions {
   plant: FakePlant;
-  weather: WeatherModel;
+  weatherModel: WeatherModel;
   timeZone: string;
   /** The cloud has no data after this time. */
   lastReportMs: number;
@@ -28,14 +28,14 @@ interface PlantSimulatorOptions {
 
 export function createPlantSimulator({
   plant,
-  weather,
+  weatherModel,
   timeZone,
   lastReportMs,
 }: PlantSimulatorOptions) {
   const lastDate = getLocalDate(lastReportMs, timeZone);
 
   function listMeasuredFlows(date: IsoDate) {
-    return simulateDay(plant, weather, date, timeZone).filter(
+    return simulateDay(plant, weatherModel, date, timeZone).filter(
       flow =>
         flow.startMs <= lastReportMs &&
         (plant.hasMeter || flow.productionW > 0),

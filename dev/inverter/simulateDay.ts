@@ -41,13 +41,13 @@ function calculateBatteryPowerW(
 /** Depends on no other day, so any date can be simulated on its own. */
 export function simulateDay(
   plant: FakePlant,
-  weather: WeatherModel,
+  weatherModel: WeatherModel,
   date: IsoDate,
   timeZone: string,
 ): PowerFlow[] {
   const dayStart = DateTime.fromISO(date, { zone: timeZone });
   const epochDay = getEpochDay(date);
-  const getProductionWPerKwp = weather(dayStart, epochDay);
+  const getProductionWPerKwp = weatherModel(dayStart, epochDay);
   const getHouseholdLoadW = createLoadCurve(epochDay, dayStart.ordinal);
   const capacityWh = plant.batteryKwh * 1000;
 

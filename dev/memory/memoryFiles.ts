@@ -25,7 +25,9 @@ export interface MemoryFiles extends FileService {
 }
 
 /** Its `pickFile` behaves like a cancelled picker. */
-export function createMemoryFiles(condition: Switches['storage']): MemoryFiles {
+export function createMemoryFiles(
+  storageSwitch: Switches['storage'],
+): MemoryFiles {
   const filesByUri = new Map<string, { name: string; text: string }>();
   const sharedFiles: SharedFile[] = [];
   const shares = createEmitter<SharedFile>();
@@ -38,7 +40,7 @@ export function createMemoryFiles(condition: Switches['storage']): MemoryFiles {
       return {
         uri,
         appendText(text) {
-          if (condition.getValue() === 'full') {
+          if (storageSwitch.getValue() === 'full') {
             throw new Error(`No space left for file "${name}"`);
           }
           file.text += text;

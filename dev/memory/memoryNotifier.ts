@@ -7,9 +7,9 @@ import type { Switches } from '../switches';
 
 export interface MemoryNotifier extends Notifier {
   /** In order of delivery time. */
-  listScheduled: () => LocalNotification[];
+  listScheduledNotifications: () => LocalNotification[];
   /** The notifications whose delivery time the clock has reached. */
-  listDelivered: () => LocalNotification[];
+  listDeliveredNotifications: () => LocalNotification[];
   tapNotification: (siteId: string) => void;
 }
 
@@ -34,7 +34,7 @@ export function createMemoryNotifier(
     }
   }
 
-  function listScheduled() {
+  function listScheduledNotifications() {
     deliverDueNotifications();
     return sortBy([...scheduledById.values()], ['deliverAt']);
   }
@@ -51,7 +51,7 @@ export function createMemoryNotifier(
       return Promise.resolve();
     },
     listScheduledIds: () =>
-      Promise.resolve(listScheduled().map(({ id }) => id)),
+      Promise.resolve(listScheduledNotifications().map(({ id }) => id)),
     dismissNotifications({ exceptSiteIds }) {
       deliverDueNotifications();
       remove(delivered, ({ siteId }) => !exceptSiteIds.includes(siteId));
@@ -70,8 +70,8 @@ export function createMemoryNotifier(
       launchSiteId = null;
       return taps.subscribe(listener);
     },
-    listScheduled,
-    listDelivered() {
+    listScheduledNotifications,
+    listDeliveredNotifications() {
       deliverDueNotifications();
       return [...delivered];
     },

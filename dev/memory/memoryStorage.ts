@@ -64,7 +64,7 @@ export function createMemoryCredentialStore(
   secrets: Map<string, string>,
   storageSwitch: Switches['storage'],
 ): CredentialStore {
-  function unlockKeychain() {
+  function assertKeychainUnlocked() {
     return storageSwitch.getValue() === 'locked'
       ? Promise.reject(new Error('The keychain is locked'))
       : Promise.resolve();
@@ -72,22 +72,22 @@ export function createMemoryCredentialStore(
 
   return {
     async readSecret(key) {
-      await unlockKeychain();
+      await assertKeychainUnlocked();
       return secrets.get(key) ?? null;
     },
     async writeSecret(key, value) {
-      await unlockKeychain();
+      await assertKeychainUnlocked();
       if (!KEYCHAIN_KEY_PATTERN.test(key)) {
         throw new Error(`Invalid keychain key "${key}"`);
       }
       secrets.set(key, value);
     },
     async deleteSecret(key) {
-      await unlockKeychain();
+      await assertKeychainUnlocked();
       secrets.delete(key);
     },
     async deleteAllSecrets() {
-      await unlockKeychain();
+      await assertKeychainUnlocked();
       secrets.clear();
     },
   };

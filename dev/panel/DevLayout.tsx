@@ -36,7 +36,7 @@ export function DevLayout({ panel, children }: LayoutProps) {
         style={[styles.fill, isWide && styles.row, background]}
       >
         <ThemeProvider theme={theme}>
-          <View style={isWide ? styles.sidePanel : styles.strip}>
+          <View style={isWide ? styles.sidePanel : styles.topPanel}>
             {isWide ? (
               <Text variant="titleLarge" role="heading" style={styles.title}>
                 Dev panel
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 4px 24px rgba(0, 0, 0, 0.18)',
   },
   sidePanel: { flex: 1, maxWidth: 560 },
-  strip: { maxHeight: '45%' },
+  topPanel: { maxHeight: '45%' },
   title: { marginTop: SPACING.lg, marginHorizontal: SPACING.lg },
   sections: { padding: SPACING.md, gap: SPACING.sm },
 });

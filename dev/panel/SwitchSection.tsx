@@ -19,7 +19,7 @@ const HEADINGS: Record<SwitchName, { title: string; description?: string }> = {
   notifications: { title: 'Notification permission' },
   storage: {
     title: 'Storage',
-    description: 'Reload the page to start the app with locked or key_lost.',
+    description: 'Reload the page to start the app in this state.',
   },
 };
 

@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 
 import { enableAlerts, openAlerts } from '../support/alerts';
-import { pressButton } from '../support/setupActions';
+import { pressButton } from '../support/controls';
 import { test } from '../support/test';
 
-function listScheduled(page: Page) {
+function listScheduledNotifications(page: Page) {
   return page.evaluate(() => window.devControls.listScheduledNotifications());
 }
 
@@ -14,7 +14,7 @@ test('delivers the daily summary, whose tap opens the Dashboard', async ({
 }) => {
   await openAlerts(page, { fixture: 'first-day' });
   await enableAlerts(page, ['Daily summary']);
-  await expect.poll(() => listScheduled(page)).toHaveLength(8);
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(8);
 
   const delivered = await page.evaluate(() => {
     window.devControls.setNow('2026-05-18T18:00:00Z');
@@ -42,7 +42,7 @@ test('moves the summary to the selected time', async ({ page }) => {
   await pressButton(page, 'Done');
 
   await expect
-    .poll(async () => (await listScheduled(page))[0]?.deliverAt)
+    .poll(async () => (await listScheduledNotifications(page))[0]?.deliverAt)
     .toBe('2026-05-18T16:30:00.000Z');
 });
 

@@ -6,7 +6,7 @@ import { PRICE_BASES } from '@/domain/entities/energy';
 import type { IsoDate } from '@/domain/entities/primitives';
 import { isoDateSchema } from '@/domain/entities/primitives';
 
-import { isAmount, isMeteredAmount } from './amounts';
+import { isAmount, isMeteredAmount, roundMeteredAmount } from './amounts';
 
 const DECIMAL_COUNT = 4;
 const ROW_LENGTH = 11;
@@ -50,22 +50,18 @@ export const dailyTotalRowSchema = z.custom<DailyTotalRow>(
   'Expected a daily total row with non-negative energy and finite money',
 );
 
-function roundMetered(value: number | null): number | null {
-  return value === null ? null : round(value, DECIMAL_COUNT);
-}
-
 export function encodeDailyTotal(total: DailyTotal): DailyTotalRow {
   return [
     total.date,
     round(total.productionKwh, DECIMAL_COUNT),
-    roundMetered(total.consumptionKwh),
-    roundMetered(total.importKwh),
-    roundMetered(total.exportKwh),
+    roundMeteredAmount(total.consumptionKwh, DECIMAL_COUNT),
+    roundMeteredAmount(total.importKwh, DECIMAL_COUNT),
+    roundMeteredAmount(total.exportKwh, DECIMAL_COUNT),
     round(total.completeness, DECIMAL_COUNT),
     total.missing,
     round(total.savings, DECIMAL_COUNT),
     round(total.feedInIncome, DECIMAL_COUNT),
-    roundMetered(total.gridCost),
+    roundMeteredAmount(total.gridCost, DECIMAL_COUNT),
     total.priceBasis,
   ];
 }

@@ -49,7 +49,7 @@ export function createGenerations(storage: KeyValueStorage) {
     return 'loaded';
   }
 
-  /** Removes replaced data and the remains of an interrupted replacement. */
+  /** Deletes replaced data and the partial writes of an interrupted replacement. */
   function deleteInactiveGenerations(): void {
     const activePrefix = getGenerationPrefix(activeGeneration);
     storage

@@ -25,8 +25,8 @@ export const priceDaySchema = z.array(priceRunSchema);
 type PriceRun = z.infer<typeof priceRunSchema>;
 export type PriceDay = z.infer<typeof priceDaySchema>;
 
-function getPointStartMs(run: PriceRun, index: number): number {
-  return Date.parse(run.start) + index * run.resolutionMin * MINUTE_MS;
+function getRunEndMs({ start, resolutionMin, pricesPerMwh }: PriceRun): number {
+  return Date.parse(start) + pricesPerMwh.length * resolutionMin * MINUTE_MS;
 }
 
 /** `prices` must be in ascending order. */
@@ -38,7 +38,7 @@ export function encodePriceDay(prices: WholesalePrice[]): PriceDay {
     const continuesRun =
       run?.resolutionMin === resolutionMin &&
       run.currency === currency &&
-      getPointStartMs(run, run.pricesPerMwh.length) === startMs;
+      getRunEndMs(run) === startMs;
 
     if (continuesRun) run.pricesPerMwh.push(pricePerMwh);
     else

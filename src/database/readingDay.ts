@@ -6,12 +6,13 @@ import { READING_INTERVAL_MS } from '@/domain/entities/energy';
 import { isoDateTimeSchema } from '@/domain/entities/primitives';
 import { toIsoDateTime } from '@/domain/time/isoDate';
 
-import { isAmount, isMeteredAmount } from './amounts';
+import { isAmount, isMeteredAmount, roundMeteredAmount } from './amounts';
 
 /** Two days, which covers a date that spans a change of the site's time zone. */
 const MAX_INTERVAL_STEP = 576;
 
 const ROW_LENGTH = 7;
+const WH_DECIMAL_COUNT = 1;
 
 /** `intervalStep` counts the intervals since the previous row, or since `start`. */
 type ReadingRow = [
@@ -64,10 +65,6 @@ function getIntervalIndex(reading: Reading): number {
   return Math.floor(Date.parse(reading.ts) / READING_INTERVAL_MS);
 }
 
-function roundMeteredWh(energyWh: number | null): number | null {
-  return energyWh === null ? null : round(energyWh, 1);
-}
-
 /** `readings` must be in ascending order. Keeps 1 W and 0.1 Wh of precision. */
 export function encodeReadingDay(readings: Reading[]): ReadingDay {
   const startIndex = readings[0] ? getIntervalIndex(readings[0]) : 0;
@@ -78,10 +75,10 @@ export function encodeReadingDay(readings: Reading[]): ReadingDay {
     rows.push([
       intervalIndex - previousIndex,
       round(reading.powerW),
-      round(reading.productionWh, 1),
-      roundMeteredWh(reading.consumptionWh),
-      roundMeteredWh(reading.importWh),
-      roundMeteredWh(reading.exportWh),
+      round(reading.productionWh, WH_DECIMAL_COUNT),
+      roundMeteredAmount(reading.consumptionWh, WH_DECIMAL_COUNT),
+      roundMeteredAmount(reading.importWh, WH_DECIMAL_COUNT),
+      roundMeteredAmount(reading.exportWh, WH_DECIMAL_COUNT),
       reading.source === 'live' ? 1 : 0,
     ]);
     previousIndex = intervalIndex;

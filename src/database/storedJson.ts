@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '@/services';
 
 export type ReadableStorage = Pick<KeyValueStorage, 'readValue'>;
 
-/** A corrupt value reads as absent, so the damage is limited to its own key. */
+/** A corrupt value reads as absent, so it affects no other key. */
 export function readJson<Value>(
   storage: ReadableStorage,
   key: string,

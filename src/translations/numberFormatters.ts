@@ -24,14 +24,14 @@ function isFiniteNumber(value: number | null): value is number {
 }
 
 /** A 0.1 kWp system produces less than 0.1 kWh in an hour. */
-function countKwhDigits(energyKwh: number): number {
+function countKwhFractionDigits(energyKwh: number): number {
   const magnitudeKwh = Math.abs(energyKwh);
   if (magnitudeKwh > 0 && magnitudeKwh < 1) return 2;
   return magnitudeKwh < 100 ? 1 : 0;
 }
 
 /** Keeps three significant digits in MWh, down to a resolution of 0.1 kWh. */
-function countMwhDigits(energyKwh: number): number {
+function countMwhFractionDigits(energyKwh: number): number {
   const magnitudeKwh = Math.abs(energyKwh);
   if (magnitudeKwh === 0) return 0;
   if (magnitudeKwh < 100) return 4;
@@ -134,7 +134,9 @@ export function createNumberFormatters(
   function formatEnergyParts(energyKwh: number | null): QuantityParts {
     if (!isFiniteNumber(energyKwh)) return MISSING_PARTS;
     const digitCount =
-      units === 'MWh' ? countMwhDigits(energyKwh) : countKwhDigits(energyKwh);
+      units === 'MWh'
+        ? countMwhFractionDigits(energyKwh)
+        : countKwhFractionDigits(energyKwh);
     const value = formatNumber(convertEnergy(energyKwh), digitCount);
     return { value, unit: units };
   }

@@ -26,7 +26,9 @@ async function enableDailySummary() {
   await selectTab('More');
   await pressButton('Alerts, Off');
   await setSwitch('Daily summary', true);
-  await waitFor(() => expect(notifier.listScheduled()).toHaveLength(8));
+  await waitFor(() =>
+    expect(notifier.listScheduledNotifications()).toHaveLength(8),
+  );
   return { ...app, notifier };
 }
 
@@ -42,10 +44,10 @@ describe('acceptance check 9: the daily summary', () => {
     const { services, notifier } = await enableDailySummary();
 
     services.clock.setNow('2026-06-15T17:59:00.000Z');
-    expect(notifier.listDelivered()).toEqual([]);
+    expect(notifier.listDeliveredNotifications()).toEqual([]);
     services.clock.advanceMinutes(1);
 
-    expect(notifier.listDelivered()).toMatchObject([
+    expect(notifier.listDeliveredNotifications()).toMatchObject([
       {
         title: "Home roof: today's summary",
         body: '20.0\u00A0kWh produced and €4.24 saved.\nLast reading at 13:00.',
@@ -69,7 +71,9 @@ describe('a scheduled summary', () => {
     await act(() => store.dispatch(updateSettings({ units: 'MWh' })));
 
     await waitFor(() =>
-      expect(notifier.listScheduled()[0].body).toMatch(/^0.0200\sMWh/),
+      expect(notifier.listScheduledNotifications()[0].body).toMatch(
+        /^0.0200\sMWh/,
+      ),
     );
   });
 
@@ -79,7 +83,9 @@ describe('a scheduled summary', () => {
     await act(() => store.dispatch(updateSettings({ language: 'de' })));
 
     await waitFor(() =>
-      expect(notifier.listScheduled()[0].body).toMatch(/^20,0\skWh erzeugt/),
+      expect(notifier.listScheduledNotifications()[0].body).toMatch(
+        /^20,0\skWh erzeugt/,
+      ),
     );
   });
 
@@ -94,7 +100,9 @@ describe('a scheduled summary', () => {
     );
 
     await waitFor(() =>
-      expect(notifier.listScheduled()[0].body).toContain('€6.64 saved'),
+      expect(notifier.listScheduledNotifications()[0].body).toContain(
+        '€6.64 saved',
+      ),
     );
   });
 
@@ -103,7 +111,9 @@ describe('a scheduled summary', () => {
 
     await act(() => store.dispatch(unlinkSite(TEST_SITE_ID)));
 
-    await waitFor(() => expect(notifier.listScheduled()).toEqual([]));
+    await waitFor(() =>
+      expect(notifier.listScheduledNotifications()).toEqual([]),
+    );
   });
 });
 

@@ -122,7 +122,7 @@ describe('the permission', () => {
     await pressButton('Allow notifications');
 
     await waitFor(() =>
-      expect(services.notifier.listScheduled()).toHaveLength(8),
+      expect(services.notifier.listScheduledNotifications()).toHaveLength(8),
     );
   });
 });

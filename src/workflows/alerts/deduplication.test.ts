@@ -25,7 +25,7 @@ describe('a delivered summary', () => {
     await runUpdate();
     setSiteTime('21:00');
 
-    expect(notifier.listDelivered()).toHaveLength(1);
+    expect(notifier.listDeliveredNotifications()).toHaveLength(1);
   });
 
   it('is not repeated after the restore of a backup with a later time', async () => {
@@ -38,20 +38,20 @@ describe('a delivered summary', () => {
     await app.store.dispatch(restoreBackup(backup));
     app.setSiteTime('21:00');
 
-    expect(app.notifier.listDelivered()).toHaveLength(1);
+    expect(app.notifier.listDeliveredNotifications()).toHaveLength(1);
   });
 
   it('is not repeated after the clock is set back', async () => {
     const { notifier, runUpdate, setSiteTime } = await createAlertStore();
     await runUpdate();
     setSiteTime('20:00');
-    expect(notifier.listDelivered()).toHaveLength(1);
+    expect(notifier.listDeliveredNotifications()).toHaveLength(1);
 
     setSiteTime('19:00');
     await runUpdate();
     setSiteTime('20:00');
 
-    expect(notifier.listDelivered()).toHaveLength(1);
+    expect(notifier.listDeliveredNotifications()).toHaveLength(1);
   });
 });
 
@@ -68,7 +68,7 @@ describe('an outage', () => {
     setSiteTime('13:00', '2026-06-18');
     await runSync();
 
-    expect(notifier.listDelivered()).toMatchObject([
+    expect(notifier.listDeliveredNotifications()).toMatchObject([
       {
         title: 'Home roof: inverter offline',
         body: expect.stringMatching(/^No data since 15 Jun.*10:00/),
@@ -82,7 +82,7 @@ describe('an outage', () => {
 
     await createStore(services).store.dispatch(runBackgroundSync());
 
-    expect(notifier.listDelivered()).toHaveLength(1);
+    expect(notifier.listDeliveredNotifications()).toHaveLength(1);
   });
 
   it('does not suppress the next outage', async () => {
@@ -96,7 +96,7 @@ describe('an outage', () => {
     setSiteTime('16:00');
     await runSync();
 
-    expect(notifier.listDelivered()).toHaveLength(2);
+    expect(notifier.listDeliveredNotifications()).toHaveLength(2);
   });
 
   it('is reported by the next update when scheduling failed', async () => {
@@ -108,7 +108,7 @@ describe('an outage', () => {
 
     await runUpdate();
 
-    expect(notifier.listDelivered()).toHaveLength(1);
+    expect(notifier.listDeliveredNotifications()).toHaveLength(1);
   });
 
   it('is not reported while its record cannot be stored', async () => {
@@ -118,19 +118,19 @@ describe('an outage', () => {
     await runUpdate();
     await runUpdate();
 
-    expect(notifier.listDelivered()).toEqual([]);
+    expect(notifier.listDeliveredNotifications()).toEqual([]);
   });
 
   it('is reported once the permission is granted', async () => {
     const { notifier, runUpdate } = await createOutageStore();
     notifier.setPermissionStatus('denied');
     await runUpdate();
-    expect(notifier.listDelivered()).toEqual([]);
+    expect(notifier.listDeliveredNotifications()).toEqual([]);
 
     notifier.setPermissionStatus('granted');
     await runUpdate();
 
-    expect(notifier.listDelivered()).toHaveLength(1);
+    expect(notifier.listDeliveredNotifications()).toHaveLength(1);
   });
 });
 
@@ -159,7 +159,7 @@ describe('a price spike from 22:00 to 02:00', () => {
     setSiteTime('00:30', '2026-06-16');
     await runUpdate();
 
-    expect(notifier.listDelivered()).toMatchObject([
+    expect(notifier.listDeliveredNotifications()).toMatchObject([
       {
         body: expect.stringMatching(
           /up to €0.70\/kWh from 22:00 until 16 Jun.*02:00/,
@@ -179,6 +179,6 @@ describe('a price spike from 22:00 to 02:00', () => {
     await runUpdate();
     setSiteTime('01:00', '2026-06-16');
 
-    expect(notifier.listDelivered()).toHaveLength(1);
+    expect(notifier.listDeliveredNotifications()).toHaveLength(1);
   });
 });

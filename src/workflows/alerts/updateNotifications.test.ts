@@ -22,7 +22,7 @@ describe('the daily summary', () => {
 
     await createStore(services).store.dispatch(runBackgroundSync());
 
-    expect(notifier.listScheduled()[0]).toMatchObject({
+    expect(notifier.listScheduledNotifications()[0]).toMatchObject({
       siteId: TEST_SITE_ID,
       deliverAt: '2026-06-15T18:00:00.000Z',
       title: "Home roof: today's summary",
@@ -39,7 +39,9 @@ describe('the daily summary', () => {
     services.inverter.setFailure('timeout');
     await runSync();
 
-    expect(notifier.listScheduled().map(({ body }) => body)).toEqual(
+    expect(
+      notifier.listScheduledNotifications().map(({ body }) => body),
+    ).toEqual(
       Array(8).fill('Open Sunvane to see what you produced and saved today.'),
     );
   });
@@ -65,7 +67,7 @@ describe('the low-production alert', () => {
 
     setSiteTime('20:00');
 
-    expect(notifier.listDelivered()).toMatchObject([
+    expect(notifier.listDeliveredNotifications()).toMatchObject([
       {
         title: 'Home roof: low production',
         body: expect.stringMatching(/^Only 1.0\skWh by 15:00/),
@@ -83,7 +85,7 @@ describe('the low-production alert', () => {
     });
     await runSync();
 
-    expect(notifier.listScheduled()).toEqual([]);
+    expect(notifier.listScheduledNotifications()).toEqual([]);
   });
 
   it('is cancelled when its reading has become stale', async () => {
@@ -92,7 +94,7 @@ describe('the low-production alert', () => {
     setSiteTime('18:00');
     await runSync();
 
-    expect(notifier.listScheduled()).toEqual([]);
+    expect(notifier.listScheduledNotifications()).toEqual([]);
   });
 });
 
@@ -106,7 +108,7 @@ it.each([
   await store.dispatch(action);
   await runUpdate();
 
-  expect(notifier.listScheduled()).toEqual([]);
+  expect(notifier.listScheduledNotifications()).toEqual([]);
 });
 
 it('cancels the notifications of a deleted site', async () => {
@@ -115,7 +117,7 @@ it('cancels the notifications of a deleted site', async () => {
 
   await store.dispatch(deleteSite(TEST_SITE_ID));
 
-  expect(notifier.listScheduled()).toEqual([]);
+  expect(notifier.listScheduledNotifications()).toEqual([]);
 });
 
 it('keeps the notifications while the storage is not open', async () => {
@@ -124,19 +126,19 @@ it('keeps the notifications while the storage is not open', async () => {
 
   await createStore(services).store.dispatch(updateNotifications());
 
-  expect(notifier.listScheduled()).toHaveLength(8);
+  expect(notifier.listScheduledNotifications()).toHaveLength(8);
 });
 
 it('changes nothing when it runs again', async () => {
   const { store, notifier, runUpdate } = await createAlertStore();
   await runUpdate();
   const state = store.getState();
-  const notifications = notifier.listScheduled();
+  const notifications = notifier.listScheduledNotifications();
 
   await runUpdate();
 
   expect(store.getState()).toBe(state);
-  expect(notifier.listScheduled()).toEqual(notifications);
+  expect(notifier.listScheduledNotifications()).toEqual(notifications);
 });
 
 it('applies a change that is made during a running update', async () => {
@@ -150,5 +152,5 @@ it('applies a change that is made during a running update', async () => {
   resolveScheduleCall();
   await Promise.all([firstUpdate, secondUpdate]);
 
-  expect(notifier.listScheduled()).toEqual([]);
+  expect(notifier.listScheduledNotifications()).toEqual([]);
 });

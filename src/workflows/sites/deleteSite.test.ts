@@ -29,7 +29,7 @@ it('dismisses the delivered notifications of the site', async () => {
 
   await store.dispatch(deleteSite(TEST_SITE_ID));
 
-  expect(services.notifier.listDelivered()).toEqual([]);
+  expect(services.notifier.listDeliveredNotifications()).toEqual([]);
 });
 
 it('discards a session token that arrives after the deletion', async () => {

@@ -74,7 +74,7 @@ it('cancels the scheduled notifications', async () => {
 
   await store.dispatch(deleteAllData());
 
-  expect(services.notifier.listScheduled()).toEqual([]);
+  expect(services.notifier.listScheduledNotifications()).toEqual([]);
 });
 
 it('dismisses the delivered notifications', async () => {
@@ -84,7 +84,7 @@ it('dismisses the delivered notifications', async () => {
 
   await store.dispatch(deleteAllData());
 
-  expect(services.notifier.listDelivered()).toEqual([]);
+  expect(services.notifier.listDeliveredNotifications()).toEqual([]);
 });
 
 it('unregisters the background task', async () => {
@@ -162,7 +162,7 @@ describe('with a failing step', () => {
     await store.dispatch(deleteAllData());
 
     expect(services.credentialStore.secrets.size).toBe(0);
-    expect(services.notifier.listScheduled()).toEqual([]);
+    expect(services.notifier.listScheduledNotifications()).toEqual([]);
     expect(services.files.listExportFileNames()).toEqual([]);
   });
 
