@@ -7,7 +7,7 @@ import { findChromium } from './support/findChromium';
 const STATIC_PORT = 8090;
 const staticUrl = `http://127.0.0.1:${STATIC_PORT}`;
 
-/** The address of a running `npm run dev`, which saves the web export. */
+/** The URL of a running `npm run dev`. When it is set, the web export is skipped. */
 const previewUrl = process.env.PREVIEW_URL;
 
 // Playwright empties outputDir at start, so concurrent runs need one each.

@@ -5,8 +5,8 @@ import {
   openBackupScreen,
   pickBackupFile,
 } from '../support/backupActions';
+import { pressButton } from '../support/controls';
 import { openApp } from '../support/openApp';
-import { pressButton } from '../support/setupActions';
 import { test } from '../support/test';
 
 /** Every line after the first is a series record. */

@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 
+import { getButton } from '../support/controls';
 import { openApp } from '../support/openApp';
 import { test } from '../support/test';
 
 async function openTab(page: Page, name: string) {
   await openApp(page, { fixture: 'no-battery' });
   await page.getByRole('tab', { name }).tap();
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 function getPeriodButton(page: Page) {

@@ -8,15 +8,17 @@ import {
   openBackupScreen,
   pickBackupFile,
 } from '../support/backupActions';
-import { openApp } from '../support/openApp';
-import { shareReport } from '../support/reports';
 import {
-  fillCostStep,
   fillFields,
   openMoreRow,
   pressButton,
-  PRICE_FIELDS,
   selectOption,
+} from '../support/controls';
+import { openApp } from '../support/openApp';
+import { shareReport } from '../support/reports';
+import {
+  addSite,
+  fillCostStep,
   SOLIS_FIELDS,
   SYSTEM_FIELDS,
 } from '../support/setupActions';
@@ -75,17 +77,11 @@ test('an Australian installer without keys gets a forecast', async ({
 }) => {
   await openApp(page);
 
-  await pressButton(page, 'Add site');
-  await fillFields(page, {
+  await addSite(page, {
     ...SYSTEM_FIELDS,
     Direction: '0',
     Latitude: '-33.87, 151.21',
   });
-  await pressButton(page, 'Next: tariff');
-  await fillFields(page, PRICE_FIELDS);
-  await pressButton(page, 'Next: cost');
-  await fillCostStep(page);
-  await pressButton(page, 'Save site');
   await pressButton(page, 'Connect later');
 
   await expect(

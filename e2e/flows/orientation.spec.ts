@@ -1,15 +1,15 @@
 import { expect } from '@playwright/test';
 
+import { pressButton } from '../support/controls';
 import { openApp } from '../support/openApp';
 import {
   advancePhone,
   openAssistant,
   startPhoneScript,
 } from '../support/orientation';
-import { pressButton } from '../support/setupActions';
 import { test } from '../support/test';
 
-test('calibrates, aligns, saves and finds the values on the site', async ({
+test('a measurement after a compass calibration reaches Site details', async ({
   page,
 }) => {
   await openAssistant(page, { hasStaleOsCalibration: true });

@@ -1,11 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { openMoreRow, pressButton, selectOption } from '../support/controls';
 import { openApp } from '../support/openApp';
-import {
-  openMoreRow,
-  pressButton,
-  selectOption,
-} from '../support/setupActions';
 import { test } from '../support/test';
 
 test('the Dashboard uses the selected unit', async ({ page }) => {

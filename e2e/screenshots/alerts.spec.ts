@@ -1,6 +1,6 @@
 import { enableAlerts, openAlerts } from '../support/alerts';
+import { fillFields, pressButton } from '../support/controls';
 import { saveScreenshot } from '../support/saveScreenshot';
-import { fillFields, pressButton } from '../support/setupActions';
 import { test } from '../support/test';
 
 const ALERT_NAMES = [

@@ -4,10 +4,10 @@ import {
   pickBackupFile,
 } from '../support/backupActions';
 import { captureState } from '../support/captureState';
+import { pressButton } from '../support/controls';
 import { delayBatches } from '../support/delayBatches';
 import { openApp } from '../support/openApp';
 import { saveScreenshot } from '../support/saveScreenshot';
-import { pressButton } from '../support/setupActions';
 import { test } from '../support/test';
 
 test('backup and restore', async ({ page }) => {

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 
+import { NARROW_VIEWPORT } from '../support/narrowLayout';
 import { openApp } from '../support/openApp';
 import { saveScreenshot } from '../support/saveScreenshot';
 import { test } from '../support/test';
-
-const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 async function clickControl(
   page: Page,

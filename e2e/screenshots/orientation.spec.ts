@@ -1,116 +1,116 @@
 import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 
+import { pressButton } from '../support/controls';
 import {
   advancePhone,
   openAssistant,
   startPhoneScript,
 } from '../support/orientation';
 import { saveScreenshot } from '../support/saveScreenshot';
-import { pressButton } from '../support/setupActions';
 import { test } from '../support/test';
 
-async function captureState(page: Page, name: string, expectedText: string) {
+async function captureStep(page: Page, name: string, expectedText: string) {
   await expect(page.getByText(expectedText).last()).toBeVisible();
   await saveScreenshot(page, `orientation-${name}`);
 }
 
 test('orientation: measuring', async ({ page }) => {
   await openAssistant(page);
-  await captureState(page, 'help', 'How to measure');
+  await captureStep(page, 'help', 'How to measure');
   await pressButton(page, 'Got it');
-  await captureState(page, 'find-north', 'Start a metre');
+  await captureStep(page, 'find-north', 'Start a metre');
   await pressButton(page, 'Find north');
-  await captureState(page, 'finding-north', 'Finding north');
-  await captureState(page, 'adjusting', 'Turn 17° clockwise');
+  await captureStep(page, 'finding-north', 'Finding north');
+  await captureStep(page, 'adjusting', 'Turn 17° clockwise');
 
   await pressButton(page, 'Target: Best all year');
   await page.getByRole('radio', { name: 'My own values' }).click();
-  await captureState(page, 'target', 'My own values');
+  await captureStep(page, 'target', 'My own values');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Hold reading');
-  await captureState(page, 'held', 'Reading held');
+  await captureStep(page, 'held', 'Reading held');
   await pressButton(page, 'Save to site');
-  await captureState(page, 'save', 'Yearly forecast');
+  await captureStep(page, 'save', 'Yearly forecast');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Measure again');
 
   await advancePhone(page, 4, { tiltDeg: 38, azimuthDeg: 181 });
-  await captureState(page, 'on-target', 'On target · 1° off');
+  await captureStep(page, 'on-target', 'On target · 1° off');
   await page.setViewportSize({ width: 320, height: 640 });
   await advancePhone(page, 6, { tiltDeg: 80, azimuthDeg: 288 });
-  await captureState(page, 'small-phone', 'anticlockwise');
+  await captureStep(page, 'small-phone', 'anticlockwise');
 });
 
 test('orientation: conditions', async ({ page }) => {
   await openAssistant(page, { isFieldDisturbed: true });
   await pressButton(page, 'Got it');
   await pressButton(page, 'Find north');
-  await captureState(page, 'disturbed', 'Magnetic disturbance');
+  await captureStep(page, 'disturbed', 'Magnetic disturbance');
   await pressButton(page, 'Measure tilt only');
-  await captureState(page, 'tilt-only', "won't be measured");
+  await captureStep(page, 'tilt-only', "won't be measured");
 
   await advancePhone(page, 4, { isFieldDisturbed: false, tiltDeg: 2 });
   await pressButton(page, 'Find north');
-  await captureState(page, 'flat', 'Nearly flat');
+  await captureStep(page, 'flat', 'Nearly flat');
   await advancePhone(page, 4, { isFaceDown: true });
-  await captureState(page, 'face-down', 'Turn the phone over');
+  await captureStep(page, 'face-down', 'Turn the phone over');
   await advancePhone(page, 4, {
     isFaceDown: false,
     tiltDeg: 45,
     azimuthDeg: 215,
     isFieldDisturbed: true,
   });
-  await captureState(page, 'gyroscope', 'Gyroscope north');
+  await captureStep(page, 'gyroscope', 'Gyroscope north');
   await startPhoneScript(page, 'wobble');
-  await captureState(page, 'moving', 'Still moving');
+  await captureStep(page, 'moving', 'Still moving');
   await advancePhone(page, 62);
-  await captureState(page, 'expired', 'North is out of date');
+  await captureStep(page, 'expired', 'North is out of date');
 
   await advancePhone(page, 2, { isFieldDisturbed: false, isIndoors: true });
   await pressButton(page, 'Find north');
-  await captureState(page, 'low-accuracy', 'Compass accuracy is low');
+  await captureStep(page, 'low-accuracy', 'Compass accuracy is low');
 });
 
 test('orientation: calibration', async ({ page }) => {
   await openAssistant(page, { tiltDeg: 1, hasCameraBump: true });
   await pressButton(page, 'Got it');
   await pressButton(page, 'Calibration');
-  await captureState(page, 'calibration', 'For this phone');
+  await captureStep(page, 'calibration', 'For this phone');
 
   await pressButton(page, 'Calibrate compass');
   await startPhoneScript(page, 'planarSweep');
   await advancePhone(page, 3);
-  await captureState(page, 'compass-sweep', 'Draw a figure eight');
+  await captureStep(page, 'compass-sweep', 'Draw a figure eight');
   await advancePhone(page, 20);
-  await captureState(page, 'compass-rejected', 'only turned one way');
+  await captureStep(page, 'compass-rejected', 'only turned one way');
   await pressButton(page, 'Try again');
   await startPhoneScript(page, 'figureEight');
   await advancePhone(page, 12);
-  await captureState(page, 'compass-accepted', 'The quality is good');
+  await captureStep(page, 'compass-accepted', 'The quality is good');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Calibrate level');
-  await captureState(page, 'level-first', 'Step 1 of 2');
+  await captureStep(page, 'level-first', 'Step 1 of 2');
   await pressButton(page, 'Take reading');
-  await captureState(page, 'level-second', 'Step 2 of 2');
+  await captureStep(page, 'level-second', 'Step 2 of 2');
   await advancePhone(page, 5, { spinDeg: 180 });
   await pressButton(page, 'Take reading');
-  await captureState(page, 'level-accepted', 'corrected by 1.2°');
+  await captureStep(page, 'level-accepted', 'corrected by 1.2°');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'North from the sun');
-  await captureState(page, 'sun', 'Phone is flat');
+  await captureStep(page, 'sun', 'Phone is flat');
   await pressButton(page, 'Set north');
   await advancePhone(page, 4, { tiltDeg: 30 });
-  await captureState(page, 'sun-north', 'Sun north');
+  await captureStep(page, 'sun-north', 'Sun north');
 });
 
 test('orientation: missing sensors', async ({ page }) => {
   await openAssistant(page, { hasAccelerometer: false });
-  await captureState(page, 'no-sensor', 'Sensor not available');
+  await captureStep(page, 'no-sensor', 'Sensor not available');
   await openAssistant(page, { hasMagnetometer: false });
   await pressButton(page, 'Got it');
-  await captureState(page, 'no-compass', 'This phone has no compass');
+  await captureStep(page, 'no-compass', 'This phone has no compass');
 });

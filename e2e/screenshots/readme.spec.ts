@@ -2,10 +2,10 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/controls';
 import { openApp } from '../support/openApp';
 import { openAssistant } from '../support/orientation';
 import { saveScreenshot } from '../support/saveScreenshot';
-import { pressButton } from '../support/setupActions';
 import { test } from '../support/test';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../docs/images');

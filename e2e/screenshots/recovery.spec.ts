@@ -1,8 +1,8 @@
 import { test as testAllowingConsoleErrors } from '@playwright/test';
 
 import { captureState } from '../support/captureState';
+import { pressButton } from '../support/controls';
 import { openApp } from '../support/openApp';
-import { pressButton } from '../support/setupActions';
 import { test } from '../support/test';
 
 const STORAGE_FAILURES = [

@@ -1,6 +1,6 @@
+import { fillFields, openMoreRow, pressButton } from '../support/controls';
 import { openApp } from '../support/openApp';
 import { saveScreenshot } from '../support/saveScreenshot';
-import { fillFields, openMoreRow, pressButton } from '../support/setupActions';
 import { test } from '../support/test';
 
 const DIALOGS = [

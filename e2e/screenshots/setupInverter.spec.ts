@@ -1,12 +1,12 @@
-import { openApp } from '../support/openApp';
-import { saveScreenshot } from '../support/saveScreenshot';
 import {
   fillFields,
   openMoreRow,
   pressButton,
   selectOption,
-  SOLIS_FIELDS,
-} from '../support/setupActions';
+} from '../support/controls';
+import { openApp } from '../support/openApp';
+import { saveScreenshot } from '../support/saveScreenshot';
+import { SOLIS_FIELDS } from '../support/setupActions';
 import { test } from '../support/test';
 
 test('linking an inverter', async ({ page }) => {

@@ -1,14 +1,14 @@
 import { TEST_PRICE_TOKEN } from '../../dev/testLogins';
 import { captureState } from '../support/captureState';
-import { delayBatches } from '../support/delayBatches';
-import { openApp } from '../support/openApp';
-import { saveScreenshot } from '../support/saveScreenshot';
 import {
   fillFields,
   openMoreRow,
   pressButton,
   selectOption,
-} from '../support/setupActions';
+} from '../support/controls';
+import { delayBatches } from '../support/delayBatches';
+import { openApp } from '../support/openApp';
+import { saveScreenshot } from '../support/saveScreenshot';
 import { test } from '../support/test';
 
 test('a market tariff', async ({ page }) => {

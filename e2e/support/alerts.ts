@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { openMoreRow } from './controls';
 import { openApp } from './openApp';
-import { openMoreRow } from './setupActions';
 
 export async function openAlerts(
   page: Page,

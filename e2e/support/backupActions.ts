@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { openMoreRow, pressButton } from './setupActions';
+import { openMoreRow, pressButton } from './controls';
 
 export async function openBackupScreen(page: Page) {
   await openMoreRow(page, /^Settings/);

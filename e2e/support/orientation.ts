@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { MotionScriptName } from '../../dev/motion/motionScripts';
 import type { PhoneSettings } from '../../dev/motion/phoneSettings';
+import { openMoreRow } from './controls';
 import { openApp } from './openApp';
-import { openMoreRow } from './setupActions';
 
 /** Without noise, so that the rounded angles do not depend on timing. */
 export async function openAssistant(

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { openMoreRow } from './controls';
 import { openApp } from './openApp';
-import { openMoreRow } from './setupActions';
 
 export async function openReports(
   page: Page,

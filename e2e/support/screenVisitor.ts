@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
 
+import { fillFields, getButton } from './controls';
 import { createTranslator } from './createTranslator';
-import { fillFields, getButton } from './setupActions';
 
 /** Called once for each screen and dialog, while it is open. */
-type Inspect = (screenName: string) => Promise<void>;
+type ScreenInspector = (screenName: string) => Promise<void>;
 
 type ValueByKey<Value> = Partial<Record<ParseKeys, Value>>;
 
@@ -15,7 +15,7 @@ export type ScreenVisitor = ReturnType<typeof createScreenVisitor>;
 export function createScreenVisitor(
   page: Page,
   locale: string,
-  inspect: Inspect,
+  inspectScreen: ScreenInspector,
 ) {
   const t = createTranslator(locale);
 
@@ -42,12 +42,12 @@ export function createScreenVisitor(
 
   async function inspectAndClose(screenName: string, closeKey: ParseKeys) {
     await waitForButton(closeKey);
-    await inspect(screenName);
+    await inspectScreen(screenName);
     await pressButton(closeKey);
   }
 
   /** Opens the screen or dialog behind each button, inspects it and closes it. */
-  async function visitEach(closeKeyByButtonKey: ValueByKey<ParseKeys>) {
+  async function visitButtons(closeKeyByButtonKey: ValueByKey<ParseKeys>) {
     for (const [key, closeKey] of Object.entries(closeKeyByButtonKey)) {
       await pressButton(key as ParseKeys);
       await inspectAndClose(key, closeKey);
@@ -56,24 +56,24 @@ export function createScreenVisitor(
 
   async function visitScreen(buttonKey: ParseKeys) {
     await pressButton(buttonKey);
-    await inspect(buttonKey);
+    await inspectScreen(buttonKey);
   }
 
   async function visitOption(role: 'radio' | 'tab', key: ParseKeys) {
     await selectControl(role, key);
-    await inspect(key);
+    await inspectScreen(key);
   }
 
   return {
     page,
     t,
-    inspect,
+    inspectScreen,
     waitForButton,
     pressButton,
     selectControl,
     enterTexts,
     inspectAndClose,
-    visitEach,
+    visitButtons,
     visitScreen,
     visitOption,
   };

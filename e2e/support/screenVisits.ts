@@ -5,13 +5,13 @@ import type { ScreenVisitor } from './screenVisitor';
 async function visitSetup(visitor: ScreenVisitor) {
   await openApp(visitor.page, { storage: 'key_lost' });
   await visitor.waitForButton('recovery.startAgain');
-  await visitor.inspect('recovery');
-  await visitor.visitEach({ 'recovery.startAgain': 'common.cancel' });
+  await visitor.inspectScreen('recovery');
+  await visitor.visitButtons({ 'recovery.startAgain': 'common.cancel' });
 
   await openApp(visitor.page);
   await visitor.inspectAndClose('welcome', 'welcome.addSite');
   await visitor.pressButton('siteForm.nextTariff');
-  await visitor.inspect('siteForm.errors');
+  await visitor.inspectScreen('siteForm.errors');
   await visitor.enterTexts({
     'siteForm.name': 'Home roof',
     'siteForm.capacity': '9.8',
@@ -19,18 +19,18 @@ async function visitSetup(visitor: ScreenVisitor) {
     'siteForm.direction': '180',
     'siteForm.lat': '48.137, 11.575',
   });
-  await visitor.visitEach({
+  await visitor.visitButtons({
     'siteForm.timeZone': 'common.close',
     'common.back': 'common.discard.cancel',
   });
   await visitor.visitScreen('siteForm.nextTariff');
-  await visitor.visitEach({ 'tariff.currency': 'common.close' });
+  await visitor.visitButtons({ 'tariff.currency': 'common.close' });
   await visitor.enterTexts({
     'tariff.fixedTariff.fixed': '0.32',
     'tariff.feedInTariff': '0.08',
   });
   await visitor.visitScreen('siteForm.nextCost');
-  await visitor.visitEach({ 'siteForm.installDate': 'common.close' });
+  await visitor.visitButtons({ 'siteForm.installDate': 'common.close' });
 }
 
 async function visitTabs(visitor: ScreenVisitor) {
@@ -61,20 +61,20 @@ async function visitTabs(visitor: ScreenVisitor) {
 async function visitTools(visitor: ScreenVisitor) {
   await openApp(visitor.page, { fixture: 'demo' });
   await visitor.visitOption('tab', 'navigation.more');
-  await visitor.visitEach({
+  await visitor.visitButtons({
     'reports.title': 'common.back',
     'siteForm.editTitle': 'common.back',
   });
 
   await visitor.visitScreen('inverterLink.title');
-  await visitor.visitEach({
+  await visitor.visitButtons({
     'inverterLink.howTo': 'common.close',
     'inverterLink.disconnect.row': 'common.cancel',
   });
   await visitor.pressButton('common.back');
 
   await visitor.visitScreen('tariff.title');
-  await visitor.visitEach({
+  await visitor.visitButtons({
     'tariff.priceZone': 'common.close',
     'tariff.token.howTo': 'common.close',
   });
@@ -84,7 +84,7 @@ async function visitTools(visitor: ScreenVisitor) {
   await visitor.selectControl('switch', 'alerts.name.daily_summary');
   await visitor.selectControl('switch', 'alerts.name.low_production');
   await visitor.selectControl('switch', 'alerts.name.price_spike');
-  await visitor.visitEach({
+  await visitor.visitButtons({
     'alerts.summaryTime': 'common.cancel',
     'alerts.lowProduction.title': 'common.cancel',
     'alerts.priceSpike.title': 'common.cancel',
@@ -96,8 +96,8 @@ async function visitTools(visitor: ScreenVisitor) {
     'simulator.fields.panels.cost': '2900',
     'simulator.fields.battery.cost': '4500',
   });
-  await visitor.inspect('simulator.title');
-  await visitor.visitEach({
+  await visitor.inspectScreen('simulator.title');
+  await visitor.visitButtons({
     'simulator.scenarios.save': 'common.cancel',
     'simulator.scenarios.title': 'common.close',
   });
@@ -106,10 +106,10 @@ async function visitTools(visitor: ScreenVisitor) {
 async function visitSettings(visitor: ScreenVisitor) {
   await openApp(visitor.page, { fixture: 'unlinked' });
   await visitor.waitForButton('dashboard.connection.connect');
-  await visitor.inspect('dashboard.unlinked');
+  await visitor.inspectScreen('dashboard.unlinked');
   await visitor.selectControl('tab', 'navigation.more');
   await visitor.visitScreen('settings.title');
-  await visitor.visitEach({
+  await visitor.visitButtons({
     'settings.language': 'common.close',
     'settings.theme.title': 'common.close',
     'settings.units.title': 'common.close',
@@ -120,12 +120,12 @@ async function visitSettings(visitor: ScreenVisitor) {
 
   await visitor.visitScreen('settings.sites.title');
   await visitor.page.getByRole('button', { name: 'Home roof' }).click();
-  await visitor.visitEach({ 'settings.sites.delete': 'common.cancel' });
+  await visitor.visitButtons({ 'settings.sites.delete': 'common.cancel' });
   await visitor.inspectAndClose('settings.site', 'common.back');
   await visitor.pressButton('common.back');
 
   await visitor.visitScreen('about.title');
-  await visitor.visitEach({ 'about.licenses.title': 'common.back' });
+  await visitor.visitButtons({ 'about.licenses.title': 'common.back' });
 }
 
 async function visitOrientation(visitor: ScreenVisitor) {
@@ -133,22 +133,24 @@ async function visitOrientation(visitor: ScreenVisitor) {
   await openApp(page, { fixture: 'unlinked' });
   await advancePhone(page, 0, { hasNoise: false });
   await visitor.selectControl('tab', 'navigation.more');
-  await visitor.visitEach({ 'more.orientation': 'orientation.help.dismiss' });
+  await visitor.visitButtons({
+    'more.orientation': 'orientation.help.dismiss',
+  });
   await visitor.inspectAndClose('orientation.north', 'orientation.north.find');
   await page
     .getByText(t('orientation.dial.clockwise', { angle: '17°' }))
     .waitFor();
-  await visitor.inspect('orientation.dial');
+  await visitor.inspectScreen('orientation.dial');
   await page
     .getByRole('button', { name: t('orientation.target.best') })
     .click();
   await visitor.inspectAndClose('orientation.target', 'common.cancel');
   await visitor.visitScreen('orientation.hold');
-  await visitor.visitEach({ 'orientation.save.title': 'common.cancel' });
+  await visitor.visitButtons({ 'orientation.save.title': 'common.cancel' });
   await visitor.pressButton('orientation.measureAgain');
 
   await visitor.visitScreen('calibration.title');
-  await visitor.visitEach({
+  await visitor.visitButtons({
     'calibration.compass.title': 'common.back',
     'calibration.level.title': 'common.back',
     'calibration.sun.title': 'common.back',

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { escapeRegExp } from 'es-toolkit';
 
 import { TEST_LOGINS } from '../../dev/testLogins';
+import { fillFields, pressButton } from './controls';
 
 export const SYSTEM_FIELDS = {
   Name: 'Home roof',
@@ -19,32 +19,6 @@ export const SOLIS_FIELDS = {
   'Key secret': TEST_LOGINS.solis.keySecret,
 };
 
-/** A string also matches a list row, whose label continues with its value. */
-export function getButton(page: Page, name: string | RegExp) {
-  if (name instanceof RegExp) return page.getByRole('button', { name });
-
-  // Playwright normalizes the non-breaking spaces of an accessible name.
-  const pattern = escapeRegExp(name.replace(/\s/g, ' '));
-  return page.getByRole('button', { name: new RegExp(`^${pattern}(,|$)`) });
-}
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await getButton(page, name).click();
-}
-
-export async function selectOption(page: Page, name: string | RegExp) {
-  await page.getByRole('radio', { name }).first().click();
-}
-
-export async function fillFields(
-  page: Page,
-  textByLabel: Record<string, string>,
-) {
-  for (const [name, text] of Object.entries(textByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
-}
-
 export async function fillCostStep(page: Page) {
   await fillFields(page, { 'System cost': '15000' });
   await pressButton(page, /^Install date/);
@@ -52,7 +26,13 @@ export async function fillCostStep(page: Page) {
   await pressButton(page, 'Done');
 }
 
-export async function openMoreRow(page: Page, name: RegExp) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await pressButton(page, name);
+/** Completes the three steps from Welcome, with a fixed price. */
+export async function addSite(page: Page, systemFields = SYSTEM_FIELDS) {
+  await pressButton(page, 'Add site');
+  await fillFields(page, systemFields);
+  await pressButton(page, 'Next: tariff');
+  await fillFields(page, PRICE_FIELDS);
+  await pressButton(page, 'Next: cost');
+  await fillCostStep(page);
+  await pressButton(page, 'Save site');
 }

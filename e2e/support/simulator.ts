@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 
-import { openMoreRow, pressButton } from './setupActions';
+import { openMoreRow, pressButton } from './controls';
 
 export const COSTS = { 'Panel cost': '2900', 'Battery cost': '4500' };
 
