@@ -61,6 +61,16 @@ export function createReadingWriter(storage: KeyValueStorage) {
     );
   }
 
+  /** `readings` must be in ascending order. An empty list deletes the day. */
+  function replaceReadings(
+    siteId: string,
+    date: IsoDate,
+    readings: Reading[],
+  ): void {
+    if (readings.length === 0) storage.deleteValue(getKeyPrefix(siteId) + date);
+    else writeReadingDay(siteId, date, encodeReadingDay(readings));
+  }
+
   /** Scans every key, so it is for bulk operations and not for screens. */
   function listReadingDates(siteId: string): IsoDate[] {
     return listKeySuffixes(storage, getKeyPrefix(siteId));
@@ -70,5 +80,11 @@ export function createReadingWriter(storage: KeyValueStorage) {
     deleteKeysWithPrefix(storage, getKeyPrefix(siteId));
   }
 
-  return { writeReadingDay, upsertReadings, listReadingDates, deleteReadings };
+  return {
+    writeReadingDay,
+    upsertReadings,
+    replaceReadings,
+    listReadingDates,
+    deleteReadings,
+  };
 }

@@ -182,5 +182,23 @@ export function createTotalWriter(storage: KeyValueStorage) {
     deleteKeysWithPrefix(storage, getMonthKeyPrefix(siteId));
   }
 
-  return { upsertDailyTotals, listTotalMonths, deleteTotals };
+  /** Deletes the newest month first, so an interruption leaves no gap. */
+  function deleteTotalsFrom(siteId: string, fromDate: IsoDate): void {
+    const months = listTotalMonths(siteId).filter(
+      month => month >= getMonth(fromDate),
+    );
+    for (const month of months.reverse()) {
+      // `readYear` derives the sums until the next upsert stores them.
+      storage.deleteValue(getYearKeyPrefix(siteId) + getYear(month));
+
+      const key = getMonthKeyPrefix(siteId) + month;
+      const retainedDays = readMonth(storage, siteId, month).filter(
+        day => day.date < fromDate,
+      );
+      if (retainedDays.length === 0) storage.deleteValue(key);
+      else writeJson(storage, key, retainedDays.map(encodeDailyTotal));
+    }
+  }
+
+  return { upsertDailyTotals, listTotalMonths, deleteTotals, deleteTotalsFrom };
 }

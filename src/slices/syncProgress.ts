@@ -9,7 +9,11 @@ import {
   isoDateTimeSchema,
 } from '@/domain/entities/primitives';
 import type { BackfillStep } from '@/domain/sync/backfillPlan';
-import { addDateRange, removeDateRange } from '@/domain/time/dateSet';
+import {
+  addDateRange,
+  removeDateRange,
+  removeDatesFrom,
+} from '@/domain/time/dateSet';
 
 import { removeSite } from './sites';
 
@@ -109,6 +113,15 @@ export const syncProgressSlice = createSlice({
       progress.totals = removeDateRange(progress.totals, dateRange);
       progress.readings = removeDateRange(progress.readings, dateRange);
     },
+    /** Makes sync reload every series of `fromDate` and of all later dates. */
+    reopenDatesFrom(
+      state,
+      { payload: { siteId, fromDate } }: SiteAction<{ fromDate: IsoDate }>,
+    ) {
+      const progress = ensureProgress(state, siteId);
+      for (const series of ['totals', 'readings', 'prices'] as const)
+        progress[series] = removeDatesFrom(progress[series], fromDate);
+    },
     deferStep(
       state,
       { payload: { siteId, ...step } }: SiteAction<BackfillStep>,
@@ -159,6 +172,7 @@ export const {
   markDatesLoaded,
   markDatesAbsent,
   reopenDate,
+  reopenDatesFrom,
   deferStep,
   recordPriceAttempt,
   resetPriceProgress,

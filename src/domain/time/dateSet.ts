@@ -42,6 +42,17 @@ export function removeDateRange(
     .filter(({ from, to }) => from <= to);
 }
 
+/** Removes `fromDate` and every later date. */
+export function removeDatesFrom(
+  dateSet: DateRange[],
+  fromDate: IsoDate,
+): DateRange[] {
+  const lastDate = addDays(fromDate, -1);
+  return dateSet
+    .filter(({ from }) => from <= lastDate)
+    .map(({ from, to }) => ({ from, to: getEarlierDate(to, lastDate) }));
+}
+
 /** The parts of `bounds` that `dateSet` does not cover. */
 export function listGaps(dateSet: DateRange[], bounds: DateRange): DateRange[] {
   return bounds.from > bounds.to

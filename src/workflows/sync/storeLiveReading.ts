@@ -11,6 +11,7 @@ import { selectSite } from '@/slices/sites';
 import { reopenDate, selectSyncProgress } from '@/slices/syncProgress';
 import type { AppThunk } from '@/store';
 
+import { deleteFutureData } from './deleteFutureData';
 import { storeLiveTotal, storeUnreportedDays } from './storeTotals';
 
 /** Stores the reading and the total of its date. Later past dates become missing days. */
@@ -26,6 +27,7 @@ export function storeLiveReading(
     const reading = clearUnmeasuredLiveValues(
       parseWithSchema(liveReadingSchema, providerReading, 'live reading'),
     );
+    dispatch(deleteFutureData(site, reading));
     dispatch(setLiveReading({ siteId, reading }));
 
     // A stale response or a changed time zone can reopen a final date.

@@ -2,7 +2,6 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { partition } from 'es-toolkit/array/partition';
 
 import type { Database } from '@/database/createDatabase';
-import { encodeReadingDay } from '@/database/readingDay';
 import { getReadingDate, isReadingInSpan } from '@/domain/energy/readingTime';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
@@ -38,7 +37,7 @@ function regroupReadings(database: Database, site: Site, date: IsoDate): void {
   for (const [targetDate, readings] of Object.entries(movedByDate)) {
     database.upsertReadings(site.id, targetDate, readings);
   }
-  database.writeReadingDay(site.id, date, encodeReadingDay(retained));
+  database.replaceReadings(site.id, date, retained);
 }
 
 /** Each operation covers one month, and repeating it changes nothing. */
