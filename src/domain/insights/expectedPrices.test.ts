@@ -41,3 +41,21 @@ it('ignores the days of an earlier tariff', () => {
 
   expect(estimatePrices(site, marketDays).priceBasis).toBe('fallback');
 });
+
+it('limits the self-supply price while a battery charges from the grid', () => {
+  // A net 0.1 kWh of self-supply avoids 2.00 a day, which would be 20.00 per kWh.
+  const winterDays = buildRecentDays(10, {
+    priceBasis: 'market',
+    productionKwh: 1.1,
+    consumptionKwh: 30.1,
+    importKwh: 30,
+    exportKwh: 0,
+    savings: 2,
+    feedInIncome: 0,
+    gridCost: 12,
+  });
+
+  expect(estimatePrices(marketSite, winterDays).selfSupplyPrice).toBeCloseTo(
+    0.4,
+  );
+});

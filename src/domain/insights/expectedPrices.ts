@@ -24,6 +24,21 @@ function listCurrentMarketDays(site: Site, days: DailyTotal[]): DailyTotal[] {
   );
 }
 
+/**
+ * A battery that charges from the grid avoids cost with almost no net
+ * self-supply, so their quotient can exceed every price that the site paid.
+ */
+function calculateMaxSelfSupplyPrice(
+  days: DailyTotal[],
+  fixedTariff: number,
+): number {
+  const dailyImportPrices = days.flatMap(({ gridCost, importKwh }) =>
+    gridCost !== null && importKwh ? gridCost / importKwh : [],
+  );
+  if (dailyImportPrices.length === 0) return Infinity;
+  return Math.max(fixedTariff, ...dailyImportPrices);
+}
+
 /** The prices of the current tariff, for projections. */
 export function estimatePrices(
   site: Site,
@@ -48,10 +63,13 @@ export function estimatePrices(
   const avoidedCost = sumBy(days, day => day.savings - day.feedInIncome);
   const importKwh = sumBy(days, day => day.importKwh ?? 0);
   const gridCost = sumBy(days, day => day.gridCost ?? 0);
+  const maxSelfSupplyPrice = calculateMaxSelfSupplyPrice(days, fixedTariff);
 
   return {
     selfSupplyPrice:
-      selfSuppliedKwh > 0 ? avoidedCost / selfSuppliedKwh : fixedTariff,
+      selfSuppliedKwh > 0
+        ? Math.min(avoidedCost / selfSuppliedKwh, maxSelfSupplyPrice)
+        : fixedTariff,
     importPrice: importKwh > 0 ? gridCost / importKwh : fixedTariff,
     feedInTariff,
     priceBasis: 'market',

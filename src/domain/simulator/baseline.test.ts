@@ -31,6 +31,18 @@ it("annualizes a short history with the forecast's monthly shares", () => {
   expect(yearlyExportKwh * yearShare).toBeCloseTo(80);
 });
 
+it('limits the annualized export of a sunny week to the yearly production', () => {
+  const sunnyDays = buildRecentDays(7, { productionKwh: 70, exportKwh: 68 });
+
+  const { yearlyExportKwh, yearlyKwhPerKwp } = createBaseline(
+    site,
+    sunnyDays,
+    TEST_DATE,
+  );
+
+  expect(yearlyExportKwh).toBeCloseTo(yearlyKwhPerKwp * site.capacityKwp);
+});
+
 it.each([
   ['no history', []],
   ['no meter', buildRecentDays(365, UNMETERED)],

@@ -38,7 +38,11 @@ export interface Baseline extends ExpectedPrices {
   gridDays: GridDay[] | null;
 }
 
-function measureExport(measuredDays: DailyTotal[], forecast: SiteForecast) {
+function measureExport(
+  measuredDays: DailyTotal[],
+  forecast: SiteForecast,
+  yearlyProductionKwh: number,
+) {
   const days = measuredDays.filter(day => day.exportKwh !== null);
   const totals = sumEnergyTotals(days);
   const selfConsumptionPct = calculateSelfConsumptionPct(totals);
@@ -52,7 +56,11 @@ function measureExport(measuredDays: DailyTotal[], forecast: SiteForecast) {
 
   return {
     selfConsumptionPct,
-    yearlyExportKwh: (totals.exportKwh ?? 0) / yearShare,
+    // Scaled to a year, a few sunny days can exceed the typical production.
+    yearlyExportKwh: Math.min(
+      (totals.exportKwh ?? 0) / yearShare,
+      yearlyProductionKwh,
+    ),
     meteredDayCount: days.length,
   };
 }
@@ -93,7 +101,7 @@ export function createBaseline(
 
   return {
     ...estimatePrices(site, measuredDays),
-    ...(measureExport(measuredDays, forecast) ??
+    ...(measureExport(measuredDays, forecast, yearlyProductionKwh) ??
       assumeExport(site, yearlyProductionKwh)),
     yearlyKwhPerKwp: yearlyProductionKwh / site.capacityKwp,
     gridDays: hasGridYear ? gridDays : null,
