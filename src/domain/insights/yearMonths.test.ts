@@ -1,4 +1,5 @@
 import { buildDailyTotal, TEST_DATE } from '@test/builders';
+import { ZERO_ENERGY } from '@test/timeSeries';
 
 import { listYearMonths } from './yearMonths';
 
@@ -7,7 +8,7 @@ const months = listYearMonths(
     buildDailyTotal({ date: '2025-12-01' }),
     buildDailyTotal({ date: '2026-01-01', productionKwh: 10 }),
     buildDailyTotal({ date: '2026-01-02', productionKwh: 2, missing: true }),
-    buildDailyTotal({ date: '2026-02-01', productionKwh: 0, missing: true }),
+    buildDailyTotal({ ...ZERO_ENERGY, date: '2026-02-01', missing: true }),
   ],
   { getMonthKwh: () => 500 },
   { installDate: '2022-05-01', today: TEST_DATE },
@@ -19,6 +20,10 @@ it('includes the recorded energy of a missing day in the sum', () => {
 
 it('marks a month that has only missing days', () => {
   expect(months[1].isMissing).toBe(true);
+});
+
+it('has no production, not 0 kWh, for a month without recorded energy', () => {
+  expect(months[1].productionKwh).toBeNull();
 });
 
 it('has only a forecast for a future month', () => {

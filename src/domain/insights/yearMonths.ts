@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { HistoryBounds } from '@/domain/energy/dayStatus';
-import { isMissingPeriod } from '@/domain/energy/dayStatus';
+import { isMissingPeriod, isRecordedDay } from '@/domain/energy/dayStatus';
 import type { DailyTotal } from '@/domain/entities/energy';
 import type { IsoMonth } from '@/domain/entities/primitives';
 import type { SiteForecast } from '@/domain/forecast/siteForecast';
@@ -16,7 +16,7 @@ import {
 export interface YearMonth {
   month: IsoMonth;
   forecastKwh: number;
-  /** Null when no day of the month is stored. */
+  /** Null when nothing was recorded in the month. */
   productionKwh: number | null;
   /** Every stored day of the month is missing. */
   isMissing: boolean;
@@ -35,12 +35,14 @@ export function listYearMonths(
   );
 
   return listMonths(getYearRange(year)).map(month => {
-    const days = daysByMonth[month];
+    const days = daysByMonth[month] ?? [];
     return {
       month,
       forecastKwh: forecast.getMonthKwh(month),
-      productionKwh: days ? sumBy(days, day => day.productionKwh) : null,
-      isMissing: isMissingPeriod(days ?? [], bounds),
+      productionKwh: days.some(isRecordedDay)
+        ? sumBy(days, day => day.productionKwh)
+        : null,
+      isMissing: isMissingPeriod(days, bounds),
     };
   });
 }
