@@ -1,4 +1,6 @@
 import { listDates } from '@/domain/time/isoDate';
+import { requestRecalculation } from '@/slices/recalculations';
+import { updateSite } from '@/slices/sites';
 import { buildReading, buildSite } from '@test/builders';
 import { createTestStore } from '@test/stores/createTestStore';
 
@@ -23,7 +25,7 @@ async function setUpExport(
     return services.files.sharedFiles[0].text.trimEnd().split('\r\n');
   }
 
-  return { services, exportLines };
+  return { store, services, exportLines };
 }
 
 it('starts with a byte order mark and a header that names the units', async () => {
@@ -50,6 +52,25 @@ it("bounds the range by the site's midnight", async () => {
     '2026-06-01T00:00:00+02:00',
     '2026-06-10T23:55:00+02:00',
   ]);
+});
+
+it('applies a pending change of time zone first', async () => {
+  const { store, exportLines } = await setUpExport([
+    '2026-05-31T20:00:00.000Z',
+  ]);
+  const changes = { timeZone: 'Asia/Tokyo' };
+  store.dispatch(updateSite({ siteId: site.id, changes }));
+  store.dispatch(
+    requestRecalculation({
+      siteId: site.id,
+      fromDate: null,
+      hasLocationChanged: true,
+    }),
+  );
+
+  const [, row] = await exportLines({ site: { ...site, ...changes } });
+
+  expect(row).toContain('2026-06-01T05:00:00+09:00');
 });
 
 it('orders the rows by time when newer days were stored first', async () => {

@@ -1,6 +1,7 @@
 import { isDateInRange } from '@/domain/time/isoDate';
 import type { AppThunk } from '@/store';
 import { processInBatches } from '@/workflows/processInBatches';
+import { requireCurrentTotals } from '@/workflows/totals/recalculateTotals';
 import { writeExportFile } from '@/workflows/writeExportFile';
 
 import { createReportFileName } from './createReportFileName';
@@ -16,7 +17,10 @@ export function exportCsv({
   onProgress,
   signal,
 }: ReportRequest): AppThunk<Promise<string>> {
-  return (_dispatch, _getState, { database, files }) => {
+  return async (dispatch, _getState, { database, files }) => {
+    // After a change of time zone, readings lie outside their dates until this finishes.
+    await dispatch(requireCurrentTotals(site.id));
+
     const fileName = createReportFileName(site.name, range, 'csv');
     const dates = database
       .listReadingDates(site.id)
