@@ -134,6 +134,10 @@ it('rounds the paid-back share down', async () => {
   );
 });
 
+it('truncates a negative paid-back share toward zero', async () => {
+  expect(await printText({ day: { savings: -1 } })).toContain(' 0% paid back');
+});
+
 it('omits ROI without a system cost', async () => {
   expect(await printText({ site: buildSite({ systemCost: 0 }) })).not.toContain(
     'Return on investment',

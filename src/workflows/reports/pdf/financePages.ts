@@ -55,8 +55,8 @@ function renderRoi(
   if (roi.roiPct === null) return null;
 
   const { formatDateRange, formatMoney, formatPercent } = formatters;
-  // Rounding down shows 100% only once the system is paid off.
-  const percent = formatPercent(Math.floor(roi.roiPct));
+  // Truncating shows 100% only once the system is paid off.
+  const percent = formatPercent(Math.trunc(roi.roiPct));
   return renderSection(
     t('reports.document.roi'),
     markup`
