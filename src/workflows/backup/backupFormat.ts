@@ -24,9 +24,12 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1_000_000;
 /** Slices use a site ID as an object key, where "constructor" would be inherited. */
 const siteIdSchema = idSchema.refine(id => !(id in Object.prototype));
 
+/** Queries and backfill visit every year from such a date, and need four-digit years. */
+const startDateSchema = isoDateSchema.refine(date => date >= '1900-01-01');
+
 const dateSetSchema = z.array(
   z
-    .object({ from: isoDateSchema, to: isoDateSchema })
+    .object({ from: startDateSchema, to: isoDateSchema })
     .refine(({ from, to }) => from <= to),
 );
 
@@ -70,7 +73,9 @@ export const backupDocumentSchema = z.object({
   exportedAt: isoDateTimeSchema,
   payload: z.object({
     settings: settingsSchema,
-    sites: z.array(siteSchema.extend({ id: siteIdSchema })),
+    sites: z.array(
+      siteSchema.extend({ id: siteIdSchema, installDate: startDateSchema }),
+    ),
     activeSiteId: idSchema.nullable(),
     links: z.array(
       inverterLinkSchema.omit({ credentialRef: true, status: true }),

@@ -81,6 +81,7 @@ it('rejects a file that cannot be decoded', async () => {
 it.each([
   ['payload.sites[0].tiltDeg', 120],
   ['payload.sites[0].timeZone', 'Europe/Atlantis'],
+  ['payload.sites[0].installDate', '0022-05-01'],
   ['payload.sites[1].id', 'constructor'],
   ['payload.settings.refreshMin', 0],
   ['payload.scenarios[0].batteryKwh', -1],
