@@ -3,6 +3,7 @@ import { range } from 'es-toolkit/math/range';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 
+import { isSavingsEstimated } from '@/domain/energy/money';
 import type { DailyTotal, MonthlyTotal } from '@/domain/entities/energy';
 import type {
   DateRange,
@@ -29,14 +30,19 @@ import { readJson, writeJson } from './storedJson';
 
 const storedMonthSchema = z.array(dailyTotalRowSchema);
 
-const storedYearSchema = z.array(
-  z.object({
-    month: z.string(),
-    productionKwh: z.number(),
-    savings: z.number(),
-    fallbackSavings: z.number(),
-  }),
-);
+/** The sums are derived, so a value that lacks a field reads as absent. */
+const storedYearSchema = z
+  .array(
+    z.object({
+      month: z.string(),
+      productionKwh: z.number(),
+      savings: z.number(),
+      fallbackSavings: z.number(),
+      hasEstimatedSavings: z.boolean(),
+    }),
+  )
+  .nullable()
+  .catch(null);
 
 function getMonthKeyPrefix(siteId: string): string {
   return `dailyTotals/${siteId}/`;
@@ -83,6 +89,7 @@ function sumMonth(month: IsoMonth, days: DailyTotal[]): MonthlyTotal {
     productionKwh: sumBy(days, day => day.productionKwh),
     savings: sumBy(days, day => day.savings),
     fallbackSavings: sumBy(fallbackDays, day => day.savings),
+    hasEstimatedSavings: days.some(isSavingsEstimated),
   };
 }
 

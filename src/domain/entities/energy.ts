@@ -80,4 +80,6 @@ export interface MonthlyTotal {
   savings: number;
   /** The part of `savings` from days whose price basis is `fallback`. */
   fallbackSavings: number;
+  /** Some of `savings` uses the assumed self-consumption. */
+  hasEstimatedSavings: boolean;
 }

@@ -4,7 +4,6 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { DatabaseReader } from '@/database/createDatabase';
 import { filterMeasuredDays } from '@/domain/energy/dayStatus';
-import { isSavingsEstimated } from '@/domain/energy/money';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { createSiteForecast } from '@/domain/forecast/siteForecast';
@@ -56,7 +55,7 @@ export function calculateInsights(
     today,
     savings,
     fallbackSavings: sumBy(monthlyTotals, total => total.fallbackSavings),
-    hasEstimatedSavings: dailyTotals.some(isSavingsEstimated),
+    hasEstimatedSavings: monthlyTotals.some(total => total.hasEstimatedSavings),
     expectedYearlySavings: sum(expectedSavings),
     roiPct: calculateRoiPct(savings, systemCost),
     timeline: createSavingsTimeline({
