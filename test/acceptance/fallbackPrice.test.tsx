@@ -9,8 +9,8 @@ import {
   TEST_DATE,
   TEST_PRICE_ZONE,
 } from '@test/builders';
+import { createFakePrices } from '@test/fakePrices';
 import { createTestServices } from '@test/fakes/createTestServices';
-import { createFakePrices } from '@test/fakes/fakePrices';
 import { findFigure } from '@test/screens/findFigure';
 import { renderApp } from '@test/screens/renderApp';
 import { buildPriceDocument } from '@test/servers/entsoeDocuments';

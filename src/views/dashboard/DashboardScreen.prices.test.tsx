@@ -3,7 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { setHasPriceToken } from '@/slices/syncActivity';
 import { setSyncFailure } from '@/slices/syncFailures';
 import { buildSite, TEST_PRICE_ZONE, TEST_SITE_ID } from '@test/builders';
-import { createFakePrices } from '@test/fakes/fakePrices';
+import { createFakePrices } from '@test/fakePrices';
 import { findFigure } from '@test/screens/findFigure';
 import { renderDashboard } from '@test/screens/renderDashboard';
 
