@@ -18,7 +18,7 @@ import {
 } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
 
-const RECENT_DAY_COUNT = 90;
+export const RECENT_DAY_COUNT = 90;
 
 /** One request loads about a month of totals, or one day of readings. */
 const TOTAL_DAYS_PER_REQUEST = 30;

@@ -33,6 +33,15 @@ it("keeps today's total when only the inverter's clock is behind", async () => {
   expect(readTotal(TEST_DATE).productionKwh).toBe(20);
 });
 
+it('keeps the readings when both clocks are over 90 days behind', async () => {
+  const app = await createSyncStore();
+  simulateClouds(app.services);
+
+  await syncAtTimes(app, [TEST_NOW, '2026-01-01T10:00:00.000Z']);
+
+  expect(app.readReadings('2026-06-13')).toHaveLength(288);
+});
+
 describe("after the inverter's clock was ahead too", () => {
   it.each([LATER_TODAY, NEXT_WEEK])(
     'deletes the readings and totals up to %s',

@@ -1,5 +1,6 @@
 import type { LiveReading } from '@/domain/entities/energy';
 import type { Site } from '@/domain/entities/site';
+import { RECENT_DAY_COUNT } from '@/domain/sync/backfillPlan';
 import { addDays } from '@/domain/time/isoDate';
 import { getLocalDate } from '@/domain/time/localTime';
 import { selectLiveReading } from '@/slices/liveReadings';
@@ -28,10 +29,15 @@ export function deleteFutureData(
     // Most syncs end here, before the deletion scans every key.
     if (!hasFutureData) return;
 
-    dispatch(reopenDatesFrom({ siteId: site.id, fromDate: latestDate }));
     const dates = database
       .listReadingDates(site.id)
       .filter(date => date >= latestDate);
+    // If both clocks are behind, the data is real. Delete only what backfill
+    // could load again.
+    const lastReloadableDate = addDays(latestDate, RECENT_DAY_COUNT - 1);
+    if (dates.some(date => date > lastReloadableDate)) return;
+
+    dispatch(reopenDatesFrom({ siteId: site.id, fromDate: latestDate }));
     for (const date of dates) {
       const readings = database.readReadings(site.id, date);
       database.replaceReadings(
