@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
-import { Button } from 'react-native';
 
+import { PillButton } from '@/components/buttons/PillButton';
 import { pressButton } from '@test/screens/formActions';
 import { renderWithProviders } from '@test/screens/renderWithProviders';
 
@@ -10,7 +10,7 @@ jest.mock('@/log');
 
 function ActionButton({ action }: { action: () => Promise<void> }) {
   const { start } = useAsyncAction(action);
-  return <Button title="Save" onPress={() => start()} />;
+  return <PillButton label="Save" onPress={() => start()} />;
 }
 
 it('ignores a second press while the action is pending', async () => {
