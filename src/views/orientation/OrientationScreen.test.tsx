@@ -159,7 +159,8 @@ describe('resources', () => {
 });
 
 describe('screen reader', () => {
-  beforeEach(() => jest.useFakeTimers());
+  // On Node 20, the test's cleanup never resolves if setImmediate was faked.
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
   afterEach(() => jest.useRealTimers());
 
   it('announces only the latest guidance, and only once', async () => {
