@@ -7,6 +7,12 @@ import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 import { ACTIVATION_DELAY_MS } from './ChartCursor';
 import type { ChartBar, ChartDetail } from './chartTypes';
 
+/**
+ * A drag cancels a pending long press, so it must be recognized before the
+ * tooltip appears. Pressable can add up to 50 ms to this delay.
+ */
+const LONG_PRESS_DELAY_MS = ACTIVATION_DELAY_MS - 75;
+
 interface BarButtonProps extends ChartDetail {
   onPress: () => void;
 }
@@ -25,7 +31,7 @@ function BarButton({ title, rows, onPress }: BarButtonProps) {
       onPress={onPress}
       // A long press shows the tooltip. With a handler, it does not end in `onPress`.
       onLongPress={noop}
-      delayLongPress={ACTIVATION_DELAY_MS}
+      delayLongPress={LONG_PRESS_DELAY_MS}
       style={({ pressed }) => [styles.column, pressed && pressedBackground]}
     />
   );

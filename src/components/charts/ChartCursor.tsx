@@ -13,7 +13,7 @@ import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 import type { ChartDetail } from './chartTypes';
 
 /** Before this delay, a drag scrolls the screen and a release is a tap. */
-export const ACTIVATION_DELAY_MS = 250;
+export const ACTIVATION_DELAY_MS = 325;
 
 export interface CursorColumns {
   /** The plot is divided into this many columns of equal width. */
