@@ -10,6 +10,13 @@ const WARM_UP_SECONDS = 5;
 const REST_MARGIN_SECONDS = 2;
 const WINDOW_ROW_COUNT = 100;
 
+/** The magnetic model at the time and location of the phone recordings. */
+export const GRENOBLE_FIELD = {
+  fieldNormUt: 47.1,
+  fieldDipDeg: 61,
+  declinationDeg: 0,
+};
+
 export const manifest = readSampleJson('orientation', 'manifest.json');
 
 export function listRecordings(...groups) {
@@ -62,7 +69,7 @@ function splitRests(fileName, marginSeconds, rows = replayRecording(fileName)) {
 const hasTruth = row => row.truthTiltDeg !== null;
 const hasAzimuth = tiltDeg => tiltDeg >= 10 && tiltDeg <= 170;
 const getTiltErrorDeg = row => row.tiltDeg - row.truthTiltDeg;
-const getAzimuthErrorDeg = row =>
+export const getAzimuthErrorDeg = row =>
   wrapDifferenceDeg(row.azimuthDeg - row.truthAzimuthDeg);
 const calculateRms = values => Math.sqrt(mean(values.map(value => value ** 2)));
 

@@ -33,6 +33,8 @@ export interface NorthState {
   compassErrorDeg: number;
   /** The expected gyroscope drift since the magnetometer confirmed north. */
   northDriftDeg: number;
+  /** The net angle by which the magnetometer has moved a locked north. */
+  northCorrectionDeg: number;
 }
 
 const GATE_SMOOTHING_SECONDS = 0.2;
@@ -74,6 +76,7 @@ export function createNorthTracker(referenceField: ReferenceField) {
     isFieldDisturbed: true,
     compassErrorDeg: 0,
     northDriftDeg: 0,
+    northCorrectionDeg: 0,
   };
   let expectedField: FieldProperties = referenceField;
   /** True bearing minus bearing in the level frame. */
@@ -85,6 +88,7 @@ export function createNorthTracker(referenceField: ReferenceField) {
     expectedField = referenceField;
     state.northMode = northMode;
     state.northDriftDeg = 0;
+    state.northCorrectionDeg = 0;
     state.compassErrorDeg = 0;
     northGain = createNorthGain();
   }
@@ -148,15 +152,29 @@ export function createNorthTracker(referenceField: ReferenceField) {
       state.compassErrorDeg += gain * (errorDeg - state.compassErrorDeg);
     }
 
-    if (!shouldFollowField(motionMode)) return;
+    if (shouldFollowField(motionMode)) {
+      correctNorth(errorDeg, speedRadps, intervalSeconds, motionMode);
+    }
+  }
 
+  function correctNorth(
+    errorDeg: number,
+    speedRadps: number,
+    intervalSeconds: number,
+    motionMode: MotionMode,
+  ): void {
     const maxStepDeg =
       state.northMode === 'locked' && motionMode === 'rest'
         ? MAX_REST_CORRECTION_DEG_PER_SECOND * intervalSeconds
         : Infinity;
     const gain = northGain.addSample(speedRadps, intervalSeconds);
-    offsetDeg += clamp(gain * errorDeg, -maxStepDeg, maxStepDeg);
+    const stepDeg = clamp(gain * errorDeg, -maxStepDeg, maxStepDeg);
+    offsetDeg += stepDeg;
     state.northDriftDeg -= Math.min(gain * state.northDriftDeg, maxStepDeg);
+    // Without a gyroscope, `stepDeg` includes the phone's own rotation.
+    if (state.northMode === 'locked' && motionMode !== 'noGyroscope') {
+      state.northCorrectionDeg += stepDeg;
+    }
   }
 
   /** The result is not wrapped. */

@@ -32,6 +32,23 @@ const ACQUISITION_TIMEOUT_SECONDS = 2.5;
 const MAX_DRIFT_DEG = 5;
 const ACQUIRED_UNCERTAINTY_DEG = { good: 3, fair: 6, sun: 2 };
 
+/** Covers the error in 90% of simulated walks through a rotating field. */
+const CORRECTION_UNCERTAINTY_FACTOR = 1.5;
+
+/** Corrections of gyroscope drift grow without bound on a long walk. */
+const MAX_CORRECTION_UNCERTAINTY_DEG = 15;
+
+/**
+ * A correction either cancels gyroscope drift or follows a field that rotates
+ * gradually. The two are indistinguishable, so it counts as uncertainty.
+ */
+function calculateCorrectionUncertaintyDeg(correctionDeg: number): number {
+  return Math.min(
+    CORRECTION_UNCERTAINTY_FACTOR * Math.abs(correctionDeg),
+    MAX_CORRECTION_UNCERTAINTY_DEG,
+  );
+}
+
 /** False while the user still has to acquire north or decline it. */
 export function isNorthResolved({ status }: North): boolean {
   return status === 'valid' || status === 'skipped' || status === 'unavailable';
@@ -119,7 +136,11 @@ export function createNorthAcquisition(
       status,
       source: origin === 'sun' ? 'sun' : compassSource,
       isAccurate: origin !== 'fair',
-      uncertaintyDeg: Math.hypot(baseUncertaintyDeg, northDriftDeg),
+      uncertaintyDeg: Math.hypot(
+        baseUncertaintyDeg,
+        northDriftDeg,
+        calculateCorrectionUncertaintyDeg(estimate.northCorrectionDeg),
+      ),
     };
   }
 
