@@ -7,18 +7,12 @@ import { calculateReferenceField } from '@/domain/orientation/referenceField';
 
 import {
   calculateRmse,
+  GRENOBLE_FIELD,
   listRecordings,
   manifest,
   readRecording,
 } from './orientationReplay';
 import { readSampleText } from './samples';
-
-/** The magnetic model at the time and location of the phone recordings. */
-const GRENOBLE_FIELD = {
-  fieldNormUt: 47.1,
-  fieldDipDeg: 61,
-  declinationDeg: 0,
-};
 
 function replaySession(fileName) {
   const session = createMeasurementSession({
@@ -46,22 +40,22 @@ function convertDecimalYearToMs(decimalYear) {
 
 describe.each(listRecordings('phone_sweep'))('%s', fileName => {
   const rows = readRecording(fileName);
-  const expectedOffsetUt = manifest[fileName].hard_iron_sphere_ut;
+  const sphereCentreUt = manifest[fileName].hard_iron_sphere_ut;
+  const ellipsoidCentreUt = manifest[fileName].hard_iron_ellipsoid_ut;
 
-  it('gives the reference hard-iron offset within 1 µT', () => {
+  it('gives the reference sphere fit within 1 µT', () => {
     const { offsetUt } = fitHardIron(rows.map(row => row.rawMagneticFieldUt));
 
-    expect(vec3.distance(offsetUt, expectedOffsetUt)).toBeLessThan(1);
+    expect(vec3.distance(offsetUt, sphereCentreUt)).toBeLessThan(1);
   });
 
-  // Soft iron moves the fit of a part of the sphere by up to 2.3 µT.
-  it('is accepted by the guided sweep, within 3 µT of the whole file', () => {
+  it('is accepted by the guided sweep, within 1 µT of the reference ellipsoid fit', () => {
     const sweep = createCompassSweep(GRENOBLE_FIELD.fieldNormUt);
 
     const verdict = rows.map(sweep.processSample).at(-1);
 
     expect(verdict.status).toBe('accepted');
-    expect(vec3.distance(verdict.offsetUt, expectedOffsetUt)).toBeLessThan(3);
+    expect(vec3.distance(verdict.offsetUt, ellipsoidCentreUt)).toBeLessThan(1);
   });
 });
 

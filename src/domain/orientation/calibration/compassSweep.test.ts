@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { vec3 } from 'gl-matrix';
 
 import { BERLIN_FIELD, connectPhone } from '@test/orientation/connectPhone';
 
@@ -25,6 +26,20 @@ it('finds the hard-iron offset from a figure eight', () => {
     quality: 'good',
     offsetUt: [62, -140, 385].map(offsetUt => expect.closeTo(offsetUt, 0)),
   });
+});
+
+it('finds the hard-iron offset despite soft iron', () => {
+  const applySoftIron = ([x, y, z]) => [
+    x + 0.06 * z,
+    0.94 * y,
+    1.06 * z + 0.06 * x,
+  ];
+
+  const { verdict } = runSweep('figureEight', applySoftIron);
+
+  expect(
+    vec3.distance(verdict.offsetUt, applySoftIron([62, -140, 385])),
+  ).toBeLessThan(0.3);
 });
 
 it('reports progress that only rises', () => {

@@ -5,6 +5,7 @@ import { FAIR_TOLERANCE } from '@/domain/orientation/referenceField';
 import { createSampleTimer } from '@/domain/orientation/sampleTimer';
 import { hasDirection } from '@/domain/orientation/vectors';
 
+import { fitEllipsoidCentre } from './fitEllipsoidCentre';
 import { fitHardIron } from './fitHardIron';
 import { calculateSphereCoverage } from './sphereCoverage';
 
@@ -58,7 +59,11 @@ function classifySweep(
     return createRejection('wrongStrength');
 
   const quality = residualRatio <= MAX_RESIDUAL_RATIO.good ? 'good' : 'fair';
-  return { status: 'accepted', quality, offsetUt };
+  return {
+    status: 'accepted',
+    quality,
+    offsetUt: fitEllipsoidCentre(pointsUt, offsetUt),
+  };
 }
 
 function calculateProgressPct(pointsUt: Vector3[]): number {
