@@ -1,9 +1,11 @@
+import { mean, range } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
 
 import { toRadians } from '@/domain/angles';
 
 import {
   calculateRestRmse,
+  calculateRmse,
   listRecordings,
   manifest,
   readRecording,
@@ -15,6 +17,15 @@ const BIAS_RADPS = [0.5, -0.5, 0.5].map(toRadians);
 function startInMotion(rows, fileName) {
   const [[, firstRestEndSeconds]] = manifest[fileName].rest_intervals_s;
   return rows.filter(row => row.timestampSeconds > firstRestEndSeconds + 2);
+}
+
+function startAtOffset(rows, offsetSeconds) {
+  return rows
+    .filter(row => row.timestampSeconds >= offsetSeconds)
+    .map(row => ({
+      ...row,
+      timestampSeconds: row.timestampSeconds - offsetSeconds,
+    }));
 }
 
 function addGyroscopeBias(rows) {
@@ -58,3 +69,19 @@ describe.each([
     },
   );
 });
+
+// Single starts exceed 8°: see Limits in docs/orientation.md.
+it.each(listRecordings('phone_disturbed'))(
+  '%s has a mean azimuth RMSE within 8° over 19 start offsets',
+  fileName => {
+    const rows = readRecording(fileName);
+
+    const rmsesDeg = range(0, 95, 5).map(
+      offsetSeconds =>
+        calculateRmse(replayRows(fileName, startAtOffset(rows, offsetSeconds)))
+          .azimuthDeg,
+    );
+
+    expect(mean(rmsesDeg)).toBeLessThanOrEqual(8);
+  },
+);
