@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 
 import { enableAlerts, openAlerts } from '../support/alerts';
-import { pressButton } from '../support/controls';
+import { pressButton, selectOption } from '../support/controls';
 import { test } from '../support/test';
 
 function listScheduledNotifications(page: Page) {
@@ -36,10 +36,9 @@ test('moves the summary to the selected time', async ({ page }) => {
   await enableAlerts(page, ['Daily summary']);
 
   await pressButton(page, /^Summary time/);
-  // The dial handles the pointer events of its labels, hence `force`.
-  for (const label of ['18', '30'])
-    await page.getByText(label, { exact: true }).last().click({ force: true });
-  await pressButton(page, 'Done');
+  await selectOption(page, 'Hour, 18');
+  await selectOption(page, 'Minute, 30');
+  await pressButton(page, 'Save');
 
   await expect
     .poll(async () => (await listScheduledNotifications(page))[0]?.deliverAt)

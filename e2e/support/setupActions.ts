@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { fillFields, pressButton } from './controls';
+import { fillFields, pressButton, selectOption } from './controls';
 
 export const SYSTEM_FIELDS = {
   Name: 'Home roof',
@@ -22,8 +22,7 @@ export const SOLIS_FIELDS = {
 export async function fillCostStep(page: Page) {
   await fillFields(page, { 'System cost': '15000' });
   await pressButton(page, /^Install date/);
-  await page.getByTestId('react-native-paper-dates-day-2026-4-4').click();
-  await pressButton(page, 'Done');
+  await selectOption(page, /^4 May 2026/);
 }
 
 /** Completes the three steps from Welcome, with a fixed price. */

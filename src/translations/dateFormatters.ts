@@ -102,7 +102,10 @@ export function createDateFormatters(
 
   /** "April". Also accepts an `IsoDate`. */
   function formatMonthName(month: IsoMonth, width: NameWidth = 'long'): string {
-    return formatUtc(month, { month: width });
+    const name = formatUtc(month, { month: width });
+    // The Bulgarian and Lithuanian short form is the month's number.
+    const isNumber = width === 'short' && /\d/.test(name);
+    return isNumber ? formatMonthName(month) : name;
   }
 
   /** "Sun" */

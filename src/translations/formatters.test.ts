@@ -85,6 +85,12 @@ describe('numbers', () => {
 });
 
 describe('dates', () => {
+  it('names a month whose short form would be a number', () => {
+    const lithuanian = buildFormatters({ locale: 'lt' });
+
+    expect(lithuanian.formatMonthName('2026-09', 'short')).toBe('rugsėjis');
+  });
+
   it('shows a time in the given zone', () => {
     expect(english.formatTime('2026-05-17T22:05:00Z', 'Europe/Berlin')).toBe(
       '00:05',

@@ -1,29 +1,34 @@
 import { useState } from 'react';
 
-import type { DateLimits } from '@/components/pickers/DateCalendar';
-import { DatePickerDialog } from '@/components/pickers/DatePickerDialog';
-import type { IsoDate } from '@/domain/entities/primitives';
+import { DatePicker } from '@/components/pickers/DatePicker';
+import { PickerSheet } from '@/components/pickers/PickerSheet';
+import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { FieldTextProps } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 
-export interface DateInputProps extends FieldTextProps, DateLimits {
+export interface DateInputProps extends FieldTextProps {
   /** Empty before a date is selected. */
   value: IsoDate;
+  bounds: DateRange;
   onChange: (date: IsoDate) => void;
 }
 
 /** A date input without form state. Inside a form, use `DateField`. */
 export function DateInput({
   value,
-  minDate,
-  maxDate,
+  bounds,
   onChange,
   ...frame
 }: DateInputProps) {
   const { formatDate } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
+
+  function selectDate(date: IsoDate) {
+    setIsOpen(false);
+    onChange(date);
+  }
 
   return (
     <>
@@ -33,15 +38,15 @@ export function DateInput({
         value={value && formatDate(value, 'short')}
         onPress={() => setIsOpen(true)}
       />
-      <DatePickerDialog
-        visible={isOpen}
-        title={frame.label}
-        value={value || maxDate}
-        minDate={minDate}
-        maxDate={maxDate}
-        onSelect={onChange}
-        onDismiss={() => setIsOpen(false)}
-      />
+      {isOpen && (
+        <PickerSheet title={frame.label} onDismiss={() => setIsOpen(false)}>
+          <DatePicker
+            value={value || null}
+            bounds={bounds}
+            onSelect={selectDate}
+          />
+        </PickerSheet>
+      )}
     </>
   );
 }

@@ -1,8 +1,9 @@
-import { rangeRight } from 'es-toolkit/math/rangeRight';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceDialog } from '@/components/dialogs/ChoiceDialog';
-import { DatePickerDialog } from '@/components/pickers/DatePickerDialog';
+import { DatePicker } from '@/components/pickers/DatePicker';
+import { MonthPicker } from '@/components/pickers/MonthPicker';
+import { PickerSheet } from '@/components/pickers/PickerSheet';
+import { YearPicker } from '@/components/pickers/YearPicker';
 import type { IsoDate } from '@/domain/entities/primitives';
 import {
   getMonth,
@@ -11,7 +12,6 @@ import {
   getYearRange,
 } from '@/domain/time/isoDate';
 
-import { MonthPickerDialog } from './MonthPickerDialog';
 import type { PeriodProps } from './usePeriod';
 
 interface PeriodPickerProps extends PeriodProps {
@@ -20,7 +20,7 @@ interface PeriodPickerProps extends PeriodProps {
   onDismiss: () => void;
 }
 
-/** The dialog that suits the unit of `period`. It is visible while mounted. */
+/** The sheet that suits the unit of `period`. It is visible while mounted. */
 export function PeriodPicker({
   period: { unit, date },
   historyRange,
@@ -28,42 +28,34 @@ export function PeriodPicker({
   onDismiss,
 }: PeriodPickerProps) {
   const { t } = useTranslation();
-  const { from, to } = historyRange;
 
   if (unit === 'year') {
-    const years = rangeRight(getYear(from), getYear(to) + 1);
     return (
-      <ChoiceDialog
-        visible
-        title={t('history.selectYear')}
-        options={years.map(year => ({ value: year, label: String(year) }))}
-        value={getYear(date)}
-        onSelect={year => onSelect(getYearRange(year).to)}
-        onDismiss={onDismiss}
-      />
+      <PickerSheet title={t('history.selectYear')} onDismiss={onDismiss}>
+        <YearPicker
+          value={getYear(date)}
+          bounds={historyRange}
+          onSelect={year => onSelect(getYearRange(year).to)}
+        />
+      </PickerSheet>
     );
   }
 
   if (unit === 'month') {
     return (
-      <MonthPickerDialog
-        value={getMonth(date)}
-        bounds={historyRange}
-        onSelect={month => onSelect(getMonthRange(month).to)}
-        onDismiss={onDismiss}
-      />
+      <PickerSheet title={t('history.selectMonth')} onDismiss={onDismiss}>
+        <MonthPicker
+          value={getMonth(date)}
+          bounds={historyRange}
+          onSelect={month => onSelect(getMonthRange(month).to)}
+        />
+      </PickerSheet>
     );
   }
 
   return (
-    <DatePickerDialog
-      visible
-      title={t('common.picker.selectDate')}
-      value={date}
-      minDate={from}
-      maxDate={to}
-      onSelect={onSelect}
-      onDismiss={onDismiss}
-    />
+    <PickerSheet title={t('common.picker.selectDate')} onDismiss={onDismiss}>
+      <DatePicker value={date} bounds={historyRange} onSelect={onSelect} />
+    </PickerSheet>
   );
 }

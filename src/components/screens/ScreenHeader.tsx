@@ -21,6 +21,8 @@ export interface HeaderContentProps {
 
 interface ScreenHeaderProps extends HeaderContentProps {
   backButton?: ReactNode;
+  /** Defaults to `title` after a back button, otherwise to `screenTitle`. */
+  titleVariant?: 'screenTitle' | 'title';
 }
 
 export function ScreenHeader({
@@ -29,13 +31,14 @@ export function ScreenHeader({
   titleAction,
   actions,
   backButton,
+  titleVariant = backButton ? 'title' : 'screenTitle',
 }: ScreenHeaderProps) {
   const heading = (
     <>
       <View style={styles.row}>
         <AppText
           role="heading"
-          variant={backButton ? 'title' : 'screenTitle'}
+          variant={titleVariant}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}
         >

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DialogRow } from '@/components/lists/DialogRow';
-import { TimePickerDialog } from '@/components/pickers/TimePickerDialog';
+import { TimePickerSheet } from '@/components/pickers/TimePickerSheet';
 import type { Site } from '@/domain/entities/site';
 import { getLocalTimeMs } from '@/domain/time/localTime';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -26,15 +26,17 @@ export function SummaryTimeRow({ site }: { site: Site }) {
       icon="clock-outline"
       title={t('alerts.summaryTime')}
       value={isDeviceTime ? timeText : t('alerts.siteTime', { time: timeText })}
-      renderDialog={dialog => (
-        <TimePickerDialog
-          {...dialog}
-          value={summaryTime}
-          onSelect={time =>
-            dispatch(saveAlertRule(site, 'daily_summary', { time }))
-          }
-        />
-      )}
+      renderDialog={({ visible, ...sheet }) =>
+        visible && (
+          <TimePickerSheet
+            {...sheet}
+            value={summaryTime}
+            onSelect={time =>
+              dispatch(saveAlertRule(site, 'daily_summary', { time }))
+            }
+          />
+        )
+      }
     />
   );
 }

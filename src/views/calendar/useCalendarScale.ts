@@ -1,16 +1,12 @@
 import { scaleQuantize } from 'd3-scale';
 import { useWindowDimensions } from 'react-native';
 
-import { DAYS_PER_WEEK } from '@/domain/time/durations';
 import { useFormatters } from '@/hooks/useFormatters';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { joinQuantity } from '@/translations/numberFormatters';
 
 import { getCellFormat } from './cellFormat';
-
-/** From the edge of the card to the grid. */
-export const GRID_INSET = 10;
+import { getGridLayout } from './gridLayout';
 
 /** The part of a column's width that is gap and padding. */
 const CELL_INSETS = 9;
@@ -29,9 +25,7 @@ export function useCalendarScale(maxKwh: number) {
   const formatValue = (energyKwh: number) =>
     formatNumber(energyKwh / kwhPerUnit, digitCount);
 
-  const gridWidth =
-    Math.min(width, MAX_CONTENT_WIDTH) - 2 * (SPACING.lg + GRID_INSET);
-  const textWidth = gridWidth / DAYS_PER_WEEK - CELL_INSETS;
+  const textWidth = getGridLayout(width).columnWidth - CELL_INSETS;
   const maxFontSize =
     textWidth / (formatValue(maxKwh).length * CHARACTER_WIDTH_EM);
 

@@ -34,7 +34,7 @@ it('moves the end along when the picked start is after it', async () => {
   await selectOption('Last year');
 
   await pressButton(/^From,/);
-  await pressButton('Done');
+  await selectOption('20 May 2026');
 
   expect(
     screen.getByRole('button', { name: 'To, 20 May 2026' }),

@@ -9,6 +9,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import type { CostForm } from './useCostForm';
 
+const EARLIEST_INSTALL_DATE = '1990-01-01';
+
 interface CostFieldsProps {
   form: CostForm;
   currency: string;
@@ -34,7 +36,7 @@ export function CostFields({ form, currency, today }: CostFieldsProps) {
         name="installDate"
         label={t('siteForm.installDate')}
         hint={t('siteForm.installDateHint')}
-        maxDate={today}
+        bounds={{ from: EARLIEST_INSTALL_DATE, to: today }}
       />
     </Card>
   );

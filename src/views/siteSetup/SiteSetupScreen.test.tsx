@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { selectSites } from '@/slices/sites';
 import { buildSite } from '@test/builders';
-import { fillFields, pressButton } from '@test/screens/formActions';
+import {
+  fillFields,
+  pressButton,
+  selectOption,
+} from '@test/screens/formActions';
 import { openSiteSetup } from '@test/screens/openSiteSetup';
 
 jest.mock('@/log');
@@ -23,7 +27,7 @@ async function completeSteps() {
   await pressButton('Next: cost');
   await fillFields({ 'System cost': '15,000' });
   await pressButton(/^Install date/);
-  await pressButton('Done');
+  await selectOption('15 June 2026');
 }
 
 describe('adding a site', () => {

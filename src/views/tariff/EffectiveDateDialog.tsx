@@ -53,8 +53,7 @@ export function EffectiveDateDialog({
         <DateInput
           label={t('tariff.scope.firstDay')}
           value={fromDate}
-          minDate={site.installDate}
-          maxDate={today}
+          bounds={{ from: site.installDate, to: today }}
           onChange={setFromDate}
         />
       )}

@@ -8,11 +8,11 @@ import type {
   ChartBar,
   ChartDetail,
 } from '@/components/charts/chartTypes';
-import { usePeriodTitle } from '@/components/period/usePeriodTitle';
 import type { EnergyBreakdown } from '@/domain/history/energyBreakdown';
 import type { EnergyBucket } from '@/domain/history/energyBuckets';
 import type { Period } from '@/domain/history/period';
 import { useFormatters } from '@/hooks/useFormatters';
+import { usePeriodTitle } from '@/hooks/usePeriodTitle';
 
 const CHART_HEIGHT = 188;
 const TICK_COUNT = 4;

@@ -1,29 +1,26 @@
 import { chunk } from 'es-toolkit/array/chunk';
-import { keyBy } from 'es-toolkit/array/keyBy';
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import { getPeriodRange } from '@/domain/history/period';
 import { DAYS_PER_WEEK } from '@/domain/time/durations';
-import { listDates } from '@/domain/time/isoDate';
+import { isDateInRange, listDates } from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { SPACING } from '@/theme/tokens';
 
-import type { CalendarMonth } from './calendarData';
-import { DayCell } from './DayCell';
-import type { CalendarScale } from './useCalendarScale';
-import { GRID_INSET } from './useCalendarScale';
+import { AppText } from './AppText';
 
 interface MonthGridProps {
-  month: CalendarMonth;
-  scale: CalendarScale;
+  monthRange: DateRange;
+  renderDay: (date: IsoDate) => ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function MonthGrid({
-  month: { monthRange, days },
-  scale,
-}: MonthGridProps) {
+/** One row per week, starting on the locale's first weekday. */
+export function MonthGrid({ monthRange, renderDay, style }: MonthGridProps) {
   const { formatWeekday } = useFormatters();
   const { firstWeekday } = useServices().device.getLocale();
   const firstWeek = getPeriodRange('week', monthRange.from, firstWeekday);
@@ -32,10 +29,9 @@ export function MonthGrid({
     listDates({ from: firstWeek.from, to: lastWeek.to }),
     DAYS_PER_WEEK,
   );
-  const dayByDate = keyBy(days, day => day.date);
 
   return (
-    <View style={styles.grid}>
+    <View testID="month-grid" style={style}>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {listDates(firstWeek).map(date => (
           <AppText
@@ -53,9 +49,7 @@ export function MonthGrid({
         <View key={dates[0]} style={styles.row}>
           {dates.map(date => (
             <View key={date} style={styles.column}>
-              {dayByDate[date] && (
-                <DayCell day={dayByDate[date]} scale={scale} />
-              )}
+              {isDateInRange(date, monthRange) && renderDay(date)}
             </View>
           ))}
         </View>
@@ -65,10 +59,6 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    marginHorizontal: GRID_INSET - SPACING.lg,
-    marginBottom: GRID_INSET - SPACING.lg,
-  },
   row: { flexDirection: 'row' },
   weekdays: { paddingBottom: SPACING.xs },
   column: { flex: 1 },
