@@ -87,7 +87,7 @@ interface SwitchRowProps extends RowContentProps {
   disabled?: boolean;
 }
 
-/** The switch is the screen-reader control; the text extends its touch target. */
+/** The switch is the screen-reader control; the whole row is its touch target. */
 export function SwitchRow({
   checked,
   onChange,
@@ -95,16 +95,17 @@ export function SwitchRow({
   ...content
 }: SwitchRowProps) {
   return (
-    <View style={styles.row}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        disabled={disabled}
-        onPress={() => onChange(!checked)}
-        style={styles.content}
-      >
+    <Pressable
+      testID="switch-row"
+      accessible={false}
+      tabIndex={-1}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      style={styles.row}
+    >
+      <View style={styles.content}>
         <RowContent {...content} />
-      </Pressable>
+      </View>
       <Switch
         accessible
         // The native switch is not a View, so it does not translate aria-* props.
@@ -115,7 +116,7 @@ export function SwitchRow({
         onValueChange={onChange}
         style={disabled && styles.disabledSwitch}
       />
-    </View>
+    </Pressable>
   );
 }
 
