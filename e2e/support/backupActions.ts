@@ -10,15 +10,22 @@ export async function openBackupScreen(page: Page) {
 }
 
 /** Resolves with the text of the file. */
-export async function downloadBackup(page: Page) {
+export async function downloadBackup(
+  page: Page,
+  buttonLabel = 'Create backup',
+) {
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Create backup');
+  await pressButton(page, buttonLabel);
   return readFile(await (await download).path(), 'utf8');
 }
 
-export async function pickBackupFile(page: Page, text: string) {
+export async function pickBackupFile(
+  page: Page,
+  text: string,
+  buttonLabel = 'Restore backup',
+) {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Restore backup');
+  await pressButton(page, buttonLabel);
   const file = {
     name: 'backup.json',
     mimeType: 'application/json',

@@ -16,9 +16,11 @@ function inspectTextNodes() {
     const { left, right, width } = element.getBoundingClientRect();
     const isOutside =
       rect.left < left - TOLERANCE_PX || rect.right > right + TOLERANCE_PX;
-    return (
-      (width > 0 && isOutside) || isOutsideAncestor(rect, element.parentElement)
-    );
+    // A tooltip may overlap its chart's labels, but must stay on the screen.
+    const container = element.matches('[data-testid=chart-tooltip]')
+      ? document.body
+      : element.parentElement;
+    return (width > 0 && isOutside) || isOutsideAncestor(rect, container);
   }
 
   function isClipped(element: Element) {

@@ -26,6 +26,7 @@ function BarButton({ title, rows, onPress }: BarButtonProps) {
 
   return (
     <Pressable
+      testID="chart-bar"
       role="button"
       aria-label={label}
       onPress={onPress}

@@ -38,7 +38,10 @@ function ColumnTooltip({
   return (
     <>
       <View style={[styles.highlight, highlightBackground, columnStyle]} />
-      <View style={[styles.tooltip, tooltipBackground, oppositeSide]}>
+      <View
+        testID="chart-tooltip"
+        style={[styles.tooltip, tooltipBackground, oppositeSide]}
+      >
         <AppText variant="captionStrong">{title}</AppText>
         {rows.map(row => (
           <LegendItem key={row.label} {...row} />
