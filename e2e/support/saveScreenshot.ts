@@ -8,6 +8,9 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 /** Transitions and canvas drawing run in JavaScript and signal no completion. */
 const TRANSITION_DURATION_MS = 500;
 
+/** Limits the picture of a long list. */
+const MAX_HEIGHT = 3000;
+
 /** Returns the most pixels that any visible scroll view hides vertically. */
 function measureOverflowHeight(page: Page) {
   return page.evaluate(() => {
@@ -37,7 +40,10 @@ export async function saveScreenshot(
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   if (fullHeight) {
     const height = viewport.height + (await measureOverflowHeight(page));
-    await page.setViewportSize({ ...viewport, height });
+    await page.setViewportSize({
+      ...viewport,
+      height: Math.min(height, MAX_HEIGHT),
+    });
     await page.waitForTimeout(TRANSITION_DURATION_MS);
   }
   await page.screenshot({
