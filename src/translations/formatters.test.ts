@@ -1,4 +1,5 @@
 import { createFormatters } from './formatters';
+import { countPriceDigits } from './numberFormatters';
 
 function buildFormatters(options = {}) {
   return createFormatters({
@@ -68,6 +69,21 @@ describe('numbers', () => {
   });
 
   it.each([
+    [35.04, 21.56, '21.6', '13.4'],
+    [5.7, 0.27, '0.3', '5.4'],
+    [3574.6, 2474.4, '2,474', '1,101'],
+    [2, 3, '3.0', '0.0'],
+  ])(
+    'splits %d kWh at %d kWh into %s and %s',
+    (totalKwh, partKwh, part, remainder) => {
+      expect(english.formatEnergySplit(totalKwh, partKwh)).toEqual({
+        part: `${part}\u00A0kWh`,
+        remainder: `${remainder}\u00A0kWh`,
+      });
+    },
+  );
+
+  it.each([
     [3.912, '€3.91'],
     [5840.4, '€5,840'],
     [-12, '−€12.00'],
@@ -77,6 +93,14 @@ describe('numbers', () => {
 
   it('keeps tenths of a cent in a price', () => {
     expect(english.formatPrice(0.082, 'EUR')).toBe('€0.082/kWh');
+  });
+
+  it.each([
+    [[0.3, 0.08], 2],
+    [[0.2401, null], 2],
+    [[0.24, 0.238], 3],
+  ])('gives the prices %j %d decimals', (prices, expected) => {
+    expect(countPriceDigits(prices)).toBe(expected);
   });
 
   it('returns a currency symbol without spacing', () => {

@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit/function/memoize';
+import { round } from 'es-toolkit/math/round';
 
 import type { Settings } from '@/domain/entities/settings';
 
@@ -42,6 +43,23 @@ function countMwhFractionDigits(energyKwh: number): number {
 /** Amounts shown together have no decimals once one of them reaches 1,000. */
 export function countMoneyDigits(amounts: (number | null)[]): number {
   return amounts.every(amount => Math.abs(amount ?? 0) < 1000) ? 2 : 0;
+}
+
+/** Prices shown together have three decimals once one of them needs the third. */
+export function countPriceDigits(prices: (number | null)[]): number {
+  const hasThirdDecimal = prices.some(
+    price => price !== null && round(price, 3) !== round(price, 2),
+  );
+  return hasThirdDecimal ? 3 : 2;
+}
+
+function countKwFractionDigits(powerW: number): number {
+  return Math.abs(powerW) < 100_000 ? 2 : 0;
+}
+
+/** The value of the last digit that `formatPower` shows for `powerW`. */
+export function getPowerResolutionW(powerW: number): number {
+  return 1000 / 10 ** countKwFractionDigits(powerW);
 }
 
 /** Every formatter returns `MISSING_VALUE` for null, NaN and Infinity. */
@@ -121,9 +139,8 @@ export function createNumberFormatters(
 
   function formatPowerParts(powerW: number | null): QuantityParts {
     if (!isFiniteNumber(powerW)) return MISSING_PARTS;
-    const powerKw = powerW / 1000;
-    const digitCount = Math.abs(powerKw) < 100 ? 2 : 0;
-    return { value: formatNumber(powerKw, digitCount), unit: 'kW' };
+    const value = formatNumber(powerW / 1000, countKwFractionDigits(powerW));
+    return { value, unit: 'kW' };
   }
 
   /** Converts to `energyUnit`, for chart axes. */
@@ -131,14 +148,37 @@ export function createNumberFormatters(
     return units === 'MWh' ? energyKwh / 1000 : energyKwh;
   }
 
+  const countEnergyDigits =
+    units === 'MWh' ? countMwhFractionDigits : countKwhFractionDigits;
+
   function formatEnergyParts(energyKwh: number | null): QuantityParts {
     if (!isFiniteNumber(energyKwh)) return MISSING_PARTS;
-    const digitCount =
-      units === 'MWh'
-        ? countMwhFractionDigits(energyKwh)
-        : countKwhFractionDigits(energyKwh);
-    const value = formatNumber(convertEnergy(energyKwh), digitCount);
-    return { value, unit: units };
+    const digitCount = countEnergyDigits(energyKwh);
+    const energy = round(convertEnergy(energyKwh), digitCount);
+    return { value: formatNumber(energy, digitCount), unit: units };
+  }
+
+  function formatEnergy(energyKwh: number | null): string {
+    return joinQuantity(formatEnergyParts(energyKwh));
+  }
+
+  /**
+   * Formats `partKwh` and its non-negative remainder with the decimals of
+   * `totalKwh`, so that their sum equals the formatted total.
+   */
+  function formatEnergySplit(totalKwh: number | null, partKwh: number | null) {
+    if (totalKwh === null || partKwh === null)
+      return { part: formatEnergy(partKwh), remainder: MISSING_VALUE };
+
+    const digitCount = countEnergyDigits(totalKwh);
+    const total = round(convertEnergy(totalKwh), digitCount);
+    const part = round(convertEnergy(partKwh), digitCount);
+    const formatValue = (value: number) =>
+      joinQuantity({ value: formatNumber(value, digitCount), unit: units });
+    return {
+      part: formatValue(part),
+      remainder: formatValue(Math.max(0, total - part)),
+    };
   }
 
   function formatMoney(
@@ -155,14 +195,23 @@ export function createNumberFormatters(
   function formatPriceParts(
     pricePerKwh: number | null,
     currency: string,
+    digitCount = countPriceDigits([pricePerKwh]),
   ): QuantityParts {
     if (!isFiniteNumber(pricePerKwh)) return MISSING_PARTS;
-    const options = { style: 'currency', currency } as const;
-    return { value: formatRounded(pricePerKwh, [2, 3], options), unit: '/kWh' };
+    const value = formatMoney(pricePerKwh, currency, digitCount);
+    return { value, unit: '/kWh' };
   }
 
-  function formatPrice(pricePerKwh: number | null, currency: string): string {
-    const { value, unit = '' } = formatPriceParts(pricePerKwh, currency);
+  function formatPrice(
+    pricePerKwh: number | null,
+    currency: string,
+    digitCount?: number,
+  ): string {
+    const { value, unit = '' } = formatPriceParts(
+      pricePerKwh,
+      currency,
+      digitCount,
+    );
     return value + unit;
   }
 
@@ -186,8 +235,8 @@ export function createNumberFormatters(
     formatPower: (powerW: number | null) =>
       joinQuantity(formatPowerParts(powerW)),
     formatEnergyParts,
-    formatEnergy: (energyKwh: number | null) =>
-      joinQuantity(formatEnergyParts(energyKwh)),
+    formatEnergy,
+    formatEnergySplit,
     formatMoney,
     formatPriceParts,
     formatPrice,

@@ -1,20 +1,22 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Columns } from '@/components/Columns';
-import { Figure } from '@/components/figures/Figure';
+import { LegendItem } from '@/components/figures/LegendItem';
 import type { DatabaseReader } from '@/database/createDatabase';
 import { readDayPrices } from '@/database/dayPrices';
 import type { Site } from '@/domain/entities/site';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
+import { RADII, SPACING } from '@/theme/tokens';
+import { countPriceDigits } from '@/translations/numberFormatters';
 
 /** Renders nothing without published prices. */
 export function TodayPriceRange({ site }: { site: Site }) {
   const { t } = useTranslation();
-  const { formatPriceParts } = useFormatters();
+  const { formatPrice } = useFormatters();
   const today = useToday(site.timeZone);
   const dayPrices = useDatabaseQuery(
     useCallback(
@@ -27,20 +29,23 @@ export function TodayPriceRange({ site }: { site: Site }) {
     .map(({ pricePerKwh }) => pricePerKwh);
   if (pricesPerKwh.length === 0) return null;
 
+  const lowest = Math.min(...pricesPerKwh);
+  const highest = Math.max(...pricesPerKwh);
+  const digitCount = countPriceDigits([lowest, highest]);
   return (
-    <Card color="background">
-      <Columns minColumnWidth="auto">
-        <Figure
-          label={t('alerts.priceSpike.lowest')}
-          size={18}
-          {...formatPriceParts(Math.min(...pricesPerKwh), site.currency)}
-        />
-        <Figure
-          label={t('alerts.priceSpike.highest')}
-          size={18}
-          {...formatPriceParts(Math.max(...pricesPerKwh), site.currency)}
-        />
-      </Columns>
+    <Card color="background" style={styles.card}>
+      <LegendItem
+        label={t('alerts.priceSpike.lowest')}
+        value={formatPrice(lowest, site.currency, digitCount)}
+      />
+      <LegendItem
+        label={t('alerts.priceSpike.highest')}
+        value={formatPrice(highest, site.currency, digitCount)}
+      />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, padding: SPACING.md, borderRadius: RADII.field },
+});

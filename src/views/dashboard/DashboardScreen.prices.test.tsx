@@ -20,7 +20,7 @@ describe('with market prices for today', () => {
   });
 
   it('shows the highest price with surcharge and VAT', async () => {
-    expect(await findFigure('Highest at 20:00, €0.50 /kWh')).toBeOnTheScreen();
+    expect(await findFigure('Highest at 20:00, €0.500 /kWh')).toBeOnTheScreen();
   });
 
   it('names the source', () => {

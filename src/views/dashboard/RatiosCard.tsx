@@ -7,16 +7,15 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { FigureGroup } from '@/components/figures/FigureGroup';
 import { LegendItem } from '@/components/figures/LegendItem';
-import { NO_ENERGY } from '@/domain/energy/energyTotals';
 import {
   calculateSelfConsumptionPct,
   calculateSelfSufficiencyPct,
-  calculateSelfSuppliedKwh,
 } from '@/domain/energy/ratios';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
 
+import { NoMeterCard } from './NoMeterCard';
 import { RatioRing } from './RatioRing';
 import type { DashboardProps } from './useDashboard';
 
@@ -55,35 +54,40 @@ function RatioRow({ title, caption, children, ...ring }: RatioRowProps) {
   );
 }
 
+/** Renders nothing before the day's first reading. */
 export function RatiosCard({ dashboard }: DashboardProps) {
   const { link, reading, total } = dashboard;
   const { t } = useTranslation();
-  const { formatEnergy } = useFormatters();
-  const energy = total ?? NO_ENERGY;
-  const { productionKwh, consumptionKwh, importKwh, exportKwh } = energy;
-  const hasBattery = reading !== null && reading.batteryPowerW !== null;
-  const retainedKwh = exportKwh === null ? null : productionKwh - exportKwh;
+  const { formatEnergy, formatEnergySplit } = useFormatters();
+  if (!total) return null;
+  if (link?.hasMeter === false) return <NoMeterCard />;
 
-  // A battery that trades with the grid can make a difference negative.
-  const formatDifference = (energyKwh: number | null) =>
-    formatEnergy(energyKwh === null ? null : Math.max(0, energyKwh));
+  const { productionKwh, consumptionKwh, importKwh, exportKwh } = total;
+  const hasBattery = reading !== null && reading.batteryPowerW !== null;
+  const productionSplit = formatEnergySplit(productionKwh, exportKwh);
+  const consumptionSplit = formatEnergySplit(consumptionKwh, importKwh);
+  // Without `consumptionKwh` or `importKwh`, self-supply is production − export.
+  const selfSupplySplit =
+    consumptionKwh === null || importKwh === null
+      ? productionSplit
+      : consumptionSplit;
 
   return (
     <Card>
       <RatioRow
         title={t('dashboard.ratios.selfConsumption')}
-        ratioPct={calculateSelfConsumptionPct(energy)}
+        ratioPct={calculateSelfConsumptionPct(total)}
         remainderColor="export"
       >
         <LegendItem
           color="selfSupplied"
           label={t(`dashboard.ratios.${hasBattery ? 'usedOrStored' : 'used'}`)}
-          value={formatDifference(retainedKwh)}
+          value={productionSplit.remainder}
         />
         <LegendItem
           color="export"
           label={t('dashboard.ratios.exported')}
-          value={formatEnergy(exportKwh)}
+          value={productionSplit.part}
         />
       </RatioRow>
       <Divider bold />
@@ -96,7 +100,7 @@ export function RatiosCard({ dashboard }: DashboardProps) {
                 energy: formatEnergy(consumptionKwh),
               })
         }
-        ratioPct={calculateSelfSufficiencyPct(energy)}
+        ratioPct={calculateSelfSufficiencyPct(total)}
         remainderColor="import"
       >
         <LegendItem
@@ -104,17 +108,14 @@ export function RatiosCard({ dashboard }: DashboardProps) {
           label={t(
             `dashboard.ratios.${hasBattery ? 'solarAndBattery' : 'solar'}`,
           )}
-          value={formatDifference(calculateSelfSuppliedKwh(energy))}
+          value={selfSupplySplit.remainder}
         />
         <LegendItem
           color="import"
           label={t('dashboard.ratios.imported')}
-          value={formatEnergy(importKwh)}
+          value={consumptionSplit.part}
         />
       </RatioRow>
-      {link?.hasMeter === false && (
-        <AppText variant="caption">{t('dashboard.ratios.noMeter')}</AppText>
-      )}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Quantity } from '@/components/figures/Quantity';
 import { addDays } from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';
+import { countPriceDigits } from '@/translations/numberFormatters';
 import type { DashboardProps } from '@/views/dashboard/useDashboard';
 
 import { PriceChart } from './PriceChart';
@@ -23,6 +24,9 @@ export function PriceCard({ dashboard }: DashboardProps) {
   const allPrices = [...prices.today, ...prices.tomorrow];
   if (allPrices.every(({ source }) => source === 'fallback')) return null;
 
+  const digitCount = countPriceDigits(
+    allPrices.map(price => price.pricePerKwh),
+  );
   const currentPrice = findPrice(prices.today, nowMs);
   const dayPrices = createPriceColumns(prices[day]);
   return (
@@ -31,7 +35,11 @@ export function PriceCard({ dashboard }: DashboardProps) {
       accessory={
         currentPrice?.source === 'entsoe' && (
           <Quantity
-            {...formatPriceParts(currentPrice.pricePerKwh, site.currency)}
+            {...formatPriceParts(
+              currentPrice.pricePerKwh,
+              site.currency,
+              digitCount,
+            )}
             unit={t('dashboard.prices.unitNow')}
             size={18}
           />
@@ -50,6 +58,7 @@ export function PriceCard({ dashboard }: DashboardProps) {
       {dayPrices ? (
         <PriceChart
           prices={dayPrices}
+          digitCount={digitCount}
           site={site}
           date={day === 'today' ? date : addDays(date, 1)}
           nowMs={nowMs}

@@ -13,7 +13,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import type { PriceColumns } from './priceColumns';
 
-const CHART_HEIGHT = 84;
+const CHART_HEIGHT = 108;
 const OPACITIES = { past: 0.28, current: 1, future: 0.6 };
 
 function getOpacity({ startMs, endMs }: TimeSpan, nowMs: number): number {
@@ -23,12 +23,19 @@ function getOpacity({ startMs, endMs }: TimeSpan, nowMs: number): number {
 
 interface PriceChartProps {
   prices: PriceColumns;
+  digitCount: number;
   site: Site;
   date: IsoDate;
   nowMs: number;
 }
 
-export function PriceChart({ prices, site, date, nowMs }: PriceChartProps) {
+export function PriceChart({
+  prices,
+  digitCount,
+  site,
+  date,
+  nowMs,
+}: PriceChartProps) {
   const { columns, columnMs, lowest, highest } = prices;
   const { currency, timeZone } = site;
   const { t } = useTranslation();
@@ -43,7 +50,8 @@ export function PriceChart({ prices, site, date, nowMs }: PriceChartProps) {
   });
 
   function describeBar(index: number): ChartDetail {
-    const value = formatPrice(columns[index]?.pricePerKwh ?? null, currency);
+    const pricePerKwh = columns[index]?.pricePerKwh ?? null;
+    const value = formatPrice(pricePerKwh, currency, digitCount);
     return {
       title: formatTime(startMs + index * columnMs, timeZone),
       rows: [{ label: t('dashboard.prices.price'), value, color: 'import' }],
@@ -69,14 +77,14 @@ export function PriceChart({ prices, site, date, nowMs }: PriceChartProps) {
             time: formatTime(lowest.startMs, timeZone),
           })}
           size={18}
-          {...formatPriceParts(lowest.pricePerKwh, currency)}
+          {...formatPriceParts(lowest.pricePerKwh, currency, digitCount)}
         />
         <Figure
           label={t('dashboard.prices.highest', {
             time: formatTime(highest.startMs, timeZone),
           })}
           size={18}
-          {...formatPriceParts(highest.pricePerKwh, currency)}
+          {...formatPriceParts(highest.pricePerKwh, currency, digitCount)}
         />
       </Columns>
     </>
