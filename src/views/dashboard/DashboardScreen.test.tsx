@@ -71,12 +71,50 @@ describe("today's figures", () => {
     expect(await findFigure(/^Saved today, €4\.24$/)).toBeOnTheScreen();
   });
 
+  it('shows parts that sum to the rounded production', async () => {
+    await renderDashboard({
+      dailyTotals: [
+        buildDailyTotal({
+          date: TEST_DATE,
+          productionKwh: 35.04,
+          exportKwh: 21.56,
+        }),
+      ],
+    });
+
+    expect(await findFigure('Used on site, 13.4 kWh')).toBeOnTheScreen();
+  });
+
+  it("omits the ratios before the day's first reading", async () => {
+    await renderDashboard({ now: '2026-06-15T22:05:00.000Z' });
+
+    expect(screen.queryByText('Self-consumption')).not.toBeOnTheScreen();
+  });
+
   it("does not show yesterday's energy after midnight at the site", async () => {
     await renderDashboard({ now: '2026-06-15T22:05:00.000Z' });
 
     expect(
       await findFigure('Produced today, Not available, No reading yet today'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('forecast chart', () => {
+  it("states the day's forecast once after sunset", async () => {
+    const now = '2026-06-15T21:00:00.000Z';
+    await renderDashboard({ now, liveReading: buildLiveReading({ ts: now }) });
+
+    expect(screen.getByLabelText(/^A full day of/)).toBeOnTheScreen();
+  });
+
+  it('is omitted in a polar night', async () => {
+    await renderDashboard({
+      now: '2026-12-15T11:00:00.000Z',
+      sites: [buildSite({ lat: 69.65, lon: 18.96 })],
+    });
+
+    expect(screen.queryByLabelText(/A full day of/)).not.toBeOnTheScreen();
   });
 });
 

@@ -15,6 +15,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import type { DashboardProps } from './useDashboard';
 
+/** Renders nothing in a polar night without production. */
 export function ForecastCard({ dashboard }: DashboardProps) {
   const { site, date, daySpan, actualCurve, forecastCurve, comparison } =
     dashboard;
@@ -22,15 +23,19 @@ export function ForecastCard({ dashboard }: DashboardProps) {
   const { formatDecimal, formatEnergy, formatPower, formatTime } =
     useFormatters();
   const hourLabels = useHourLabels(date, site.timeZone);
+  if (dashboard.forecastDayKwh === 0 && !dashboard.total?.productionKwh)
+    return null;
 
   const total = formatEnergy(dashboard.forecastDayKwh);
-  const summary = comparison
-    ? t('dashboard.forecast.comparison', {
-        actual: formatEnergy(comparison.actualKwh),
-        expected: formatEnergy(comparison.expectedKwh),
-        total,
-      })
-    : t('dashboard.forecast.typical', { total });
+  // After sunset, `expectedKwh` would duplicate `total`.
+  const summary =
+    comparison && formatEnergy(comparison.expectedKwh) !== total
+      ? t('dashboard.forecast.comparison', {
+          actual: formatEnergy(comparison.actualKwh),
+          expected: formatEnergy(comparison.expectedKwh),
+          total,
+        })
+      : t('dashboard.forecast.typical', { total });
 
   // Under the midnight sun, the solar day extends past local midnight.
   const forecastPoints = toChartPoints(forecastCurve).filter(
