@@ -9,19 +9,25 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 /** The header does not scroll, so its text must leave room for the content. */
 const MAX_FONT_SCALE = 1.5;
+const MAX_BUTTON_LINE_COUNT = 2;
+
+/** A longer title needs a second line as `screenTitle` on a 320-point screen. */
+const MAX_SCREEN_TITLE_LENGTH = 16;
 
 export interface HeaderContentProps {
   title: string;
   subtitle?: string;
   /** Turns the title into a button whose `label` names the action. */
   titleAction?: { label: string; onPress: () => void };
-  /** Icon buttons, a badge or a caption at the end of the header. */
+  /** Follows the title, or wraps below it when the row is too narrow. */
+  badge?: ReactNode;
+  /** Icon buttons or a caption at the end of the header. */
   actions?: ReactNode;
 }
 
 interface ScreenHeaderProps extends HeaderContentProps {
   backButton?: ReactNode;
-  /** Defaults to `title` after a back button, otherwise to `screenTitle`. */
+  /** Defaults to `screenTitle` for a short title without a back button. */
   titleVariant?: 'screenTitle' | 'title';
 }
 
@@ -29,9 +35,12 @@ export function ScreenHeader({
   title,
   subtitle,
   titleAction,
+  badge,
   actions,
   backButton,
-  titleVariant = backButton ? 'title' : 'screenTitle',
+  titleVariant = backButton || title.length > MAX_SCREEN_TITLE_LENGTH
+    ? 'title'
+    : 'screenTitle',
 }: ScreenHeaderProps) {
   const heading = (
     <>
@@ -39,6 +48,7 @@ export function ScreenHeader({
         <AppText
           role="heading"
           variant={titleVariant}
+          numberOfLines={titleAction && MAX_BUTTON_LINE_COUNT}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}
         >
@@ -55,19 +65,24 @@ export function ScreenHeader({
   );
 
   return (
-    <View style={[styles.row, styles.header, !backButton && styles.titleInset]}>
+    <View
+      style={[styles.row, styles.header, !backButton && styles.noBackButton]}
+    >
       {backButton}
-      {titleAction ? (
-        <AppPressable
-          label={joinLabel([title, subtitle, titleAction.label])}
-          onPress={titleAction.onPress}
-          style={styles.heading}
-        >
-          {heading}
-        </AppPressable>
-      ) : (
-        <View style={styles.heading}>{heading}</View>
-      )}
+      <View style={[styles.row, styles.content]}>
+        {titleAction ? (
+          <AppPressable
+            label={joinLabel([title, subtitle, titleAction.label])}
+            onPress={titleAction.onPress}
+            style={styles.heading}
+          >
+            {heading}
+          </AppPressable>
+        ) : (
+          <View style={styles.heading}>{heading}</View>
+        )}
+        {badge}
+      </View>
       <View style={[styles.row, styles.actions]}>{actions}</View>
     </View>
   );
@@ -76,8 +91,17 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   header: { padding: SPACING.sm, paddingTop: SPACING.md },
-  titleInset: { paddingLeft: SPACING.lg + SPACING.xs },
-  heading: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  noBackButton: {
+    alignItems: 'flex-start',
+    paddingLeft: SPACING.lg + SPACING.xs,
+  },
+  content: { flex: 1, flexWrap: 'wrap' },
+  heading: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+  },
   title: { flexShrink: 1 },
-  actions: { maxWidth: '50%' },
+  actions: { minHeight: MIN_TOUCH_SIZE, maxWidth: '50%' },
 });

@@ -6,7 +6,7 @@ import { Screen } from './Screen';
 import type { HeaderContentProps } from './ScreenHeader';
 import { ScreenHeader } from './ScreenHeader';
 
-type StackScreenProps = Omit<HeaderContentProps, 'titleAction'> &
+type StackScreenProps = Omit<HeaderContentProps, 'titleAction' | 'badge'> &
   ScreenContentProps;
 
 /** A pushed screen, with a back button before its title. */

@@ -14,6 +14,7 @@ export function TabScreen({
   title,
   subtitle,
   titleAction,
+  badge,
   actions,
   onBack,
   ...content
@@ -27,6 +28,7 @@ export function TabScreen({
           title={title}
           subtitle={subtitle}
           titleAction={titleAction}
+          badge={badge}
           actions={actions}
           backButton={onBack && <BackButton onPress={onBack} />}
         />

@@ -25,17 +25,14 @@ export function DashboardLayout({
   const refresh = useManualRefresh(site.id, connection);
   const updatedText = useUpdatedText(dashboard);
 
-  const actions = link && (
-    <>
-      <StaleBadge dashboard={dashboard} />
-      <LabeledIconButton
-        icon="refresh"
-        label={t('dashboard.header.refresh')}
-        loading={isSyncing}
-        disabled={!refresh}
-        onPress={() => refresh?.onRefresh()}
-      />
-    </>
+  const refreshButton = link && (
+    <LabeledIconButton
+      icon="refresh"
+      label={t('dashboard.header.refresh')}
+      loading={isSyncing}
+      disabled={!refresh}
+      onPress={() => refresh?.onRefresh()}
+    />
   );
 
   return (
@@ -47,7 +44,8 @@ export function DashboardLayout({
           label: t('dashboard.header.switchSite'),
           onPress: () => setIsSwitcherOpen(true),
         }}
-        actions={actions}
+        badge={<StaleBadge dashboard={dashboard} />}
+        actions={refreshButton}
         refresh={refresh}
       >
         {children}
