@@ -19,6 +19,9 @@ const TONE_DEFAULTS = {
   error: { defaultIcon: 'alert-circle-outline', buttonVariant: 'danger' },
 } as const;
 
+/** The action wraps below the text unless this width remains beside it. */
+const MIN_TEXT_WIDTH = 300;
+
 interface NoticeProps {
   tone?: keyof typeof TONE_DEFAULTS;
   icon?: IconName;
@@ -72,7 +75,13 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row' },
-  content: { flex: 1, gap: SPACING.md },
-  text: { gap: SPACING.xxs, paddingTop: SPACING.xxs },
-  action: { alignSelf: 'flex-start' },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  text: {
+    flexGrow: 1,
+    flexBasis: MIN_TEXT_WIDTH,
+    maxWidth: '100%',
+    gap: SPACING.xxs,
+    paddingTop: SPACING.xxs,
+  },
+  action: { alignSelf: 'center', paddingHorizontal: SPACING.lg },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { AppText } from '@/components/AppText';
-import { PillButton } from '@/components/buttons/PillButton';
+import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
 import { Card } from '@/components/Card';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
@@ -26,7 +26,7 @@ export function ProgressCard({
   useAnnouncement(label);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, onCancel && styles.cancellable]}>
       <View style={styles.progress}>
         <View aria-hidden style={styles.labels}>
           <AppText variant="bodyStrong" style={styles.title}>
@@ -37,9 +37,8 @@ export function ProgressCard({
         <ProgressBar label={label} progressPct={progressPct} height={6} />
       </View>
       {onCancel && (
-        <PillButton
-          variant="text"
-          size="small"
+        <LabeledIconButton
+          icon="close"
           label={t('common.cancel')}
           onPress={onCancel}
         />
@@ -51,11 +50,11 @@ export function ProgressCard({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     paddingVertical: SPACING.md,
   },
-  progress: { flexGrow: 1, flexBasis: 150, gap: SPACING.sm },
+  cancellable: { gap: SPACING.xs, paddingRight: SPACING.xs },
+  progress: { flex: 1, gap: SPACING.sm },
   labels: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   title: { flex: 1 },
 });
