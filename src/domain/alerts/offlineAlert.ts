@@ -13,7 +13,7 @@ export function planOfflineAlert({
   link,
   lastReadingMs,
   nowMs,
-}: SiteSnapshot): Alert[] {
+}: Pick<SiteSnapshot, 'site' | 'link' | 'lastReadingMs' | 'nowMs'>): Alert[] {
   if (link?.status !== 'ok' || !link.lastSyncAt || lastReadingMs === null)
     return [];
 

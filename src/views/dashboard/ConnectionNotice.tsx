@@ -69,7 +69,9 @@ export function ConnectionNotice({ dashboard }: DashboardProps) {
           tone="warning"
           icon="wifi-off"
           title={t('dashboard.connection.offline')}
-          body={reading ? t('dashboard.connection.savedValues') : undefined}
+          body={t(
+            `dashboard.connection.${reading ? 'savedValues' : 'retrying'}`,
+          )}
         />
       );
     case 'no_credentials':

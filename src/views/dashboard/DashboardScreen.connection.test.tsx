@@ -31,6 +31,16 @@ describe('age of a reading from 13:00', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('advises checking an inverter that has sent nothing for 2 hours', async () => {
+    const now = '2026-06-15T13:00:00.000Z';
+    await renderDashboard({
+      now,
+      links: [buildInverterLink({ lastSyncAt: now })],
+    });
+
+    expect(screen.getByText(/Check the inverter/)).toBeOnTheScreen();
+  });
+
   it('does not present a stale reading as current', async () => {
     await renderDashboard({ now: '2026-06-15T11:16:00.000Z' });
 

@@ -6,6 +6,7 @@ import { DashboardSkeleton } from './DashboardSkeleton';
 import { ForecastCard } from './ForecastCard';
 import { DashboardLayout } from './header/DashboardLayout';
 import { PowerCard } from './livePower/PowerCard';
+import { OutageNotice } from './OutageNotice';
 import { FallbackPriceNotice } from './prices/FallbackPriceNotice';
 import { PriceCard } from './prices/PriceCard';
 import { RatiosCard } from './RatiosCard';
@@ -28,12 +29,13 @@ export function DashboardScreen() {
   return (
     <DashboardLayout dashboard={dashboard}>
       <ConnectionNotice dashboard={dashboard} />
+      {connection === 'ok' && <OutageNotice dashboard={dashboard} />}
       <PowerCard dashboard={dashboard} />
       {connection === 'unlinked' && <ConnectInverterCard siteId={site.id} />}
       {hasMeasurements && <TodayTiles dashboard={dashboard} />}
       <FallbackPriceNotice dashboard={dashboard} />
       <BackfillCard siteId={site.id} />
-      {hasMeasurements && <RatiosCard dashboard={dashboard} />}
+      <RatiosCard dashboard={dashboard} />
       <ForecastCard dashboard={dashboard} />
       <PriceCard dashboard={dashboard} />
     </DashboardLayout>
