@@ -9,12 +9,13 @@ export function DashboardSkeleton() {
 
   return (
     <>
-      <Skeleton height={296} radius={RADII.hero} label={t('common.loading')} />
+      <Skeleton height={306} radius={RADII.hero} label={t('common.loading')} />
       <Columns>
         <Skeleton height={110} />
         <Skeleton height={110} />
       </Columns>
       <Skeleton height={186} />
+      <Skeleton height={254} />
     </>
   );
 }

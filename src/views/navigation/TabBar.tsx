@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
@@ -30,6 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View style={[background, safeArea]}>
+      <Divider />
       <View
         collapsable={false}
         accessibilityRole={CONTAINER_ROLE}

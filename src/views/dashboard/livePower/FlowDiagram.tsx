@@ -46,7 +46,7 @@ export function FlowDiagram({
 
 const styles = StyleSheet.create({
   // The lines start between the sunrise and sunset times.
-  diagram: { marginTop: -SPACING.lg, paddingHorizontal: SPACING.sm },
+  diagram: { marginTop: -SPACING.lg, paddingHorizontal: SPACING.xxs },
   lines: { height: 54 },
   nodes: { flexDirection: 'row' },
 });

@@ -35,6 +35,7 @@ function getBatteryIcon(socPct: number | null, isCharging: boolean): IconName {
     levelPct => levelPct >= (socPct ?? 100),
   );
   if (isCharging) return `battery-charging-${level ?? 100}`;
+  if (socPct === 0) return 'battery-outline';
   return level ? `battery-${level}` : 'battery';
 }
 

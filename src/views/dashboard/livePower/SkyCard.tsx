@@ -28,6 +28,9 @@ const SKY_THEME = {
   },
 };
 
+/** A longer quantity overlaps the arc at size 52 on a 320-point screen. */
+const MAX_LARGE_QUANTITY_LENGTH = 8;
+
 interface SkyCardProps extends DashboardProps {
   label: string;
   quantity: QuantityParts;
@@ -45,15 +48,13 @@ export function SkyCard({
   const isStale = freshness === 'stale';
   const isSunUp = isDaylight(nowMs, site);
   const gradient = isSunUp ? SKY_COLORS.liveGradient : SKY_COLORS.nightGradient;
+  const quantityText = joinQuantity(quantity);
 
   return (
     <ThemeProvider theme={SKY_THEME}>
       <View style={styles.card}>
         <SkyGradient colors={isStale ? SKY_COLORS.staleGradient : gradient} />
-        <FigureGroup
-          labelParts={[label, joinQuantity(quantity)]}
-          style={styles.figure}
-        >
+        <FigureGroup labelParts={[label, quantityText]} style={styles.figure}>
           <BackgroundSvg>
             {size =>
               isSunUp ? (
@@ -70,7 +71,10 @@ export function SkyCard({
           <AppText variant="caption" align="center" style={styles.label}>
             {label}
           </AppText>
-          <Quantity {...quantity} size={52} />
+          <Quantity
+            {...quantity}
+            size={quantityText.length > MAX_LARGE_QUANTITY_LENGTH ? 36 : 52}
+          />
         </FigureGroup>
         <SunTimesRow sunTimes={sunTimes} site={site} />
         {children}
@@ -86,6 +90,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.hero,
     backgroundColor: SKY_COLORS.navy,
   },
-  figure: { alignItems: 'center', paddingTop: 54 },
+  figure: { alignItems: 'center', paddingTop: 64 },
   label: { maxWidth: '55%', marginBottom: -SPACING.xs },
 });

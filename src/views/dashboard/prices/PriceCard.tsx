@@ -64,7 +64,11 @@ export function PriceCard({ dashboard }: DashboardProps) {
           nowMs={nowMs}
         />
       ) : (
-        <AppText>{t('dashboard.prices.unpublished')}</AppText>
+        <Card color="background">
+          <AppText color="onSurfaceVariant" align="center">
+            {t('dashboard.prices.unpublished')}
+          </AppText>
+        </Card>
       )}
       <AppText variant="caption">{t('dashboard.prices.source')}</AppText>
     </Card>
