@@ -9,7 +9,10 @@ async function visitDialogs(visitor: ScreenVisitor) {
   await visitor.inspectState('settings', 'settings.display');
 
   await visitor.pressButton('settings.language');
-  await visitor.inspectAndPress('settings-language', 'common.close');
+  await visitor.inspectState('settings-language', 'common.search');
+  await visitor.enterTexts({ 'common.search': 'no-such-language' });
+  await visitor.waitForText('common.noMatches');
+  await visitor.inspectAndPress('settings-language-empty', 'common.close');
   await visitor.pressButton('settings.theme.title');
   await visitor.inspectAndPress('settings-theme', 'common.close');
   await visitor.pressButton('settings.units.title');

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -11,6 +11,7 @@ import { useAppTheme } from '@/theme/useAppTheme';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
 import { DialogModal } from './DialogModal';
+import { DialogScrollView } from './DialogScrollView';
 import { useDialogQueue } from './useDialogQueue';
 
 export interface DialogProps {
@@ -79,16 +80,7 @@ export function AppDialog({
         testID="dialog"
         style={[styles.dialog, surface, border, dialogInsets]}
       >
-        {scrollable ? (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-          >
-            {content}
-          </ScrollView>
-        ) : (
-          content
-        )}
+        {scrollable ? <DialogScrollView>{content}</DialogScrollView> : content}
         <View style={styles.buttons}>
           <PillButton
             variant="tonal"

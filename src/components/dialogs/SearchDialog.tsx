@@ -10,6 +10,7 @@ import { AppText } from '@/components/AppText';
 import { SearchInput } from '@/components/forms/SearchInput';
 import { RadioRow } from '@/components/lists/RadioRow';
 import { SPACING } from '@/theme/tokens';
+import { useAppTheme } from '@/theme/useAppTheme';
 
 import { AppDialog } from './AppDialog';
 import type { ChoiceDialogProps } from './ChoiceDialog';
@@ -32,6 +33,7 @@ function SearchList<Value extends string>({
   onSelect,
 }: SearchListProps<Value>) {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const [query, setQuery] = useState('');
   const searchIndex = useMemo(
     () => new Fuse(options, SEARCH_OPTIONS),
@@ -43,17 +45,19 @@ function SearchList<Value extends string>({
       ? partition(options, option => option.value === value).flat()
       : searchIndex.search(pattern).map(result => result.item);
   useAnnouncement(matches.length === 0 ? t('common.noMatches') : null);
+  const border = { borderColor: colors.outlineVariant };
 
   return (
     <>
       <SearchInput value={query} onChangeText={setQuery} />
-      <View role="radiogroup" style={styles.list}>
+      <View role="radiogroup" style={[styles.list, border]}>
         <FlashList
           // Each search starts at the top of its results.
           key={pattern}
           data={matches}
           keyExtractor={option => option.value}
           keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.listContent}
           renderItem={({ item }) => (
             <RadioRow
               label={item.label}
@@ -99,7 +103,15 @@ export function SearchDialog<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  // Ends inside a row, which shows that the list scrolls.
-  list: { flexShrink: 1, height: 366 },
+  list: {
+    flexShrink: 1,
+    // Ends inside a row, which shows that the list scrolls.
+    height: 370,
+    // Cancels the dialog's padding, so the borders reach its edges.
+    marginHorizontal: -SPACING.xl,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+  },
+  listContent: { paddingHorizontal: SPACING.xl },
   emptyText: { paddingVertical: SPACING.xl },
 });
