@@ -1,151 +1,25 @@
 import { View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G } from 'react-native-svg';
 
 import { SKY_COLORS } from '@/theme/colors';
 import { useAppTheme } from '@/theme/useAppTheme';
 
-function PanelShape() {
-  const { colors } = useAppTheme();
-  return (
-    <>
-      <Path d="M76 108v22M116 108v22" stroke={colors.outline} strokeWidth={5} />
-      <Path d="M62 60h88l-18 50H44z" fill={SKY_COLORS.panel} />
-      <Path
-        d="M62 60h88l-18 50H44zM53 85h88M91 60l-18 50M121 60l-18 50"
-        stroke={SKY_COLORS.navy}
-        strokeWidth={4}
-      />
-    </>
-  );
+import { ILLUSTRATION_SHAPES } from './illustrationShapes';
+
+export type IllustrationName = keyof typeof ILLUSTRATION_SHAPES;
+
+interface IllustrationProps {
+  name: IllustrationName;
+  scale?: number;
 }
 
-function ChartShape() {
+export function Illustration({ name, scale = 1 }: IllustrationProps) {
   const { colors } = useAppTheme();
-  return (
-    <>
-      <Rect x={48} y={96} width={20} height={28} rx={5} fill={colors.export} />
-      <Rect
-        x={76}
-        y={74}
-        width={20}
-        height={50}
-        rx={5}
-        fill={colors.selfSupplied}
-      />
-      <G stroke={colors.outline} strokeWidth={2} strokeDasharray="4 5">
-        <Rect x={105} y={58} width={19} height={65} rx={5} />
-        <Rect x={133} y={82} width={19} height={41} rx={5} />
-      </G>
-    </>
-  );
-}
-
-function CalendarShape() {
-  const { colors } = useAppTheme();
-  return (
-    <>
-      <Rect
-        x={54}
-        y={48}
-        width={88}
-        height={76}
-        rx={12}
-        fill={colors.surface}
-        stroke={colors.outline}
-        strokeWidth={2}
-      />
-      <Path d="M78 41v14M118 41v14" stroke={colors.outline} strokeWidth={5} />
-      <Path d="M73 78h4M96 102h4" stroke={colors.export} strokeWidth={14} />
-      <Path
-        d="M96 78h4M73 102h4"
-        stroke={colors.selfSupplied}
-        strokeWidth={14}
-      />
-      <Path
-        d="M119 78h4M119 102h4"
-        stroke={colors.outlineVariant}
-        strokeWidth={14}
-      />
-    </>
-  );
-}
-
-function DocumentShape() {
-  const { colors } = useAppTheme();
-  return (
-    <>
-      <Rect
-        x={64}
-        y={38}
-        width={70}
-        height={86}
-        rx={10}
-        fill={colors.surface}
-        stroke={colors.outline}
-        strokeWidth={2}
-      />
-      <Path d="M80 58h38M80 70h24" stroke={colors.outline} strokeWidth={4} />
-      <Path
-        d="M84 108v-8M99 108V88M114 108V95"
-        stroke={colors.production}
-        strokeWidth={8}
-      />
-    </>
-  );
-}
-
-function CloudShape() {
-  const { colors } = useAppTheme();
-  return (
-    <Path
-      d="M68 108a21 21 0 0 1-2-42 32 32 0 0 1 62-6 24 24 0 0 1 4 48z"
-      fill={colors.surface}
-      stroke={colors.outline}
-      strokeWidth={2}
-    />
-  );
-}
-
-function LockShape() {
-  const { colors } = useAppTheme();
-  return (
-    <>
-      <Path
-        d="M80 74V60a19 19 0 0 1 38 0v14"
-        stroke={colors.outline}
-        strokeWidth={7}
-      />
-      <Rect
-        x={65}
-        y={72}
-        width={68}
-        height={52}
-        rx={12}
-        fill={SKY_COLORS.panel}
-      />
-      <Path d="M99 92v12" stroke={SKY_COLORS.navy} strokeWidth={8} />
-    </>
-  );
-}
-
-const SHAPES = {
-  panel: PanelShape,
-  chart: ChartShape,
-  calendar: CalendarShape,
-  document: DocumentShape,
-  cloud: CloudShape,
-  lock: LockShape,
-};
-
-export type IllustrationName = keyof typeof SHAPES;
-
-export function Illustration({ name }: { name: IllustrationName }) {
-  const { colors } = useAppTheme();
-  const Shape = SHAPES[name];
+  const Shape = ILLUSTRATION_SHAPES[name];
 
   return (
     <View aria-hidden>
-      <Svg width={200} height={156} viewBox="0 0 200 156">
+      <Svg width={200 * scale} height={156 * scale} viewBox="0 0 200 156">
         <Circle cx={99} cy={82} r={72} fill={colors.surfaceVariant} />
         <Circle cx={146} cy={38} r={30} fill={SKY_COLORS.sun} opacity={0.22} />
         <Circle cx={146} cy={38} r={19} fill={SKY_COLORS.sun} />
