@@ -20,6 +20,10 @@ async function visitStorageFailures(visitor: ScreenVisitor) {
   await openApp(visitor.page, { storage: 'key_lost' });
   await visitor.inspectAndPress('recovery-key-lost', 'recovery.startAgain');
   await visitor.inspectState('recovery-erase', 'recovery.eraseTitle');
+
+  await visitor.pressButton('common.cancel');
+  await visitor.pressButton('common.retry');
+  await visitor.inspectState('recovery-retry-failed', 'recovery.retryFailed');
 }
 
 async function visitRenderError(visitor: ScreenVisitor) {

@@ -34,7 +34,7 @@ it('does not offer to erase data that is only locked', async () => {
   await restartApp('locked');
 
   expect(screen.getByText('Unlock your phone')).toBeVisible();
-  expect(queryButton(/Start again|Restore backup/)).toBeNull();
+  expect(queryButton(/Erase|Restore backup/)).toBeNull();
 });
 
 it.each([
@@ -49,7 +49,7 @@ it.each([
 
     await screen.findByText("Your data still can't be opened.");
     expect(screen.getByText(expectedTitle)).toBeVisible();
-    expect(queryButton(/Start again|Restore backup/)).toBeNull();
+    expect(queryButton(/Erase|Restore backup/)).toBeNull();
   },
 );
 
@@ -72,6 +72,19 @@ it('writes nothing when a retry fails', async () => {
   expect(storage.getWriteCount()).toBe(writeCount);
 });
 
+it('reports a second failed retry of locked data', async () => {
+  await restartApp('locked');
+  await pressButton('Try again');
+  await screen.findByText('Your data is still locked');
+  expect(screen.queryByRole('alert')).toBeNull();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    "Your data still can't be opened.",
+  );
+});
+
 describe.each(['locked', 'key_lost', 'corrupt'])(
   'in state %s after a failed retry',
   status => {
@@ -81,7 +94,7 @@ describe.each(['locked', 'key_lost', 'corrupt'])(
     });
 
     it('returns to Welcome after a confirmed erasure', async () => {
-      await pressButton('Start again');
+      await pressButton('Erase and start again');
       await pressButton('Erase');
 
       expect(
@@ -111,7 +124,7 @@ it('erases nothing before a restore is confirmed', async () => {
 
 it('keeps data that became readable before the erasure was confirmed', async () => {
   const { storage } = await restartApp('key_lost');
-  await pressButton('Start again');
+  await pressButton('Erase and start again');
   storage.setOpenResult('ready');
 
   await pressButton('Erase');

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
+import { AppText } from '@/components/AppText';
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { PillButton } from '@/components/buttons/PillButton';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { Screen } from '@/components/screens/Screen';
 import { useAppDispatch } from '@/hooks/useStore';
 import { logError } from '@/log';
@@ -16,6 +18,29 @@ import {
   isStorageErasable,
 } from '@/workflows/storage/eraseUnreadableData';
 
+const ILLUSTRATION_BY_STATUS = {
+  locked: 'lock',
+  key_lost: 'lock',
+  corrupt: 'warning',
+  unavailable: 'warning',
+  newer_format: 'update',
+} as const;
+
+/** Not a snackbar, which would cover the buttons. A new `key` repeats it. */
+function FailureMessage() {
+  const { t } = useTranslation();
+  const message = t('recovery.retryFailed');
+  useAnnouncement(message);
+
+  return (
+    <Animated.View entering={FadeIn}>
+      <AppText role="alert" variant="bodyStrong" color="error" align="center">
+        {message}
+      </AppText>
+    </Animated.View>
+  );
+}
+
 interface RecoveryScreenProps {
   status: Exclude<StorageStatus, 'opening' | 'ready'>;
 }
@@ -23,27 +48,27 @@ interface RecoveryScreenProps {
 export function RecoveryScreen({ status }: RecoveryScreenProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { showSnackbar } = useSnackbar();
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
-  const [hasRetryFailed, setHasRetryFailed] = useState(false);
+  const [failureCount, setFailureCount] = useState(0);
 
   // A lock is normally temporary, so it takes a failed retry to offer erasing.
-  const cause = status === 'locked' && hasRetryFailed ? 'still_locked' : status;
+  const cause =
+    status === 'locked' && failureCount > 0 ? 'still_locked' : status;
   const canErase = isStorageErasable(status) && cause !== 'locked';
   const isPermanent = status === 'key_lost' || status === 'corrupt';
-  const isKeyFailure = status === 'locked' || status === 'key_lost';
+  // The title of `still_locked` already reports the first failure.
+  const hasFailureMessage = failureCount > (status === 'locked' ? 1 : 0);
 
   async function retryStart() {
     if ((await dispatch(startApp())) === 'ready') return;
-    setHasRetryFailed(true);
-    if (cause !== 'locked') showSnackbar(t('recovery.retryFailed'));
+    setFailureCount(count => count + 1);
   }
 
   function eraseData() {
     setIsConfirmingErase(false);
     dispatch(eraseUnreadableData()).catch((error: unknown) => {
       logError('Erasing the unreadable storage failed', error);
-      showSnackbar(t('recovery.retryFailed'));
+      setFailureCount(count => count + 1);
     });
   }
 
@@ -51,6 +76,7 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
     <Screen
       footer={
         <>
+          {hasFailureMessage && <FailureMessage key={failureCount} />}
           {isPermanent && <RestoreBackupButton variant="primary" />}
           <PillButton
             variant={isPermanent ? 'tonal' : 'primary'}
@@ -69,7 +95,7 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
       }
     >
       <EmptyState
-        illustration={isKeyFailure ? 'lock' : 'document'}
+        illustration={ILLUSTRATION_BY_STATUS[status]}
         title={t(`recovery.${cause}.title`)}
         message={t(`recovery.${cause}.message`)}
       />
