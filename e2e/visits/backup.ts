@@ -63,7 +63,9 @@ async function visitRejectedFiles(visitor: ScreenVisitor) {
 
   const invalidFiles = {
     truncated: backupText.slice(0, 500),
-    newer: backupText.replace('"version":1', '"version":2'),
+    newer: backupText
+      .replace('"version":1', '"version":2')
+      .replace(/"appVersion":"[^"]+"/, '"appVersion":"9.0.0"'),
     'invalid-value': backupText.replace(/"tiltDeg":\d+/, '"tiltDeg":120'),
   };
   for (const [name, text] of Object.entries(invalidFiles)) {

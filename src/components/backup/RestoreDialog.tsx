@@ -27,10 +27,9 @@ export function RestoreDialog({
   cancelRestore,
 }: RestoreFlow & { step: RestoreStep }) {
   const { t } = useTranslation();
-  const replacesData = useAppSelector(
-    state =>
-      selectStorageStatus(state) !== 'ready' || selectSites(state).length > 0,
-  );
+  const storageStatus = useAppSelector(selectStorageStatus);
+  const hasSites = useAppSelector(selectSites).length > 0;
+  const replacesData = storageStatus !== 'ready' || hasSites;
 
   function getProgressProps(title: string, progress: number): StepProps {
     return {
@@ -84,9 +83,14 @@ export function RestoreDialog({
             onPress: () => confirmRestore(step.backup),
           },
           children: (
-            <AppText role="alert" color="onSurfaceVariant">
-              {t('common.saveFailed')}
-            </AppText>
+            <>
+              <AppText role="alert">{t('common.saveFailed')}</AppText>
+              {hasSites && (
+                <AppText color="onSurfaceVariant">
+                  {t('backup.restore.unchanged')}
+                </AppText>
+              )}
+            </>
           ),
         };
     }

@@ -25,12 +25,6 @@ export function RestorePreview({ backup, replacesData }: RestorePreviewProps) {
 
   return (
     <>
-      <AppText color="onSurfaceVariant">
-        {t('backup.restore.createdAt', {
-          date: formatDate(getLocalDate(Date.parse(exportedAt), timeZone)),
-          time: formatTime(exportedAt, timeZone),
-        })}
-      </AppText>
       {replacesData ? (
         <Notice
           tone="warning"
@@ -44,17 +38,26 @@ export function RestorePreview({ backup, replacesData }: RestorePreviewProps) {
           body={t('backup.restore.keysBody')}
         />
       )}
-      <View style={styles.contents}>
-        <BackupContents
-          sites={summarizeBackupSites(backup)}
-          scenarioCount={entities.scenarios.length}
-        />
+      <View>
+        <AppText variant="caption" style={styles.date}>
+          {t('backup.restore.createdAt', {
+            date: formatDate(getLocalDate(Date.parse(exportedAt), timeZone)),
+            time: formatTime(exportedAt, timeZone),
+          })}
+        </AppText>
+        <View style={styles.contents}>
+          <BackupContents
+            sites={summarizeBackupSites(backup)}
+            scenarioCount={entities.scenarios.length}
+          />
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  date: { marginTop: SPACING.xs },
   // Cancels the rows' own padding, so they align with the dialog's title.
   contents: { marginHorizontal: -SPACING.lg },
 });

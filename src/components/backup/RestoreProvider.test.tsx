@@ -32,7 +32,7 @@ it('warns that the existing data is replaced', async () => {
   await pickFile(await getBackupText());
 
   expect(
-    await screen.findByText('This replaces all data on this phone'),
+    await screen.findByText('This replaces all your data in Sunvane'),
   ).toBeOnTheScreen();
 });
 
@@ -40,7 +40,7 @@ it('does not warn about replacing on a fresh install', async () => {
   await pickFile(await getBackupText(), {});
 
   await screen.findByText('Restore this backup?');
-  expect(screen.queryByText(/replaces all data/)).toBeNull();
+  expect(screen.queryByText(/replaces all/)).toBeNull();
 });
 
 it('changes nothing after Cancel', async () => {
@@ -89,6 +89,17 @@ it('names the field and the value that is out of range', async () => {
 
   expect(await screen.findByText('payload.sites[0].tiltDeg')).toBeOnTheScreen();
   expect(screen.getByText('120')).toBeOnTheScreen();
+});
+
+it('says that the existing data is unchanged after a failed write', async () => {
+  const { services } = await pickFile(await getBackupText());
+  services.storage.failWrite(3);
+
+  await pressButton('Restore');
+
+  expect(
+    await screen.findByText('Nothing on this phone has changed.'),
+  ).toBeOnTheScreen();
 });
 
 it('restores on a retry after a failed write', async () => {

@@ -2,10 +2,10 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Illustration } from '@/components/artwork/Illustration';
 import { BackupContents } from '@/components/backup/BackupContents';
 import { summarizeStoredSite } from '@/components/backup/backupSummary';
+import { CenteredMessage } from '@/components/feedback/CenteredMessage';
 import { Notice } from '@/components/feedback/Notice';
 import { StackScreen } from '@/components/screens/StackScreen';
 import type { DatabaseReader } from '@/database/createDatabase';
@@ -33,13 +33,11 @@ export function BackupScreen() {
   return (
     <StackScreen title={t('backup.title')} footer={<BackupActions />}>
       <View style={styles.introduction}>
-        <Illustration name="document" />
-        <AppText role="heading" variant="title" align="center">
-          {t('backup.headline')}
-        </AppText>
-        <AppText color="onSurfaceVariant" align="center">
-          {t('backup.intro')}
-        </AppText>
+        <Illustration name="document" scale={0.7} />
+        <CenteredMessage
+          title={t('backup.headline')}
+          body={t('backup.intro')}
+        />
       </View>
       <Notice
         tone="warning"
@@ -60,7 +58,6 @@ const styles = StyleSheet.create({
   introduction: {
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
 });
