@@ -72,7 +72,7 @@ export function ListRow({
           )}
         </AppPressable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible style={[styles.content, styles.topAligned]}>
           <RowContent {...content} />
         </View>
       )}
@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingVertical: 10,
   },
+  topAligned: { alignItems: 'flex-start' },
   iconTile: {
     width: ICON_TILE_SIZE,
     height: ICON_TILE_SIZE,
@@ -143,6 +144,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.field,
   },
-  text: { flex: 1 },
+  text: { flex: 1, alignSelf: 'center' },
   disabledSwitch: { opacity: 0.5 },
 });

@@ -7,13 +7,13 @@ import { ListRow } from '@/components/lists/ListRow';
 const CREDITS = [
   {
     subject: 'irradiation',
-    icon: 'white-balance-sunny',
+    icon: 'weather-sunny',
     attribution:
       'NASA Langley Research Center, Surface meteorology and Solar Energy 6.0',
   },
   {
     subject: 'temperature',
-    icon: 'thermometer',
+    icon: 'thermometer-low',
     attribution: 'NOAA, NCEP/NCAR Reanalysis 1',
   },
   {
@@ -34,7 +34,7 @@ const CREDITS = [
   },
   {
     subject: 'timeZones',
-    icon: 'earth',
+    icon: 'web',
     attribution:
       '© OpenStreetMap contributors (ODbL), Timezone Boundary Builder, IANA',
   },

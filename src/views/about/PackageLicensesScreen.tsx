@@ -13,6 +13,7 @@ import { SearchInput } from '@/components/forms/SearchInput';
 import { ListRow } from '@/components/lists/ListRow';
 import { StackScreen } from '@/components/screens/StackScreen';
 import { SPACING } from '@/theme/tokens';
+import { FONTS } from '@/theme/typography';
 
 import type { PackageLicense } from './packageLicenses';
 import { getLicenseText, searchPackages } from './packageLicenses';
@@ -55,10 +56,7 @@ export function PackageLicensesScreen() {
           )}
           ItemSeparatorComponent={RowDivider}
           ListEmptyComponent={
-            <EmptyState
-              illustration="document"
-              message={t('common.noMatches')}
-            />
+            <EmptyState illustration="search" message={t('common.noMatches')} />
           }
         />
       </Card>
@@ -68,7 +66,9 @@ export function PackageLicensesScreen() {
           title={selection.name}
           onDismiss={() => setSelection(null)}
         >
-          <AppText variant="caption">{getLicenseText(selection)}</AppText>
+          <AppText variant="caption" style={FONTS.regular}>
+            {getLicenseText(selection)}
+          </AppText>
         </AppDialog>
       )}
     </StackScreen>

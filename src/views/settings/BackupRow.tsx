@@ -9,7 +9,7 @@ export function BackupRow() {
 
   return (
     <ListRow
-      icon="backup-restore"
+      icon="archive-arrow-down-outline"
       title={t('backup.title')}
       value={t('backup.rowValue')}
       onPress={() => navigation.navigate('Backup')}
