@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
@@ -11,6 +12,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { markHelpSeen, selectHasSeenHelp } from '@/slices/orientation';
 import { PhoneOnPanelIllustration } from '@/views/orientation/illustrations/assistantIllustrations';
+import { useSizeClass } from '@/views/orientation/useSizeClass';
 
 interface HelpStepProps {
   stepNumber: number;
@@ -33,6 +35,7 @@ export function HelpButton() {
   const { formatDegrees } = useFormatters();
   const dispatch = useAppDispatch();
   const hasSeenHelp = useAppSelector(selectHasSeenHelp);
+  const hasIllustration = useSizeClass() !== 'extraSmall';
   const [isOpen, setIsOpen] = useState(!hasSeenHelp);
 
   function closeHelp() {
@@ -53,7 +56,16 @@ export function HelpButton() {
         dismissLabel={t('orientation.help.dismiss')}
         onDismiss={closeHelp}
       >
-        <PhoneOnPanelIllustration />
+        {hasIllustration && (
+          <View style={styles.illustration}>
+            <PhoneOnPanelIllustration />
+          </View>
+        )}
+        <Badge
+          tone="warning"
+          icon="alert-outline"
+          label={t('orientation.help.safety')}
+        />
         <HelpStep
           stepNumber={1}
           title={t('orientation.north.find')}
@@ -71,12 +83,11 @@ export function HelpButton() {
           title={t('orientation.help.saveTitle')}
           body={t('orientation.help.saveBody')}
         />
-        <Badge
-          tone="warning"
-          icon="alert-outline"
-          label={t('orientation.help.safety')}
-        />
       </AppDialog>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { height: 140 },
+});

@@ -9,21 +9,19 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { G, Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { Quantity } from '@/components/figures/Quantity';
 import { useFormatters } from '@/hooks/useFormatters';
-import { SPACING } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
-import {
-  PhoneShape,
-  ScaledSvg,
-} from '@/views/orientation/illustrations/shapes';
+import { FlexibleSquare } from '@/views/orientation/FlexibleSquare';
+import { useHeightLimits } from '@/views/orientation/illustrations/ScaledSvg';
+import { PhoneShape } from '@/views/orientation/illustrations/shapes';
 import { buildRadialPath } from '@/views/orientation/instruments/polarPaths';
 
 const RING_SIZE = 288;
-const CENTER_TRANSFORM = `translate(${RING_SIZE / 2} ${RING_SIZE / 2})`;
+const RING_VIEW_BOX = `${-RING_SIZE / 2} ${-RING_SIZE / 2} ${RING_SIZE} ${RING_SIZE}`;
 const SEGMENT_COUNT = 36;
 const ANNOUNCEMENT_STEP_PCT = 25;
 const LOOP_DURATION_MS = 3600;
@@ -39,14 +37,14 @@ const FIGURE_EIGHT_PATH = `M${range(72)
   .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
   .join('L')}z`;
 
-function ExamplePhone() {
+function ExamplePhone({ scale }: { scale: number }) {
   const phaseRad = useSharedValue(START_PHASE_RAD);
   const pose = useAnimatedStyle(() => {
     const { x, y } = calculateFigureEightPoint(phaseRad.get());
     return {
       transform: [
-        { translateX: x },
-        { translateY: y },
+        { translateX: x * scale },
+        { translateY: y * scale },
         { rotate: `${x / 2}deg` },
       ],
     };
@@ -61,9 +59,9 @@ function ExamplePhone() {
 
   return (
     <Animated.View style={[styles.phone, pose]}>
-      <ScaledSvg width={44} height={80}>
+      <Svg width={44 * scale} height={80 * scale} viewBox="0 0 44 80">
         <PhoneShape transform="translate(22 40)" />
-      </ScaledSvg>
+      </Svg>
     </Animated.View>
   );
 }
@@ -73,50 +71,56 @@ export function SweepProgress({ progressPct }: { progressPct: number }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatPercent, formatPercentParts } = useFormatters();
+  const { minHeight, maxHeight } = useHeightLimits(RING_SIZE);
   const filledCount = Math.floor((SEGMENT_COUNT * progressPct) / 100);
   const announcedPct = progressPct - (progressPct % ANNOUNCEMENT_STEP_PCT);
   useAnnouncement(announcedPct > 0 ? formatPercent(announcedPct) : null);
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('calibration.title')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={progressPct}
-      style={styles.container}
-    >
-      <View style={styles.ring}>
-        <ScaledSvg width={RING_SIZE} height={RING_SIZE}>
-          <G transform={CENTER_TRANSFORM}>
-            {range(SEGMENT_COUNT).map(index => (
-              <Path
-                key={index}
-                d={buildRadialPath((360 * index) / SEGMENT_COUNT, 125, 140)}
-                stroke={
-                  index < filledCount ? colors.battery : colors.outlineVariant
-                }
-                strokeWidth={7}
-              />
-            ))}
-            <Path
-              d={FIGURE_EIGHT_PATH}
-              stroke={colors.onSurfaceVariant}
-              strokeWidth={2}
-              strokeDasharray="2 7"
-            />
-          </G>
-        </ScaledSvg>
-        <ExamplePhone />
+    <>
+      <FlexibleSquare minSize={minHeight} maxSize={maxHeight}>
+        {size => (
+          <>
+            <Svg width={size} height={size} viewBox={RING_VIEW_BOX}>
+              <G fill="none" strokeLinecap="round">
+                {range(SEGMENT_COUNT).map(index => (
+                  <Path
+                    key={index}
+                    d={buildRadialPath((360 * index) / SEGMENT_COUNT, 125, 140)}
+                    stroke={
+                      index < filledCount
+                        ? colors.battery
+                        : colors.outlineVariant
+                    }
+                    strokeWidth={7}
+                  />
+                ))}
+                <Path
+                  d={FIGURE_EIGHT_PATH}
+                  stroke={colors.onSurfaceVariant}
+                  strokeWidth={2}
+                  strokeDasharray="2 7"
+                />
+              </G>
+            </Svg>
+            <ExamplePhone scale={size / RING_SIZE} />
+          </>
+        )}
+      </FlexibleSquare>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('calibration.title')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={progressPct}
+      >
+        <Quantity {...formatPercentParts(progressPct)} size={52} />
       </View>
-      <Quantity {...formatPercentParts(progressPct)} size={52} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: SPACING.lg },
-  ring: { width: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
-  phone: { position: 'absolute', width: 44 },
+  phone: { position: 'absolute' },
 });

@@ -1,11 +1,8 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useAppTheme } from '@/theme/useAppTheme';
-import {
-  PhoneShape,
-  ScaledSvg,
-  SunShape,
-} from '@/views/orientation/illustrations/shapes';
+import { ScaledSvg } from '@/views/orientation/illustrations/ScaledSvg';
+import { PhoneShape, SunShape } from '@/views/orientation/illustrations/shapes';
 import { buildArcPath } from '@/views/orientation/instruments/polarPaths';
 
 const TURN_ARROW = `${buildArcPath(-110, 0, 96)}m-10 -9l10 9l-10 10`;

@@ -3,7 +3,8 @@ import { Circle, Ellipse, G, Path, Text } from 'react-native-svg';
 import { FONTS } from '@/theme/typography';
 import { useAppTheme } from '@/theme/useAppTheme';
 
-import { PhoneShape, RackShape, ScaledSvg, SunShape } from './shapes';
+import { ScaledSvg } from './ScaledSvg';
+import { PhoneShape, RackShape, SunShape } from './shapes';
 
 const SIZE = { width: 300, height: 160 };
 const CLEARANCE_TEXT = '1 m';
@@ -69,7 +70,9 @@ export function PhoneOnPanelIllustration() {
       <SunShape transform="translate(34 30) scale(0.75)" />
       <Path d="M24 152h252" stroke={colors.outlineVariant} strokeWidth={3} />
       <RackShape transform="translate(52 18) scale(1.33)" />
-      <PhoneShape transform="translate(152 68) skewX(-20) scale(0.92 0.8)" />
+      <G stroke={colors.surface} strokeWidth={3}>
+        <PhoneShape transform="translate(152 68) skewX(-20) scale(0.92 0.8)" />
+      </G>
     </ScaledSvg>
   );
 }

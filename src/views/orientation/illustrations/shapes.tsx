@@ -1,38 +1,7 @@
-import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { SKY_COLORS } from '@/theme/colors';
 import { useAppTheme } from '@/theme/useAppTheme';
-
-interface ScaledSvgProps {
-  width: number;
-  height: number;
-}
-
-/** Decorative art that shrinks to the width of its parent. */
-export function ScaledSvg({
-  width,
-  height,
-  children,
-}: PropsWithChildren<ScaledSvgProps>) {
-  const size = {
-    width: '100%',
-    maxWidth: width,
-    // Yoga applies aspectRatio before maxWidth.
-    maxHeight: height,
-    aspectRatio: width / height,
-  } as const;
-  return (
-    <View aria-hidden style={size}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          {children}
-        </G>
-      </Svg>
-    </View>
-  );
-}
 
 /** 44 by 80, centred on the origin, with its top edge up. */
 export function PhoneShape({ transform }: { transform: string }) {

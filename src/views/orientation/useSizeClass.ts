@@ -1,0 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
+
+const MIN_SAFE_HEIGHTS = { small: 690, medium: 760, large: 960 };
+
+/** Classifies the window by the height of its safe area. */
+export function useSizeClass() {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const safeHeight = height - top - bottom;
+
+  if (safeHeight >= MIN_SAFE_HEIGHTS.large && width >= MAX_CONTENT_WIDTH)
+    return 'large';
+  if (safeHeight >= MIN_SAFE_HEIGHTS.medium) return 'medium';
+  return safeHeight >= MIN_SAFE_HEIGHTS.small ? 'small' : 'extraSmall';
+}
