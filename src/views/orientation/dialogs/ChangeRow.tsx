@@ -27,8 +27,10 @@ export function ChangeRow({ label, from, to, caption }: ChangeRowProps) {
       <AppText variant="caption">{label}</AppText>
       <View style={styles.values}>
         <AppText color="onSurfaceVariant">{from}</AppText>
-        <Icon name="arrow-right" size={18} color="onSurfaceVariant" />
-        <Quantity value={to} />
+        <View style={styles.newValue}>
+          <Icon name="arrow-right" size={18} color="onSurfaceVariant" />
+          <Quantity value={to} style={styles.quantity} />
+        </View>
       </View>
       {caption !== undefined && (
         <AppText variant="captionStrong">{caption}</AppText>
@@ -45,4 +47,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
+  newValue: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    maxWidth: '100%',
+  },
+  quantity: { flexShrink: 1 },
 });
