@@ -30,6 +30,19 @@ describe('guidance', () => {
     expect(screen.getByText('Turn 17° clockwise')).toBeVisible();
   });
 
+  it('gives no tilt instruction before north is found', async () => {
+    await renderOrientation();
+
+    expect(screen.getByText('28.0°')).toBeVisible();
+    expect(screen.queryByText(/^Raise by/)).toBeNull();
+  });
+
+  it('shows no yield before north is found', async () => {
+    await renderOrientation();
+
+    expect(screen.queryByText('Yearly yield at this angle')).toBeNull();
+  });
+
   it('targets true north in the southern hemisphere', async () => {
     const capeTown = buildSite({ lat: -33.92, lon: 18.42 });
 

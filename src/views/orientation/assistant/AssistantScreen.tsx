@@ -11,12 +11,14 @@ import type { PanelReading } from '@/domain/orientation/session/observation';
 import { SPACING } from '@/theme/tokens';
 import { SaveDialog } from '@/views/orientation/dialogs/SaveDialog';
 import type { Target } from '@/views/orientation/dialogs/TargetDialog';
+import { TargetDialog } from '@/views/orientation/dialogs/TargetDialog';
 import type { OrientationNavigation } from '@/views/orientation/routes';
 import { SensorFallbackScreen } from '@/views/orientation/SensorFallbackScreen';
 import {
   useMeasurement,
   useSession,
 } from '@/views/orientation/SessionProvider';
+import { useSizeClass } from '@/views/orientation/useSizeClass';
 
 import { AccuracyBadge } from './AccuracyBadge';
 import { HelpButton } from './HelpButton';
@@ -41,6 +43,7 @@ export function AssistantScreen({
   const navigation = useNavigation<OrientationNavigation>();
   const { session, coordinates } = useSession();
   const measurement = useMeasurement();
+  const sizeClass = useSizeClass();
   const [orientationYield] = useState(() =>
     createOrientationYield(coordinates),
   );
@@ -52,12 +55,25 @@ export function AssistantScreen({
     ? [{ kind: 'site', tiltDeg: site.tiltDeg, azimuthDeg: site.azimuthDeg }]
     : [];
   const [target, setTarget] = useState(bestTarget);
+  const [isTargetDialogOpen, setIsTargetDialogOpen] = useState(false);
   const [readingToSave, setReadingToSave] = useState<PanelReading | null>(null);
 
   useEffect(() => session.setTarget(target), [session, target]);
 
   if (measurement === null)
     return <SensorFallbackScreen isWaiting onOpenSiteForm={onOpenSiteForm} />;
+
+  // In a short window, the instruments come first so that they need no scrolling.
+  const isStatusFirst = sizeClass === 'medium' || sizeClass === 'large';
+  const statusRow = (
+    <View style={styles.statusRow}>
+      <AccuracyBadge north={measurement.north} />
+      <TargetButton
+        target={target}
+        onPress={() => setIsTargetDialogOpen(true)}
+      />
+    </View>
+  );
 
   return (
     <StackScreen
@@ -82,20 +98,22 @@ export function AssistantScreen({
         />
       }
     >
-      <View style={styles.statusRow}>
-        <AccuracyBadge north={measurement.north} />
-        <TargetButton
-          target={target}
-          presets={[bestTarget, ...siteTargets]}
-          onChange={setTarget}
-        />
-      </View>
+      {isStatusFirst && statusRow}
       <Instruments measurement={measurement} target={target} />
       <YieldRow
         measurement={measurement}
         orientationYield={orientationYield}
         site={site}
       />
+      {!isStatusFirst && statusRow}
+      {isTargetDialogOpen && (
+        <TargetDialog
+          target={target}
+          presets={[bestTarget, ...siteTargets]}
+          onChange={setTarget}
+          onDismiss={() => setIsTargetDialogOpen(false)}
+        />
+      )}
       {site && readingToSave && (
         <SaveDialog
           site={site}

@@ -6,7 +6,6 @@ import { DirectionCard } from './DirectionCard';
 import { NoDirectionCard } from './NoDirectionCard';
 import { TiltCard } from './TiltCard';
 import { useFeedback } from './useFeedback';
-import { useReadingHint } from './useReadingHint';
 
 interface InstrumentsProps {
   measurement: Measurement;
@@ -14,11 +13,22 @@ interface InstrumentsProps {
 }
 
 export function Instruments({ measurement, target }: InstrumentsProps) {
-  const hint = useReadingHint(measurement);
   useFeedback(measurement);
   const { north, pose } = measurement;
   const directionStatus = pose === 'faceDown' ? pose : north.status;
 
+  if (directionStatus === 'skipped' || directionStatus === 'unavailable') {
+    return (
+      <>
+        <TiltCard
+          measurement={measurement}
+          targetDeg={target.tiltDeg}
+          hasHint
+        />
+        <NoDirectionCard reason={directionStatus} />
+      </>
+    );
+  }
   return (
     <>
       {north.status === 'valid' && !north.isAccurate && <CalibrationPrompt />}
@@ -28,7 +38,7 @@ export function Instruments({ measurement, target }: InstrumentsProps) {
           targetDeg={target.azimuthDeg}
         />
       ) : (
-        <NoDirectionCard reason={directionStatus} hint={hint} />
+        <NoDirectionCard reason={directionStatus} />
       )}
       <TiltCard measurement={measurement} targetDeg={target.tiltDeg} />
     </>

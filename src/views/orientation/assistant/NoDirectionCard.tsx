@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import type { ButtonAction } from '@/components/buttons/PillButton';
 import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/Card';
@@ -69,18 +68,15 @@ function OptionButton(action: ButtonAction) {
 
 interface NoDirectionCardProps {
   reason: MissingNorthStatus | 'faceDown';
-  /** Shown while tilt alone is being measured. */
-  hint: string;
 }
 
 /** Replaces the dial while there is no azimuth, with the text and actions for `reason`. */
-export function NoDirectionCard({ reason, hint }: NoDirectionCardProps) {
+export function NoDirectionCard({ reason }: NoDirectionCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<OrientationNavigation>();
   const { session } = useSession();
   const isSunSuitable = useSunAvailability() === 'suitable';
   const { Illustration, titleKey, bodyKey } = CONTENT[reason];
-  const isTiltOnly = reason === 'skipped' || reason === 'unavailable';
   const isCompassFailing =
     reason === 'disturbed' || reason === 'expired' || reason === 'unavailable';
 
@@ -119,11 +115,6 @@ export function NoDirectionCard({ reason, hint }: NoDirectionCardProps) {
           />
         )}
       </View>
-      {isTiltOnly && (
-        <AppText variant="caption" align="center">
-          {hint}
-        </AppText>
-      )}
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,33 +6,31 @@ import { AppPressable } from '@/components/buttons/AppPressable';
 import { Icon } from '@/components/Icon';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
-import type { TargetSelection } from '@/views/orientation/dialogs/TargetDialog';
-import { TargetDialog } from '@/views/orientation/dialogs/TargetDialog';
+import type { Target } from '@/views/orientation/dialogs/TargetDialog';
 
-export function TargetButton(selection: TargetSelection) {
+interface TargetButtonProps {
+  target: Target;
+  onPress: () => void;
+}
+
+export function TargetButton({ target, onPress }: TargetButtonProps) {
   const { t } = useTranslation();
   const background = useBackgroundStyle('surfaceVariant');
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const name = t(`orientation.target.${selection.target.kind}`);
+  const name = t(`orientation.target.${target.kind}`);
 
   return (
-    <>
-      <AppPressable
-        label={t('orientation.target.button', { target: name })}
-        onPress={() => setIsDialogOpen(true)}
-        style={styles.button}
-      >
-        <View style={[styles.chip, background]}>
-          <AppText variant="captionStrong" style={styles.label}>
-            {name}
-          </AppText>
-          <Icon name="chevron-down" size={16} />
-        </View>
-      </AppPressable>
-      {isDialogOpen && (
-        <TargetDialog {...selection} onDismiss={() => setIsDialogOpen(false)} />
-      )}
-    </>
+    <AppPressable
+      label={t('orientation.target.button', { target: name })}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <View style={[styles.chip, background]}>
+        <AppText variant="captionStrong" style={styles.label}>
+          {name}
+        </AppText>
+        <Icon name="chevron-down" size={16} />
+      </View>
+    </AppPressable>
   );
 }
 

@@ -5,28 +5,44 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { FigureGroup } from '@/components/figures/FigureGroup';
 import { Quantity } from '@/components/figures/Quantity';
-import { Icon } from '@/components/Icon';
 import type { Measurement } from '@/domain/orientation/measurementSession';
+import { isNorthResolved } from '@/domain/orientation/session/northAcquisition';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
 import { TiltGauge } from '@/views/orientation/instruments/TiltGauge';
+import { useSizeClass } from '@/views/orientation/useSizeClass';
 
+import { GuidanceRow } from './GuidanceRow';
+import { ReadingHint } from './ReadingHint';
 import { useGuidance } from './useGuidance';
+
+const METRICS = {
+  extraSmall: { valueSize: 36, guidanceVariant: 'bodyStrong', gaugeScale: 0.8 },
+  small: { valueSize: 36, guidanceVariant: 'bodyStrong', gaugeScale: 0.8 },
+  medium: { valueSize: 36, guidanceVariant: 'cardTitle', gaugeScale: 1 },
+  large: { valueSize: 52, guidanceVariant: 'screenTitle', gaugeScale: 1.6 },
+} as const;
 
 interface TiltCardProps {
   measurement: Measurement;
   targetDeg: number;
+  hasHint?: boolean;
 }
 
 export function TiltCard({
-  measurement: { alignment, reading },
+  measurement,
   targetDeg,
+  hasHint = false,
 }: TiltCardProps) {
   const { t } = useTranslation();
   const { formatDegrees } = useFormatters();
-  const guidance = useGuidance('tilt', alignment.tilt);
+  const { valueSize, guidanceVariant, gaugeScale } = METRICS[useSizeClass()];
+  const { north, reading } = measurement;
+  // Until north is resolved, the user holds the phone away from the panel.
+  const alignment = isNorthResolved(north) ? measurement.alignment.tilt : null;
+  const guidance = useGuidance('tilt', alignment);
 
-  const isOnTarget = alignment.tilt?.isOnTarget ?? false;
+  const isOnTarget = alignment?.isOnTarget ?? false;
   const color = isOnTarget ? 'success' : 'onSurface';
   const label = t('orientation.tilt.labelWithTarget', {
     angle: formatDegrees(targetDeg, Number.isInteger(targetDeg) ? 0 : 1),
@@ -38,37 +54,35 @@ export function TiltCard({
       color={isOnTarget ? 'successContainer' : 'surface'}
       style={styles.card}
     >
-      <FigureGroup
-        labelParts={[label, value, guidance?.text]}
-        style={styles.fill}
-      >
-        <AppText variant="caption">{label}</AppText>
-        <Quantity value={value} size={36} color={color} style={styles.value} />
-        {guidance && (
-          <View style={styles.guidance}>
-            <Icon name={guidance.icon} size={18} color={color} />
-            <AppText variant="bodyStrong" color={color} style={styles.fill}>
-              {guidance.text}
-            </AppText>
-          </View>
-        )}
-      </FigureGroup>
-      <TiltGauge
-        targetDeg={targetDeg}
-        hasReading={reading !== null}
-        isOnTarget={isOnTarget}
-      />
+      <View style={styles.row}>
+        <FigureGroup
+          labelParts={[label, value, guidance?.text]}
+          style={styles.figure}
+        >
+          <AppText variant="caption">{label}</AppText>
+          <Quantity value={value} size={valueSize} color={color} />
+          {guidance && (
+            <GuidanceRow
+              {...guidance}
+              variant={guidanceVariant}
+              color={color}
+            />
+          )}
+        </FigureGroup>
+        <TiltGauge
+          scale={gaugeScale}
+          targetDeg={targetDeg}
+          hasReading={reading !== null}
+          isOnTarget={isOnTarget}
+        />
+      </View>
+      {hasHint && <ReadingHint measurement={measurement} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: SPACING.md,
-  },
-  fill: { flex: 1 },
-  value: { marginVertical: SPACING.xs },
-  guidance: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  card: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  figure: { flex: 1 },
 });

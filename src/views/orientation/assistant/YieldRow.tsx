@@ -9,7 +9,6 @@ import type { Measurement } from '@/domain/orientation/measurementSession';
 import { isNorthResolved } from '@/domain/orientation/session/northAcquisition';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SPACING } from '@/theme/tokens';
-import { MISSING_VALUE } from '@/translations/numberFormatters';
 
 interface YieldRowProps {
   measurement: Measurement;
@@ -37,11 +36,12 @@ export function YieldRow(props: YieldRowProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const sharePct = calculateSharePct(props);
+  if (sharePct === null) return null;
+
   const label = t('orientation.yield.label');
-  const value =
-    sharePct === null
-      ? MISSING_VALUE
-      : t('orientation.yield.share', { share: formatPercent(sharePct) });
+  const value = t('orientation.yield.share', {
+    share: formatPercent(sharePct),
+  });
 
   return (
     <FigureGroup labelParts={[label, value]} style={styles.row}>

@@ -19,10 +19,11 @@ export interface Target extends PanelOrientation {
   kind: 'best' | 'site' | 'custom';
 }
 
-export interface TargetSelection {
+interface TargetDialogProps {
   target: Target;
   presets: Target[];
   onChange: (target: Target) => void;
+  onDismiss: () => void;
 }
 
 export function TargetDialog({
@@ -30,7 +31,7 @@ export function TargetDialog({
   presets,
   onChange,
   onDismiss,
-}: TargetSelection & { onDismiss: () => void }) {
+}: TargetDialogProps) {
   const { t } = useTranslation();
   const { formatDegrees, formatNumberInput } = useFormatters();
   const formatDirection = useDirectionFormatter();

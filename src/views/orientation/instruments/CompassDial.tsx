@@ -13,12 +13,14 @@ import { useSmoothedAngle } from './useSmoothedAngle';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface CompassDialProps {
+  size: number;
   targetDeg: number | null;
   isOnTarget: boolean;
 }
 
-/** Fills a square parent. It animates on the UI thread, without a React render. */
+/** Fills a square of `size`. It animates on the UI thread, without a React render. */
 export const CompassDial = memo(function CompassDial({
+  size,
   targetDeg,
   isOnTarget,
 }: CompassDialProps) {
@@ -50,7 +52,7 @@ export const CompassDial = memo(function CompassDial({
         />
         <Path d={`M0 ${-DIAL_RADIUS - 7}l-9 -14h18z`} fill={colors.onSurface} />
       </Svg>
-      <CompassRose bearingDeg={bearingDeg} targetDeg={targetDeg} />
+      <CompassRose size={size} bearingDeg={bearingDeg} targetDeg={targetDeg} />
     </View>
   );
 });

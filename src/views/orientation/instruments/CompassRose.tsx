@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
+import { createTextStyle } from '@/theme/typography';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { getCompassPoint } from '@/translations/compassPoint';
 
@@ -15,8 +16,10 @@ export const DIAL_SIZE = 326;
 export const DIAL_RADIUS = 142;
 export const DIAL_VIEW_BOX = `${-DIAL_SIZE / 2} ${-DIAL_SIZE / 2} ${DIAL_SIZE} ${DIAL_SIZE}`;
 
-const LABEL_RADIUS = 105;
+const LABEL_RADIUS = 103;
 const LABEL_SIZE = 48;
+const MIN_FONT_SIZE = 11;
+const MIN_EIGHT_POINT_DIAL_SIZE = 260;
 const MINOR_TICKS = range(0, 360, 5)
   .map(angleDeg => buildRadialPath(angleDeg, 127, 134))
   .join('');
@@ -26,11 +29,12 @@ const MAJOR_TICKS = range(0, 360, 30)
 
 interface PointLabelProps {
   pointDeg: number;
+  scale: number;
   bearingDeg: DerivedValue<number>;
 }
 
 /** Rotates against the rose, so that it stays upright. */
-function PointLabel({ pointDeg, bearingDeg }: PointLabelProps) {
+function PointLabel({ pointDeg, scale, bearingDeg }: PointLabelProps) {
   const { t } = useTranslation();
   const rotation = useAnimatedStyle(() => ({
     transform: [{ rotate: `${bearingDeg.get()}deg` }],
@@ -41,6 +45,8 @@ function PointLabel({ pointDeg, bearingDeg }: PointLabelProps) {
   );
   const position = { left: `${50 + x}%`, top: `${50 + y}%` } as const;
   const isCardinal = pointDeg % 90 === 0;
+  const fontSize = Math.max(MIN_FONT_SIZE, (isCardinal ? 18 : 12.5) * scale);
+  const weight = isCardinal ? 'semiBold' : 'medium';
 
   return (
     <Animated.View style={[styles.label, position, rotation]}>
@@ -48,6 +54,7 @@ function PointLabel({ pointDeg, bearingDeg }: PointLabelProps) {
         variant={isCardinal ? 'subtitle' : 'caption'}
         color={pointDeg === 0 ? 'error' : undefined}
         allowFontScaling={false}
+        style={createTextStyle(weight, fontSize, 1.3 * fontSize)}
       >
         {t(`common.compass.short.${getCompassPoint(pointDeg)}`)}
       </AppText>
@@ -56,16 +63,18 @@ function PointLabel({ pointDeg, bearingDeg }: PointLabelProps) {
 }
 
 interface CompassRoseProps {
+  size: number;
   bearingDeg: DerivedValue<number>;
   targetDeg: number | null;
 }
 
 /** The rotating part of the dial, with `bearingDeg` at the top. */
-export function CompassRose({ bearingDeg, targetDeg }: CompassRoseProps) {
+export function CompassRose({ size, bearingDeg, targetDeg }: CompassRoseProps) {
   const { colors } = useAppTheme();
   const rotation = useAnimatedStyle(() => ({
     transform: [{ rotate: `${-bearingDeg.get()}deg` }],
   }));
+  const labelStepDeg = size >= MIN_EIGHT_POINT_DIAL_SIZE ? 45 : 90;
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, rotation]}>
@@ -89,10 +98,11 @@ export function CompassRose({ bearingDeg, targetDeg }: CompassRoseProps) {
           />
         )}
       </Svg>
-      {range(0, 360, 45).map(pointDeg => (
+      {range(0, 360, labelStepDeg).map(pointDeg => (
         <PointLabel
           key={pointDeg}
           pointDeg={pointDeg}
+          scale={size / DIAL_SIZE}
           bearingDeg={bearingDeg}
         />
       ))}

@@ -19,6 +19,7 @@ const TICKS = [0, 15, 30, 45, 60, 75]
   .join('');
 
 interface TiltGaugeProps {
+  scale: number;
   targetDeg: number;
   hasReading: boolean;
   isOnTarget: boolean;
@@ -26,6 +27,7 @@ interface TiltGaugeProps {
 
 /** The panel from the side, over the target band. It animates on the UI thread. */
 export const TiltGauge = memo(function TiltGauge({
+  scale,
   targetDeg,
   hasReading,
   isOnTarget,
@@ -43,7 +45,7 @@ export const TiltGauge = memo(function TiltGauge({
 
   return (
     <View aria-hidden>
-      <Svg width={112} height={104} viewBox="-12 -98 112 104">
+      <Svg width={112 * scale} height={104 * scale} viewBox="-12 -98 112 104">
         <G strokeLinecap="round">
           <Path
             d={`M-10 3h108${TICKS}`}
