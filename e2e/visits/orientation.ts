@@ -38,7 +38,7 @@ async function visitMeasurement(visitor: ScreenVisitor) {
 }
 
 async function visitConditions(visitor: ScreenVisitor) {
-  const { page, inspectState, pressButton } = visitor;
+  const { page, inspectState, inspectAndPress, pressButton } = visitor;
   await openOrientation(visitor, { isFieldDisturbed: true });
   await pressButton('orientation.help.dismiss');
   await pressButton('orientation.north.find');
@@ -63,6 +63,8 @@ async function visitConditions(visitor: ScreenVisitor) {
   await inspectState('orientation-gyroscope', 'orientation.accuracy.gyroscope');
   await startPhoneScript(page, 'wobble');
   await inspectState('orientation-moving', 'orientation.hint.moving');
+  await pressButton('orientation.hold');
+  await inspectAndPress('orientation-waiting', 'common.cancel');
   await advancePhone(page, 62);
   await inspectState('orientation-expired', 'orientation.north.expiredTitle');
 
@@ -82,6 +84,14 @@ async function visitMissingSensors(visitor: ScreenVisitor) {
     'orientation-no-compass',
     'orientation.north.unavailableBody',
   );
+  await pressButton('orientation.hold');
+  await pressButton('orientation.save.title');
+  await inspectState('orientation-save-tilt', 'orientation.save.notMeasured');
+
+  await openOrientation(visitor, { hasGyroscope: false });
+  await pressButton('orientation.help.dismiss');
+  await pressButton('calibration.title');
+  await inspectState('calibration-no-gyroscope', 'calibration.sun.noGyroscope');
 }
 
 export const ORIENTATION_VISITS = {
