@@ -16,7 +16,7 @@ import { RADII } from '@/theme/tokens';
 
 /** The illustration is the same in both themes. */
 const COLORS = {
-  zenith: '#1F407C',
+  zenith: '#0F2652',
   horizon: '#4F7BC4',
   sun: '#FFD477',
   hills: '#1F3A68',
@@ -28,6 +28,7 @@ const COLORS = {
 
 const PANEL_COLUMN_COUNT = 4;
 const PANEL_ROW_COUNT = 2;
+const WINDOW_OFFSETS = [86, 132];
 
 function House() {
   return (
@@ -51,22 +52,17 @@ function House() {
           );
         })}
       </G>
-      <Rect
-        x={86}
-        y={268}
-        width={30}
-        height={26}
-        rx={3}
-        fill={SKY_COLORS.sun}
-      />
-      <Rect
-        x={132}
-        y={268}
-        width={30}
-        height={26}
-        rx={3}
-        fill={SKY_COLORS.sun}
-      />
+      {WINDOW_OFFSETS.map(x => (
+        <Rect
+          key={x}
+          x={x}
+          y={268}
+          width={30}
+          height={26}
+          rx={3}
+          fill={SKY_COLORS.sun}
+        />
+      ))}
       <Rect
         x={237}
         y={274}
@@ -79,21 +75,24 @@ function House() {
   );
 }
 
-/** Fills the remaining height. A shorter frame crops the top of the drawing. */
+/**
+ * Fills the remaining height. The view box holds the house and the sun. The sky
+ * and the landscape extend beyond it to fill a frame of any aspect ratio.
+ */
 export function HouseIllustration() {
   return (
     <View aria-hidden style={styles.frame}>
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 358 340"
-        preserveAspectRatio="xMidYMax slice"
+        viewBox="10 60 338 280"
+        preserveAspectRatio="xMidYMax meet"
         style={StyleSheet.absoluteFill}
       >
         <Defs>
           <LinearGradient id="welcomeSky" x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={COLORS.zenith} />
-            <Stop offset={0.62} stopColor={COLORS.horizon} />
+            <Stop offset={0.77} stopColor={COLORS.horizon} />
             <Stop offset={1} stopColor={COLORS.sideWall} />
           </LinearGradient>
           <RadialGradient id="welcomeGlow">
@@ -101,9 +100,15 @@ export function HouseIllustration() {
             <Stop offset={1} stopColor={SKY_COLORS.sun} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Rect width={358} height={340} fill="url(#welcomeSky)" />
+        <Rect
+          x={-420}
+          y={-220}
+          width={1200}
+          height={560}
+          fill="url(#welcomeSky)"
+        />
         <Path
-          d="M0 220C50 90 260 55 358 186"
+          d="M-36 340a224 238 0 0 1 448 0"
           fill="none"
           stroke={SKY_COLORS.onSkyVariant}
           strokeWidth={2}
@@ -114,11 +119,14 @@ export function HouseIllustration() {
         <Circle cx={262} cy={112} r={104} fill="url(#welcomeGlow)" />
         <Circle cx={262} cy={112} r={30} fill={COLORS.sun} />
         <Path
-          d="M0 300c70-34 170 0 250-10 50-2 80-2 108-14v64H0z"
+          d="M-420 290c200-50 350 44 420 10s170 0 250-10c50-2 80-2 108-14s200 30 422 14v50H-420z"
           fill={COLORS.hills}
         />
         <House />
-        <Path d="M0 322q179-16 358 0v18H0z" fill={COLORS.ground} />
+        <Path
+          d="M-420 328Q-90 330 0 322q179-16 358 0 90 8 422 6v12H-420z"
+          fill={COLORS.ground}
+        />
       </Svg>
     </View>
   );
@@ -127,8 +135,8 @@ export function HouseIllustration() {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 220,
-    maxHeight: 420,
+    minHeight: 150,
+    backgroundColor: COLORS.zenith,
     borderRadius: RADII.hero,
     overflow: 'hidden',
   },

@@ -44,6 +44,8 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   text: {
+    // Balances the lines of the headline on a tablet.
+    maxWidth: 420,
     gap: SPACING.md,
     paddingTop: SPACING.md,
     paddingHorizontal: SPACING.sm,
