@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -22,7 +23,11 @@ interface LocationCardProps {
 export function LocationCard({ form, location }: LocationCardProps) {
   const { t } = useTranslation();
   const { device } = useServices();
-  const timeZoneOptions = useMemo(() => listTimeZoneOptions(), []);
+  const timeZone = useWatch({ control: form.control, name: 'timeZone' });
+  const timeZoneOptions = useMemo(
+    () => listTimeZoneOptions(timeZone),
+    [timeZone],
+  );
   const { status } = location;
 
   return (
