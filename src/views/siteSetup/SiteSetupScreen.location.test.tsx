@@ -47,6 +47,17 @@ describe('the location', () => {
 
     expect(await screen.findByText(message)).toBeVisible();
   });
+
+  it('removes the failure notice once valid coordinates are typed', async () => {
+    const { services } = await openSiteSetup();
+    services.location.setStatus('denied');
+    await pressButton('Use my location');
+    await screen.findByText('Location access is off');
+
+    await fillFields({ Latitude: '48.137', Longitude: '11.575' });
+
+    expect(screen.queryByText('Location access is off')).not.toBeOnTheScreen();
+  });
 });
 
 describe('measuring with the phone', () => {

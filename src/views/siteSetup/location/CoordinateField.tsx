@@ -31,7 +31,7 @@ export function CoordinateField({
       location.setCoordinates(pair);
     } else {
       field.onChangeText(text);
-      location.proposeTimeZone();
+      location.handleCoordinateChange();
     }
   }
 

@@ -35,9 +35,12 @@ export function useLocationInput(form: SystemForm) {
     () => form.getValues('timeZone') !== findTimeZone(),
   );
 
-  function proposeTimeZone() {
+  /** Valid coordinates clear a failure status and determine the time zone. */
+  function handleCoordinateChange() {
     const timeZone = findTimeZone();
-    if (timeZone && !isTimeZoneCustom)
+    if (!timeZone) return;
+    if (status !== 'pending') setStatus('idle');
+    if (!isTimeZoneCustom)
       form.setValue('timeZone', timeZone, USER_INPUT_OPTIONS);
   }
 
@@ -46,7 +49,7 @@ export function useLocationInput(form: SystemForm) {
       const degrees = round(coordinates[axis], COORDINATE_DIGIT_COUNT);
       form.setValue(axis, formatNumberInput(degrees), USER_INPUT_OPTIONS);
     }
-    proposeTimeZone();
+    handleCoordinateChange();
   }
 
   async function requestCoordinates(): Promise<Coordinates | null> {
@@ -62,7 +65,7 @@ export function useLocationInput(form: SystemForm) {
     status,
     requestCoordinates,
     setCoordinates,
-    proposeTimeZone,
+    handleCoordinateChange,
     markTimeZoneCustom: () => setIsTimeZoneCustom(true),
   };
 }
