@@ -7,7 +7,7 @@ import { SelectField } from '@/components/forms/SelectField';
 import { SITE_RANGES } from '@/domain/entities/site';
 import { PRICE_ZONES } from '@/domain/tariff/priceZones';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useTariffLabels } from '@/hooks/useTariffLabels';
+import { formatPriceZone } from '@/translations/formatTariff';
 
 import { PriceField } from './PriceField';
 import type { TariffForm } from './useTariffForm';
@@ -16,7 +16,6 @@ import { findForeignCurrency } from './useTariffForm';
 export function MarketPriceCard({ control }: Pick<TariffForm, 'control'>) {
   const { t } = useTranslation();
   const { locale } = useFormatters();
-  const { formatZoneCountries } = useTariffLabels();
   const [priceZone, currency] = useWatch({
     control,
     name: ['priceZone', 'currency'],
@@ -26,7 +25,7 @@ export function MarketPriceCard({ control }: Pick<TariffForm, 'control'>) {
   const collator = new Intl.Collator(locale);
   const zoneOptions = PRICE_ZONES.map(zone => ({
     value: zone.eicCode,
-    label: `${formatZoneCountries(zone)} · ${zone.marketCode}`,
+    label: formatPriceZone(zone, t),
   })).sort((first, second) => collator.compare(first.label, second.label));
 
   return (

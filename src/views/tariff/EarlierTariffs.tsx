@@ -4,12 +4,12 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import type { Site } from '@/domain/entities/site';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useTariffLabels } from '@/hooks/useTariffLabels';
+import { formatTariff } from '@/translations/formatTariff';
 
 export function EarlierTariffs({ site }: { site: Site }) {
   const { t } = useTranslation();
-  const { formatDate, formatPrice } = useFormatters();
-  const { formatTariff } = useTariffLabels();
+  const formatters = useFormatters();
+  const { formatDate, formatPrice } = formatters;
   if (site.earlierTariffs.length === 0) return null;
 
   return (
@@ -17,7 +17,7 @@ export function EarlierTariffs({ site }: { site: Site }) {
       {[...site.earlierTariffs].reverse().map(tariff => (
         <ListRow
           key={tariff.lastDate}
-          title={formatTariff(tariff, site.currency)}
+          title={formatTariff(tariff, site.currency, { t, formatters })}
           value={t('tariff.earlierDetails', {
             date: formatDate(tariff.lastDate, 'short'),
             price: formatPrice(tariff.feedInTariff, site.currency),
