@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@/components/buttons/PillButton';
 import { Card } from '@/components/Card';
@@ -9,6 +11,7 @@ import { SecretField } from '@/components/forms/SecretField';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { logError } from '@/log';
 import { selectHasPriceToken } from '@/slices/syncActivity';
+import { SPACING } from '@/theme/tokens';
 import { readPriceToken } from '@/workflows/prices/readPriceToken';
 
 import { RemoveTokenButton } from './RemoveTokenButton';
@@ -22,6 +25,10 @@ export function PriceTokenCard({ form }: { form: TariffForm }) {
   const dispatch = useAppDispatch();
   const hasToken = useAppSelector(selectHasPriceToken);
   const [areInstructionsOpen, setAreInstructionsOpen] = useState(false);
+  const tokenText = useWatch({ control: form.control, name: 'token' });
+  const emptyFieldHint = t(
+    hasToken ? 'tariff.token.replaceHint' : 'tariff.token.hint',
+  );
 
   useEffect(() => {
     dispatch(readPriceToken()).catch((error: unknown) =>
@@ -42,16 +49,18 @@ export function PriceTokenCard({ form }: { form: TariffForm }) {
         control={form.control}
         name="token"
         label={t('tariff.token.label')}
-        hint={t(hasToken ? 'tariff.token.replaceHint' : 'tariff.token.hint')}
+        hint={tokenText === '' ? emptyFieldHint : undefined}
       />
       <TestTokenButton form={form} />
-      <PillButton
-        variant="text"
-        size="small"
-        label={t('tariff.token.howTo')}
-        onPress={() => setAreInstructionsOpen(true)}
-      />
-      {hasToken && <RemoveTokenButton />}
+      <View style={styles.textButtons}>
+        <PillButton
+          variant="text"
+          size="small"
+          label={t('tariff.token.howTo')}
+          onPress={() => setAreInstructionsOpen(true)}
+        />
+        {hasToken && <RemoveTokenButton />}
+      </View>
       <InstructionsDialog
         visible={areInstructionsOpen}
         title={t('tariff.token.howTo')}
@@ -62,3 +71,13 @@ export function PriceTokenCard({ form }: { form: TariffForm }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  textButtons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    // A text button's touch target already provides vertical spacing.
+    marginVertical: -SPACING.sm,
+  },
+});

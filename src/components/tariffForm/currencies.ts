@@ -1,6 +1,7 @@
 import { getTimezone } from 'countries-and-timezones';
 import countryToCurrency from 'country-to-currency';
 import { uniq } from 'es-toolkit/array/uniq';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import type { ChoiceOption } from '@/components/dialogs/ChoiceDialog';
 
@@ -20,7 +21,7 @@ function getCurrencyName(currency: string, locale: string): string {
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   });
-  return format.format(1).replace('1', '').trim();
+  return upperFirst(format.format(1).replace('1', '').trim());
 }
 
 export function listCurrencyOptions(locale: string): ChoiceOption[] {

@@ -167,6 +167,15 @@ describe('a market price', () => {
     expect(await store.dispatch(readPriceToken())).toBe('token-1');
   });
 
+  it('removes the hint to add a token later once one is typed', async () => {
+    await renderTariff(MARKET_SITE);
+    const hint = screen.getByText(/^You can add it later/);
+
+    await fillFields({ 'ENTSO-E token': 'token-1' });
+
+    expect(hint).not.toBeOnTheScreen();
+  });
+
   it('confirms an accepted token', async () => {
     const { services } = await renderTariff(MARKET_SITE);
     services.priceProvider.fetchPrices.mockResolvedValue([buildPricePoint()]);
