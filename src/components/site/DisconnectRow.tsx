@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { useConfirmedAction } from '@/components/dialogs/useConfirmedAction';
-import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { useAppDispatch } from '@/hooks/useStore';
 import { unlinkSite } from '@/workflows/links/unlinkSite';
@@ -27,15 +26,13 @@ export function DisconnectRow({
 
   return (
     <>
-      <ListGroup>
-        <ListRow
-          destructive
-          icon="link-variant-off"
-          title={t('inverterLink.disconnect.row')}
-          disabled={disabled}
-          onPress={unlinking.requestConfirmation}
-        />
-      </ListGroup>
+      <ListRow
+        destructive
+        icon="link-variant-off"
+        title={t('inverterLink.disconnect.row')}
+        disabled={disabled}
+        onPress={unlinking.requestConfirmation}
+      />
       <ConfirmDialog
         {...unlinking.dialogProps}
         destructive

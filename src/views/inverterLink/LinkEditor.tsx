@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BRANDS } from '@/api/brands';
 import type { Credentials } from '@/api/InverterProvider';
@@ -12,6 +13,7 @@ import { Columns } from '@/components/Columns';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { ProviderErrorDialog } from '@/components/dialogs/ProviderErrorDialog';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
+import { ListGroup } from '@/components/lists/ListGroup';
 import { StackScreen } from '@/components/screens/StackScreen';
 import { DisconnectRow } from '@/components/site/DisconnectRow';
 import type { InverterLink } from '@/domain/entities/inverterLink';
@@ -21,6 +23,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { setActiveSite } from '@/slices/sites';
+import { SPACING } from '@/theme/tokens';
 import type { StackProps } from '@/views/navigation/routes';
 
 import { CredentialsCard } from './CredentialsCard';
@@ -30,8 +33,6 @@ import { PlantCard } from './PlantCard';
 import { useConnectionTest } from './useConnectionTest';
 import { useLinkForm } from './useLinkForm';
 import { usePlantList } from './usePlantList';
-
-const MIN_BUTTON_WIDTH = 150;
 
 const BRAND_OPTIONS = INVERTER_BRANDS.map(brand => ({
   value: brand,
@@ -92,12 +93,13 @@ export function LinkEditor({ site, link, storedCredentials }: LinkEditorProps) {
       title={t(link ? 'inverterLink.title' : 'inverterLink.connectTitle')}
       subtitle={site.name}
       footer={
-        <Columns minColumnWidth={MIN_BUTTON_WIDTH}>
+        <Columns>
           {!link && (
             <PillButton
               variant="tonal"
               label={t('inverterLink.connectLater')}
               onPress={goBack}
+              style={styles.button}
             />
           )}
           <PillButton
@@ -105,6 +107,7 @@ export function LinkEditor({ site, link, storedCredentials }: LinkEditorProps) {
             disabled={plantList.isLoading}
             loading={connectionTest.isPending}
             onPress={connectionTest.startTest}
+            style={styles.button}
           />
         </Columns>
       }
@@ -129,14 +132,16 @@ export function LinkEditor({ site, link, storedCredentials }: LinkEditorProps) {
         />
       </Fragment>
       {link && (
-        <DisconnectRow
-          siteId={site.id}
-          disabled={isBusy}
-          onDisconnected={() => {
-            allowNavigation();
-            goBack();
-          }}
-        />
+        <ListGroup>
+          <DisconnectRow
+            siteId={site.id}
+            disabled={isBusy}
+            onDisconnected={() => {
+              allowNavigation();
+              goBack();
+            }}
+          />
+        </ListGroup>
       )}
       {error && (
         <ProviderErrorDialog
@@ -159,3 +164,5 @@ export function LinkEditor({ site, link, storedCredentials }: LinkEditorProps) {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.sm } });

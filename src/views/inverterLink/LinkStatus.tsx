@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 
 import { BRANDS } from '@/api/brands';
@@ -5,6 +6,13 @@ import { Notice } from '@/components/feedback/Notice';
 import type { InverterLink } from '@/domain/entities/inverterLink';
 import { useFormatters } from '@/hooks/useFormatters';
 import { STATUS_APPEARANCES } from '@/hooks/useLinkSummary';
+
+const ERROR_KIND_BY_STATUS = {
+  ok: null,
+  untested: null,
+  offline: 'unreachable',
+  auth_failed: 'auth',
+} as const;
 
 interface LinkStatusProps {
   link: InverterLink;
@@ -17,6 +25,13 @@ export function LinkStatus({
 }: LinkStatusProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const errorKind = ERROR_KIND_BY_STATUS[status];
+  const advice = errorKind && t(`providerError.${errorKind}.advice`);
+  const lastContact =
+    lastSyncAt &&
+    t('inverterLink.lastContact', {
+      time: formatDateTime(lastSyncAt, timeZone),
+    });
 
   return (
     <Notice
@@ -24,13 +39,7 @@ export function LinkStatus({
       title={t(`inverterLink.status.${status}`, {
         brand: BRANDS[brand].displayName,
       })}
-      body={
-        lastSyncAt
-          ? t('inverterLink.lastContact', {
-              time: formatDateTime(lastSyncAt, timeZone),
-            })
-          : undefined
-      }
+      body={compact([advice, lastContact]).join('\n') || undefined}
     />
   );
 }

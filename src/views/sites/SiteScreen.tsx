@@ -39,8 +39,8 @@ export function SiteScreen({ route, navigation }: StackProps<'Site'>) {
       }
     >
       <SiteSettingsGroup site={site} />
-      {link && <DisconnectRow siteId={siteId} />}
       <ListGroup>
+        {link && <DisconnectRow siteId={siteId} />}
         <DeleteSiteRow site={site} />
       </ListGroup>
     </StackScreen>
