@@ -25,6 +25,6 @@ export function SliderField(props: AppSliderProps) {
 }
 
 const styles = StyleSheet.create({
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   label: { flex: 1 },
 });
