@@ -14,6 +14,8 @@ async function visitSolisForm(visitor: ScreenVisitor) {
   await visitor.openMoreRow('inverterLink.title');
   await visitor.inspectAndPress('link-solis', 'inverterLink.test');
   await visitor.inspectState('link-errors', 'inverterLink.plantRequired');
+  await visitor.pressButton('inverterLink.howTo');
+  await visitor.inspectAndPress('link-solis-instructions', 'common.close');
 
   await visitor.enterTexts(SOLIS_KEYS);
   await visitor.pressButton('inverterLink.findPlant');
@@ -61,8 +63,17 @@ async function visitLinkedInverter(visitor: ScreenVisitor) {
   await visitor.inspectState('link-switch-plant', 'inverterLink.replace.title');
 }
 
+async function visitRefusedKeys(visitor: ScreenVisitor) {
+  const { page } = visitor;
+  await openApp(page, { fixture: 'first-day', inverter: 'auth' });
+  await visitor.openMoreRow('inverterLink.title');
+  await page.evaluate(() => window.devControls.setNow('2026-05-18T12:58:00Z'));
+  await visitor.inspectState('link-keys-refused', 'providerError.auth.advice');
+}
+
 export const INVERTER_VISITS = {
   'inverter: Solis': visitSolisForm,
   'inverter: Sungrow': visitSungrowForm,
   'inverter: linked': visitLinkedInverter,
+  'inverter: refused keys': visitRefusedKeys,
 };

@@ -19,7 +19,10 @@ async function visitSystemStep(visitor: ScreenVisitor) {
   });
   await visitor.inspectState('site-system');
   await visitor.pressButton('siteForm.timeZone');
-  await visitor.inspectAndPress('site-time-zone', 'common.close');
+  await visitor.inspectState('site-time-zone', 'common.close');
+  await visitor.enterTexts({ 'common.search': 'xqxqxq' });
+  await visitor.inspectState('site-no-matches', 'common.noMatches');
+  await visitor.pressButton('common.close');
   await visitor.pressButton('siteForm.nextTariff');
 }
 

@@ -37,7 +37,11 @@ async function visitTariffChange(visitor: ScreenVisitor) {
   await visitor.pressButton('common.save');
   await visitor.inspectAndPress('tariff-effective-date', 'tariff.scope.apply');
 
+  // The snackbar would cover the list of earlier tariffs.
+  const snackbar = visitor.page.getByText(visitor.t('tariff.saved'));
+  await snackbar.waitFor();
   await visitor.openMoreRow('tariff.title');
+  await snackbar.waitFor({ state: 'hidden' });
   await visitor.inspectState('tariff-earlier', 'tariff.earlierTariffs');
 
   await visitor.pressButton('tariff.currency');
@@ -54,6 +58,12 @@ async function visitSavedTariff(visitor: ScreenVisitor) {
   await visitor.openMoreRow('tariff.title');
   await visitor.inspectAndPress('tariff-token-saved', 'tariff.token.remove');
   await visitor.inspectAndPress('tariff-token-deletion', 'common.cancel');
+
+  await visitor.page.evaluate(() =>
+    window.devControls.setSwitch('prices', 'no_data'),
+  );
+  await visitor.pressButton('tariff.token.test');
+  await visitor.inspectState('tariff-no-prices', 'tariff.token.noPrices');
 
   await visitor.enterTexts({ 'tariff.feedInTariff': '0.1' });
   await visitor.pressButton('common.save');
