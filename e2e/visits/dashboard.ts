@@ -50,6 +50,14 @@ const STATES: Record<string, DashboardState> = {
     laterTime: STALE_TIME,
     expectedKey: 'providerError.clock_skew.title',
   },
+  outage: {
+    parameters: { fixture: 'first-day', inverter: 'stale' },
+    expectedKey: 'alerts.body.offline',
+  },
+  'offline-no-reading': {
+    parameters: { fixture: 'connecting', network: 'offline' },
+    expectedKey: 'dashboard.connection.offline',
+  },
   'fallback-price': {
     parameters: { fixture: 'demo', prices: 'auth' },
     expectedKey: 'dashboard.fallback.fixToken',
@@ -98,8 +106,36 @@ async function visitControls(visitor: ScreenVisitor) {
   await visitor.inspectState('dashboard-price-tooltip');
 }
 
+async function visitUnpublishedPrices(visitor: ScreenVisitor) {
+  await openApp(visitor.page, { fixture: 'demo', now: '2026-05-18T07:00:00Z' });
+  await visitor.pressControl('radio', 'dashboard.prices.tomorrow');
+  await visitor.inspectState(
+    'dashboard-unpublished-prices',
+    'dashboard.prices.unpublished',
+  );
+}
+
+async function visitLongName(visitor: ScreenVisitor) {
+  await openApp(visitor.page, { fixture: 'first-day', inverter: 'stale' });
+  await visitor.openMoreRow('siteForm.editTitle');
+  await visitor.enterTexts({
+    'siteForm.name': 'Old farmhouse and east garage',
+  });
+  await visitor.pressButton('common.save');
+  const snackbar = visitor.page.getByText(visitor.t('siteForm.saved'));
+  await snackbar.waitFor();
+  await snackbar.waitFor({ state: 'hidden' });
+  await visitor.pressControl('tab', 'navigation.dashboard');
+  await visitor.inspectState(
+    'dashboard-long-name',
+    'dashboard.header.ageHours',
+  );
+}
+
 export const DASHBOARD_VISITS = {
   'dashboard: controls': visitControls,
+  'dashboard: unpublished-prices': visitUnpublishedPrices,
+  'dashboard: long-name': visitLongName,
   ...Object.fromEntries(
     Object.entries(STATES).map(([name, state]) => [
       `dashboard: ${name}`,
