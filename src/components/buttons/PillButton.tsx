@@ -20,6 +20,12 @@ const VARIANT_COLORS = {
   dangerText: { container: undefined, content: 'error' },
 } as const;
 
+/** For every filled variant, because amber turns brown at the disabled opacity. */
+const DISABLED_COLORS = {
+  container: 'outlineVariant',
+  content: 'onSurface',
+} as const;
+
 export interface ButtonAction {
   label: string;
   onPress: () => void;
@@ -48,7 +54,9 @@ export function PillButton({
   style,
 }: PillButtonProps) {
   const { colors } = useAppTheme();
-  const { container, content } = VARIANT_COLORS[variant];
+  const isFilled = VARIANT_COLORS[variant].container !== undefined;
+  const { container, content } =
+    disabled && isFilled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const background = useBackgroundStyle(container);
 
   return (
