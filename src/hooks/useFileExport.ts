@@ -14,7 +14,7 @@ export interface ExportFailure {
 
 type ExportState =
   | { status: 'idle' }
-  | { status: 'running'; step: ExportStep; format: ExportFormat }
+  | { status: 'running'; step: ExportStep }
   | ({ status: 'failed' } & ExportFailure);
 
 /** Resolves with the URI of the file. `onProgress` takes 0 to 1. */
@@ -51,7 +51,7 @@ export function useFileExport() {
   ) {
     let step: ExportStep = 'create';
     try {
-      setState({ status: 'running', step, format });
+      setState({ status: 'running', step });
       const uri = await createFile({
         signal,
         onProgress: progress => setProgressPct(Math.floor(progress * 100)),
@@ -60,7 +60,7 @@ export function useFileExport() {
       if (signal.aborted) return;
 
       step = 'share';
-      setState({ status: 'running', step, format });
+      setState({ status: 'running', step });
       await files.shareFile(uri, format);
       finishExport({ status: 'idle' });
     } catch (error) {

@@ -28,7 +28,7 @@ export function ExportActions({ site, range, summary }: ExportActionsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { state, progressPct, startExport, cancelExport } = useFileExport();
-  const runningFormat = state.status === 'running' ? state.format : null;
+  const isRunning = state.status === 'running';
 
   function shareReport(format: ReportFormat) {
     startExport(format, options =>
@@ -57,16 +57,12 @@ export function ExportActions({ site, range, summary }: ExportActionsProps) {
         <PillButton
           variant="tonal"
           label={t('reports.csv.share')}
-          loading={runningFormat === 'csv'}
-          disabled={
-            runningFormat === 'pdf' || summary.firstReadingDate === null
-          }
+          disabled={isRunning || summary.firstReadingDate === null}
           onPress={() => shareReport('csv')}
         />
         <PillButton
           label={t('reports.pdf.share')}
-          loading={runningFormat === 'pdf'}
-          disabled={runningFormat === 'csv'}
+          disabled={isRunning}
           onPress={() => shareReport('pdf')}
         />
       </Columns>

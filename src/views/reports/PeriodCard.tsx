@@ -14,8 +14,6 @@ const DATE_FIELD_WIDTH = 156;
 
 interface PeriodCardProps extends PresetChipsProps {
   range: DateRange;
-  /** The dates that can be picked. */
-  historyRange: DateRange;
 }
 
 /** Picking one end of the range clamps the other, so `from` never exceeds `to`. */
@@ -29,7 +27,11 @@ export function PeriodCard({
 
   return (
     <Card title={t('reports.period')}>
-      <PresetChips selection={selection} onSelect={onSelect} />
+      <PresetChips
+        historyRange={historyRange}
+        selection={selection}
+        onSelect={onSelect}
+      />
       <Columns minColumnWidth={DATE_FIELD_WIDTH}>
         <DateInput
           label={t('reports.from')}

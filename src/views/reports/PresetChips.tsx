@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AppPressable } from '@/components/buttons/AppPressable';
@@ -7,17 +7,29 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
 import type { RangeSelection } from './rangePresets';
-import { PRESET_NAMES } from './rangePresets';
+import { findPreset, PRESET_NAMES } from './rangePresets';
+
+/** At font scale 1. A narrow phone fits two chips in a row. */
+const MIN_CHIP_WIDTH = 100;
 
 export interface PresetChipsProps {
+  /** The dates that can be picked. */
+  historyRange: DateRange;
   selection: RangeSelection;
   onSelect: (selection: RangeSelection) => void;
 }
 
-export function PresetChips({ selection, onSelect }: PresetChipsProps) {
+export function PresetChips({
+  historyRange,
+  selection,
+  onSelect,
+}: PresetChipsProps) {
   const { t } = useTranslation();
   const background = useBackgroundStyle('surfaceVariant');
   const selectedBackground = useBackgroundStyle('primary');
+  const { fontScale } = useWindowDimensions();
+  const basisStyle = { flexBasis: MIN_CHIP_WIDTH * fontScale };
+  const selectedPreset = findPreset(selection, historyRange);
 
   return (
     <View
@@ -27,7 +39,7 @@ export function PresetChips({ selection, onSelect }: PresetChipsProps) {
     >
       {PRESET_NAMES.map(name => {
         const label = t(`reports.presets.${name}`);
-        const isSelected = name === selection;
+        const isSelected = name === selectedPreset;
         return (
           <AppPressable
             key={name}
@@ -35,7 +47,7 @@ export function PresetChips({ selection, onSelect }: PresetChipsProps) {
             label={label}
             aria-checked={isSelected}
             onPress={() => onSelect(name)}
-            style={styles.target}
+            style={[styles.target, basisStyle]}
           >
             <View
               style={[
@@ -63,13 +75,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
-    // Too narrow for four chips, so a tablet also shows two rows of three.
-    maxWidth: 380,
     marginVertical: -SPACING.xs,
   },
   target: {
     flexGrow: 1,
-    minWidth: 92,
+    // At most three chips in a row, so the six presets fill every row.
+    minWidth: '30%',
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACING.xs,
@@ -77,7 +88,7 @@ const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.pill,
   },
 });

@@ -29,6 +29,20 @@ it('starts with the range that it was opened with', async () => {
   ).toBeOnTheScreen();
 });
 
+it('selects the preset that equals the range it was opened with', async () => {
+  await renderReports({ range: { from: '2026-05-20', to: '2026-05-31' } });
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
+    'Last month',
+  );
+});
+
+it('selects no preset for a custom range', async () => {
+  await renderReports({ range: { from: '2026-05-20', to: '2026-05-24' } });
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
 it('moves the end along when the picked start is after it', async () => {
   await renderReports();
   await selectOption('Last year');

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
 import { BackfillCard } from '@/components/history/BackfillCard';
 import { NoHistoryState } from '@/components/history/NoHistoryState';
 import { useHistoryRange } from '@/components/history/useHistoryRange';
@@ -74,10 +74,10 @@ export function ReportEditor({ initialRange }: { initialRange?: DateRange }) {
           {summary ? (
             <SummaryCard summary={summary} currency={site.currency} />
           ) : (
-            <EmptyState
-              illustration="document"
+            <Notice
+              icon="calendar-remove-outline"
               title={t('reports.emptyTitle')}
-              message={t('reports.emptyMessage')}
+              body={t('reports.emptyMessage')}
             />
           )}
         </>

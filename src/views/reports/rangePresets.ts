@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
 import type { DateRange } from '@/domain/entities/primitives';
 import {
   addDays,
@@ -56,4 +58,16 @@ export function resolveRange(
   const hasOverlap =
     range.to >= historyRange.from && range.from <= historyRange.to;
   return hasOverlap ? clampDateRange(range, historyRange) : range;
+}
+
+/** Returns the selected preset, or the first one that resolves to the selected dates. */
+export function findPreset(
+  selection: RangeSelection,
+  historyRange: DateRange,
+): PresetName | undefined {
+  if (typeof selection === 'string') return selection;
+  const range = resolveRange(selection, historyRange);
+  return PRESET_NAMES.find(name =>
+    isEqual(resolveRange(name, historyRange), range),
+  );
 }
