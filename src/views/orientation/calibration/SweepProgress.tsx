@@ -80,7 +80,7 @@ export function SweepProgress({ progressPct }: { progressPct: number }) {
     <>
       <FlexibleSquare minSize={minHeight} maxSize={maxHeight}>
         {size => (
-          <>
+          <View aria-hidden style={styles.ring}>
             <Svg width={size} height={size} viewBox={RING_VIEW_BOX}>
               <G fill="none" strokeLinecap="round">
                 {range(SEGMENT_COUNT).map(index => (
@@ -104,7 +104,7 @@ export function SweepProgress({ progressPct }: { progressPct: number }) {
               </G>
             </Svg>
             <ExamplePhone scale={size / RING_SIZE} />
-          </>
+          </View>
         )}
       </FlexibleSquare>
       <View
@@ -122,5 +122,6 @@ export function SweepProgress({ progressPct }: { progressPct: number }) {
 }
 
 const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
   phone: { position: 'absolute' },
 });
