@@ -12,7 +12,7 @@ export function renderNote(text: string): Markup {
 }
 
 export function renderQuantity({ value, unit }: QuantityParts): Markup {
-  return markup`${value}${unit && markup`&nbsp;<small>${unit}</small>`}`;
+  return markup`${value}${unit && markup`<small>&nbsp;${unit}</small>`}`;
 }
 
 /** One item of a `<dl class="figures">`. */

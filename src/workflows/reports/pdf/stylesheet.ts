@@ -45,7 +45,7 @@ section { margin-top: 22px; page-break-inside: avoid }
 section > * + * { margin-top: 10px }
 .subtitle { margin-top: 4px; font-size: 15px; color: ${colors.onSurfaceVariant} }
 
-.figures { display: grid; grid-template-columns: repeat(4, minmax(0, 1fr)); grid-gap: 12px 16px }
+.figures { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)) minmax(max-content, 1fr); grid-gap: 12px 16px }
 .figures div { align-self: end }
 .figures dd { font-size: 18px; font-weight: 700 }
 .figures dd + dd { font-size: 11.5px; font-weight: 400 }
@@ -80,6 +80,6 @@ th + th { width: 11% }
 td { white-space: nowrap }
 th:first-child, td:first-child, .tariffs th, .tariffs td { text-align: left }
 .tariffs td { padding: 5px; white-space: normal; vertical-align: top }
-td em { margin-left: 6px; font-size: 9.5px; font-style: normal; color: ${colors.warning} }
+td em { margin-left: 6px; font-size: 9.5px; line-height: 1; font-style: normal; color: ${colors.warning} }
 .total td { height: 28px; border: 0; font-weight: 700; background: ${colors.background} }
 `;
