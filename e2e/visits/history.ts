@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { openApp } from '../support/openApp';
 import type { ScreenVisitor } from './screenVisitor';
@@ -15,15 +15,23 @@ function pressCalendarDay(page: Page, dayOfMonth: number) {
     .click();
 }
 
+async function inspectTooltip(
+  { page, inspectState }: ScreenVisitor,
+  target: Locator,
+  stateName: string,
+) {
+  await target.hover();
+  await page.mouse.down();
+  await page.getByTestId('chart-tooltip').waitFor();
+  await inspectState(stateName);
+  await page.mouse.up();
+}
+
 async function visitPeriods(visitor: ScreenVisitor) {
   const { page } = visitor;
   await openApp(page, { fixture: 'demo', now: '2026-05-30T14:05:00Z' });
   await visitor.pressControl('tab', 'navigation.history');
-  await getBar(page, 11).hover();
-  await page.mouse.down();
-  await page.getByTestId('chart-tooltip').waitFor();
-  await visitor.inspectState('history-tooltip');
-  await page.mouse.up();
+  await inspectTooltip(visitor, getBar(page, 11), 'history-tooltip');
 
   await visitor.pressControl('radio', 'history.units.week');
   await visitor.inspectState('history-week');
@@ -70,6 +78,12 @@ async function visitExtremeValues(visitor: ScreenVisitor) {
   await visitor.pressControl('radio', 'history.units.year');
   await visitor.pressButton('history.previous.year');
   await visitor.inspectState('history-huge-year');
+
+  await visitor.pressControl('tab', 'navigation.insights');
+  const trendChart = visitor.page.getByRole('img', {
+    name: visitor.getPattern('insights.trend.summary'),
+  });
+  await inspectTooltip(visitor, trendChart, 'insights-tooltip');
 }
 
 export const HISTORY_VISITS = {

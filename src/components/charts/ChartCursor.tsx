@@ -5,11 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import type { PanGestureConfig } from 'react-native-gesture-handler';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
-import { AppText } from '@/components/AppText';
-import { LegendItem } from '@/components/figures/LegendItem';
-import { RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
+import { ChartTooltip } from './ChartTooltip';
 import type { ChartDetail } from './chartTypes';
 
 /** Before this delay, a drag scrolls the screen and a release is a tap. */
@@ -21,34 +19,39 @@ export interface CursorColumns {
   describeColumn: (index: number) => ChartDetail;
 }
 
-function ColumnTooltip({
+interface SelectedColumnProps extends CursorColumns {
+  index: number;
+  plotWindowY: number;
+}
+
+function SelectedColumn({
   index,
+  plotWindowY,
   columnCount,
   describeColumn,
-}: CursorColumns & { index: number }) {
+}: SelectedColumnProps) {
   const highlightBackground = useBackgroundStyle('onSurface');
-  const tooltipBackground = useBackgroundStyle('surfaceVariant');
-  const { title, rows } = describeColumn(index);
   const columnStyle = {
     left: `${(100 * index) / columnCount}%`,
     width: `${100 / columnCount}%`,
   } as const;
-  const oppositeSide = index < columnCount / 2 ? styles.right : styles.left;
 
   return (
     <>
       <View style={[styles.highlight, highlightBackground, columnStyle]} />
-      <View
-        testID="chart-tooltip"
-        style={[styles.tooltip, tooltipBackground, oppositeSide]}
-      >
-        <AppText variant="captionStrong">{title}</AppText>
-        {rows.map(row => (
-          <LegendItem key={row.label} {...row} />
-        ))}
-      </View>
+      <ChartTooltip
+        {...describeColumn(index)}
+        cursorFraction={(index + 0.5) / columnCount}
+        plotWindowY={plotWindowY}
+      />
     </>
   );
+}
+
+interface TouchPosition {
+  x: number;
+  y: number;
+  absoluteY: number;
 }
 
 /** Shows a tooltip for the touched column during a long press. */
@@ -57,15 +60,15 @@ export function ChartCursor({
   ...columns
 }: CursorColumns & { children: ReactNode }) {
   const [width, setWidth] = useState(0);
-  const [touchX, setTouchX] = useState<number | null>(null);
+  const [touch, setTouch] = useState<TouchPosition | null>(null);
   const gesture = usePanGesture(
     useMemo<PanGestureConfig>(
       () => ({
         activateAfterLongPress: ACTIVATION_DELAY_MS,
         disableReanimated: true,
-        onActivate: ({ x }) => setTouchX(x),
-        onUpdate: ({ x }) => setTouchX(x),
-        onFinalize: () => setTouchX(null),
+        onActivate: setTouch,
+        onUpdate: setTouch,
+        onFinalize: () => setTouch(null),
       }),
       [],
     ),
@@ -82,8 +85,12 @@ export function ChartCursor({
     >
       <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {children}
-        {touchX !== null && columnCount > 0 && (
-          <ColumnTooltip index={getColumnIndex(touchX)} {...columns} />
+        {touch !== null && columnCount > 0 && (
+          <SelectedColumn
+            index={getColumnIndex(touch.x)}
+            plotWindowY={touch.absoluteY - touch.y}
+            {...columns}
+          />
         )}
       </View>
     </GestureDetector>
@@ -99,15 +106,4 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     opacity: 0.14,
   },
-  tooltip: {
-    position: 'absolute',
-    top: -SPACING.sm,
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.field,
-    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.24)',
-  },
-  left: { left: -SPACING.sm },
-  right: { right: -SPACING.xl - SPACING.xs },
 });

@@ -5,17 +5,19 @@ import { CartesianChart } from 'victory-native';
 
 import type { NumberRange } from '@/domain/entities/primitives';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { SPACING } from '@/theme/tokens';
-import { useAppTheme } from '@/theme/useAppTheme';
 
 import { XAxisLabels, YAxisLabels } from './AxisLabels';
 import type { CursorColumns } from './ChartCursor';
 import { ChartCursor } from './ChartCursor';
 import type { ChartLine, ChartProps } from './chartTypes';
+import { GridLines } from './GridLines';
 import { LineSeries, MARKER_RADIUS } from './LineSeries';
 import { createValueAxis } from './valueAxis';
 
 const DEFAULT_HEIGHT = 112;
+const TABLET_EXTRA_HEIGHT = 56;
 
 /** The canvas exceeds the plot by this much, so a marker at its edge stays whole. */
 const CANVAS_PADDING = Math.ceil(MARKER_RADIUS);
@@ -39,14 +41,14 @@ export function ChartFrame({
   xRange,
   lines,
   extraValues = [],
-  height = DEFAULT_HEIGHT,
+  height: phoneHeight = DEFAULT_HEIGHT,
   approximateTickCount,
   formatYLabel,
   renderBars,
   cursor,
   overlay,
 }: ChartFrameProps) {
-  const { colors } = useAppTheme();
+  const height = phoneHeight + (useIsTablet() ? TABLET_EXTRA_HEIGHT : 0);
   const { formatAxisNumber } = useFormatters();
   const lineValues = lines.flatMap(line => line.points.map(({ y }) => y ?? 0));
   const axis = createValueAxis(
@@ -60,15 +62,10 @@ export function ChartFrame({
     { x: xRange.min, y: axis.min },
     { x: xRange.max, y: axis.max },
   ];
-  const gridLines = {
-    tickValues: axis.ticks,
-    tickCount: axis.ticks.length,
-    lineColor: colors.outlineVariant,
-    lineWidth: 1,
-  };
 
   const plot = (
     <View style={heightStyle}>
+      <GridLines axis={axis} height={height} />
       <View accessible role="img" aria-label={summary} style={styles.canvas}>
         <CartesianChart
           data={corners}
@@ -76,7 +73,7 @@ export function ChartFrame({
           yKeys={['y']}
           domain={{ y: [axis.min, axis.max] }}
           padding={CANVAS_PADDING}
-          yAxis={[gridLines]}
+          yAxis={[{ lineWidth: 0 }]}
           renderOutside={() =>
             lines.map((line, index) => <LineSeries key={index} line={line} />)
           }

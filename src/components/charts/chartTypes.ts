@@ -45,7 +45,7 @@ export interface ChartProps {
   /** Read by screen readers in place of the drawing. */
   summary: string;
   xLabels: AxisLabel[];
-  /** The height of the plot, without the labels. */
+  /** The height of the plot on a phone, without the labels. */
   height?: number;
   /** Of the value axis. Raise it for a tall plot. */
   approximateTickCount?: number;

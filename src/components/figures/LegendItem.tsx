@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { ColorName } from '@/theme/colors';
-import { TABULAR_FIGURES } from '@/theme/typography';
+import { TABULAR_FIGURES, TYPE_SCALE } from '@/theme/typography';
 
 import { FigureGroup } from './FigureGroup';
 import { Swatch } from './Swatch';
@@ -15,9 +15,16 @@ interface LegendItemProps {
 }
 
 export function LegendItem({ color, label, value }: LegendItemProps) {
+  const { fontScale } = useWindowDimensions();
+  const firstLineStyle = { height: TYPE_SCALE.caption.lineHeight * fontScale };
+
   return (
     <FigureGroup labelParts={[label, value]} style={styles.row}>
-      {color && <Swatch color={color} />}
+      {color && (
+        <View style={[styles.swatch, firstLineStyle]}>
+          <Swatch color={color} />
+        </View>
+      )}
       <AppText variant="caption" style={styles.label}>
         {label}
       </AppText>
@@ -31,6 +38,7 @@ export function LegendItem({ color, label, value }: LegendItemProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  swatch: { justifyContent: 'center' },
   label: { flexGrow: 1, flexShrink: 1 },
 });
