@@ -48,7 +48,7 @@ export function Figure({
 }
 
 const styles = StyleSheet.create({
-  figure: { gap: SPACING.xxs },
+  figure: { maxWidth: '100%', gap: SPACING.xxs },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -27,6 +27,15 @@ export function CostCard({ history }: { history: HistoryData }) {
   const estimateNote = t('dashboard.today.estimated', {
     percent: formatPercent(assumedSelfConsumptionPct),
   });
+  const savedFigure = {
+    label: t('history.costs.saved'),
+    value: formatMoney(totals.savings, currency, digitCount),
+    color: getSavingsColor(totals.savings),
+  };
+  const feedInFigure = {
+    label: t('history.costs.feedIn'),
+    value: formatMoney(totals.feedInIncome, currency, digitCount),
+  };
 
   return (
     <Card
@@ -37,31 +46,34 @@ export function CostCard({ history }: { history: HistoryData }) {
         )
       }
     >
-      <Columns>
-        <Figure
-          label={t('history.costs.saved')}
-          value={formatMoney(totals.savings, currency, digitCount)}
-          color={getSavingsColor(totals.savings)}
-          caption={totals.hasEstimatedSavings ? estimateNote : undefined}
-        />
-        <Figure
-          label={t('history.costs.gridCost')}
-          value={formatMoney(totals.gridCost, currency, digitCount)}
-        />
-      </Columns>
-      <Divider bold />
-      <Columns isBottomAligned>
-        <Figure
-          label={t('history.costs.feedIn')}
-          size={18}
-          value={formatMoney(totals.feedInIncome, currency, digitCount)}
-        />
-        <Figure
-          label={t('history.costs.meanPrice')}
-          size={18}
-          {...formatPriceParts(meanPricePerKwh, currency)}
-        />
-      </Columns>
+      {totals.gridCost === null ? (
+        <Columns isBottomAligned>
+          <Figure {...savedFigure} />
+          <Figure {...feedInFigure} />
+        </Columns>
+      ) : (
+        <>
+          <Columns isBottomAligned>
+            <Figure {...savedFigure} />
+            <Figure
+              label={t('history.costs.gridCost')}
+              value={formatMoney(totals.gridCost, currency, digitCount)}
+            />
+          </Columns>
+          <Divider bold />
+          <Columns isBottomAligned>
+            <Figure size={18} {...feedInFigure} />
+            <Figure
+              label={t('history.costs.meanPrice')}
+              size={18}
+              {...formatPriceParts(meanPricePerKwh, currency)}
+            />
+          </Columns>
+        </>
+      )}
+      {totals.hasEstimatedSavings && (
+        <AppText variant="captionStrong">{estimateNote}</AppText>
+      )}
       <AppText variant="caption">{t('history.costs.basis')}</AppText>
       {usesFallback && (
         <AppText variant="caption">

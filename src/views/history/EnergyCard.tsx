@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { Figure } from '@/components/figures/Figure';
+import { fitsInColumns } from '@/components/figures/figureLayout';
+import { FigureList } from '@/components/figures/FigureList';
 import type { IsoDate } from '@/domain/entities/primitives';
 import type { EnergyBreakdown } from '@/domain/history/energyBreakdown';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -15,8 +18,8 @@ import { DateChart } from './chart/DateChart';
 import { HourChart } from './chart/HourChart';
 import type { HistoryData } from './historyData';
 
-/** With a longer value, a unit would wrap on a 320-point screen. */
-const MAX_SHORT_VALUE_LENGTH = 5;
+/** The totals use the first of these sizes that fits, otherwise 18. */
+const TOTAL_SIZES = [28, 22] as const;
 
 interface EnergyCardProps {
   history: HistoryData;
@@ -45,26 +48,26 @@ function EnergyLegend({ energy }: { energy: EnergyBreakdown }) {
   }
 
   return (
-    <Columns minColumnWidth="auto">
-      <Figure
-        label={t('history.selfUsed')}
-        swatchColor="selfSupplied"
-        size={18}
-        {...formatEnergyParts(energy.selfSuppliedKwh)}
-      />
-      <Figure
-        label={t('dashboard.ratios.exported')}
-        swatchColor="export"
-        size={18}
-        {...formatEnergyParts(energy.exportKwh)}
-      />
-      <Figure
-        label={t('dashboard.ratios.imported')}
-        swatchColor="import"
-        size={18}
-        {...formatEnergyParts(energy.importKwh)}
-      />
-    </Columns>
+    <FigureList
+      size={18}
+      figures={[
+        {
+          label: t('history.selfUsed'),
+          swatchColor: 'selfSupplied',
+          ...formatEnergyParts(energy.selfSuppliedKwh),
+        },
+        {
+          label: t('dashboard.ratios.exported'),
+          swatchColor: 'export',
+          ...formatEnergyParts(energy.exportKwh),
+        },
+        {
+          label: t('dashboard.ratios.imported'),
+          swatchColor: 'import',
+          ...formatEnergyParts(energy.importKwh),
+        },
+      ]}
+    />
   );
 }
 
@@ -72,19 +75,35 @@ export function EnergyCard({ history, onBarPress }: EnergyCardProps) {
   const { energy } = history;
   const { t } = useTranslation();
   const { formatEnergyParts } = useFormatters();
-  const production = formatEnergyParts(energy.productionKwh);
-  const consumption = formatEnergyParts(energy.consumptionKwh);
-  const valueLength = Math.max(
-    production.value.length,
-    consumption.value.length,
-  );
-  const size = valueLength > MAX_SHORT_VALUE_LENGTH ? 22 : 28;
+  const { width } = useWindowDimensions();
+  const production = {
+    label: t('history.produced'),
+    ...formatEnergyParts(energy.productionKwh),
+  };
+  const consumption = {
+    label: t('history.consumed'),
+    ...formatEnergyParts(energy.consumptionKwh),
+  };
+  // The columns have equal widths, and a larger font scale stacks them.
+  const longerTotal =
+    production.value.length > consumption.value.length
+      ? production
+      : consumption;
+  const size =
+    TOTAL_SIZES.find(candidate =>
+      fitsInColumns([longerTotal, longerTotal], candidate, {
+        width,
+        fontScale: 1,
+      }),
+    ) ?? 18;
 
   return (
     <Card>
       <Columns>
-        <Figure label={t('history.produced')} size={size} {...production} />
-        <Figure label={t('history.consumed')} size={size} {...consumption} />
+        <Figure size={size} {...production} />
+        {energy.consumptionKwh !== null && (
+          <Figure size={size} {...consumption} />
+        )}
       </Columns>
       <PeriodChart history={history} onBarPress={onBarPress} />
       <Divider bold />

@@ -72,9 +72,17 @@ describe('totals', () => {
   it('labels the savings without a meter as estimated', async () => {
     await renderHistory({ dailyTotals: [UNMETERED_DAY] });
 
+    expect(await findFigure('Saved, €4.24')).toBeOnTheScreen();
+    expect(screen.getByText(/^Estimated at 30%/)).toBeOnTheScreen();
+  });
+
+  it('omits consumption and its costs without a meter', async () => {
+    await renderHistory({ dailyTotals: [UNMETERED_DAY] });
+    await findFigure('Produced, 20.0 kWh');
+
     expect(
-      await findFigure(/^Saved, €4.24, Estimated at 30%/),
-    ).toBeOnTheScreen();
+      screen.queryByText(/^(Consumed|Grid cost|Average price paid)$/),
+    ).toBeNull();
   });
 
   it('shows no ratios without a meter', async () => {

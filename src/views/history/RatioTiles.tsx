@@ -21,21 +21,20 @@ interface RatioTileProps {
 
 function RatioTile({ label, ratioPct, remainderColor }: RatioTileProps) {
   const { formatPercentParts } = useFormatters();
+  const parts =
+    ratioPct === null
+      ? []
+      : [
+          { value: ratioPct, color: 'selfSupplied' as const },
+          { value: 100 - ratioPct, color: remainderColor },
+        ];
 
   return (
     <Card style={styles.tile}>
       <View style={styles.figure}>
         <Figure label={label} {...formatPercentParts(ratioPct)} />
       </View>
-      {ratioPct !== null && (
-        <ProportionBar
-          height={BAR_HEIGHT}
-          parts={[
-            { value: ratioPct, color: 'selfSupplied' },
-            { value: 100 - ratioPct, color: remainderColor },
-          ]}
-        />
-      )}
+      <ProportionBar height={BAR_HEIGHT} parts={parts} />
     </Card>
   );
 }

@@ -83,7 +83,7 @@ export function PaybackCard({
             progressPct={roiPct}
             color="battery"
           />
-          <View style={styles.row}>
+          <View style={styles.captionRow}>
             <AppText variant="caption" style={styles.breakEven}>
               {describeBreakEven()}
             </AppText>
@@ -111,5 +111,12 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   progress: { gap: SPACING.sm },
-  breakEven: { flex: 1 },
+  // The cost labels the end of the bar, so a long sentence wraps below it.
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  breakEven: { flexGrow: 1, maxWidth: '100%' },
 });

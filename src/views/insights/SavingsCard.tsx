@@ -11,13 +11,14 @@ import type {
 import { LineChart } from '@/components/charts/LineChart';
 import type { SavingsPoint } from '@/domain/insights/savingsTimeline';
 import { getOffsetMonth } from '@/domain/insights/savingsTimeline';
+import { getYear } from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { InsightsProps } from './calculateInsights';
 import { ChartLegend } from './ChartLegend';
 
 /** Closer to an edge than this share of the axis, "Today" would overlap its label. */
-const MIN_LABEL_DISTANCE = 0.3;
+const MIN_LABEL_DISTANCE = 0.27;
 
 function toChartPoint({ monthOffset, savings }: SavingsPoint): ChartPoint {
   return { x: monthOffset, y: savings };
@@ -63,7 +64,7 @@ export function SavingsCard({
 
   const xLabels: AxisLabel[] = [0, lastOffset].map(x => ({
     x,
-    text: formatOffset(x),
+    text: String(getYear(getOffsetMonth(firstMonth, x))),
   }));
   const todayFraction = currentPoint.monthOffset / lastOffset;
   if (Math.min(todayFraction, 1 - todayFraction) >= MIN_LABEL_DISTANCE) {

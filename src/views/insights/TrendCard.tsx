@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
 import { Card } from '@/components/Card';
-import { Columns } from '@/components/Columns';
 import { Badge } from '@/components/feedback/Badge';
 import { Notice } from '@/components/feedback/Notice';
-import { Figure } from '@/components/figures/Figure';
+import { FigureList } from '@/components/figures/FigureList';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { InsightsProps } from './calculateInsights';
@@ -13,9 +12,6 @@ import { TrendChart } from './TrendChart';
 
 /** Two standard deviations of a month's weather below the forecast. */
 const LOW_RATIO_PCT = 72;
-
-/** A day's energy has up to four decimals in MWh. */
-const MIN_COLUMN_WIDTHS = { kWh: 96, MWh: 120 };
 
 function getRatioAppearance(ratioPct: number) {
   if (ratioPct >= 100) return { tone: 'success', icon: 'trending-up' } as const;
@@ -26,13 +22,8 @@ function getRatioAppearance(ratioPct: number) {
 
 export function TrendCard({ insights }: Pick<InsightsProps, 'insights'>) {
   const { t } = useTranslation();
-  const {
-    energyUnit,
-    formatDayMonth,
-    formatEnergy,
-    formatEnergyParts,
-    formatPercent,
-  } = useFormatters();
+  const { formatDayMonth, formatEnergy, formatEnergyParts, formatPercent } =
+    useFormatters();
   const { trendDays, performanceRatioPct } = insights;
   const { averageKwh, bestDay, worstDay, measuredDayCount } =
     insights.trendStatistics;
@@ -69,23 +60,25 @@ export function TrendCard({ insights }: Pick<InsightsProps, 'insights'>) {
         })}
       />
       <Divider bold />
-      <Columns minColumnWidth={MIN_COLUMN_WIDTHS[energyUnit]}>
-        <Figure
-          label={t('insights.trend.best')}
-          caption={formatDayMonth(bestDay.date)}
-          {...formatEnergyParts(bestDay.productionKwh)}
-        />
-        <Figure
-          label={t('insights.trend.worst')}
-          caption={formatDayMonth(worstDay.date)}
-          {...formatEnergyParts(worstDay.productionKwh)}
-        />
-        <Figure
-          label={t('insights.trend.average')}
-          caption={t('insights.trend.dayCount', { count: measuredDayCount })}
-          {...formatEnergyParts(averageKwh)}
-        />
-      </Columns>
+      <FigureList
+        figures={[
+          {
+            label: t('insights.trend.best'),
+            caption: formatDayMonth(bestDay.date),
+            ...formatEnergyParts(bestDay.productionKwh),
+          },
+          {
+            label: t('insights.trend.worst'),
+            caption: formatDayMonth(worstDay.date),
+            ...formatEnergyParts(worstDay.productionKwh),
+          },
+          {
+            label: t('insights.trend.average'),
+            caption: t('insights.trend.dayCount', { count: measuredDayCount }),
+            ...formatEnergyParts(averageKwh),
+          },
+        ]}
+      />
     </Card>
   );
 }

@@ -6,8 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { BarChart } from '@/components/charts/BarChart';
 import type { ChartBar, ChartDetail } from '@/components/charts/chartTypes';
-import { Columns } from '@/components/Columns';
-import { Figure } from '@/components/figures/Figure';
+import { FigureList } from '@/components/figures/FigureList';
 import type { YearMonth } from '@/domain/insights/yearMonths';
 import { getMonth, getYear } from '@/domain/time/isoDate';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -107,22 +106,24 @@ export function YearCard({
         describeBar={describeBar}
       />
       <Divider bold />
-      <Columns minColumnWidth="auto">
-        <Figure
-          swatchColor="production"
-          label={t('insights.produced')}
-          caption={t('insights.year.soFar')}
-          {...formatEnergyParts(
-            sumBy(yearMonths, month => month.productionKwh ?? 0),
-          )}
-        />
-        <Figure
-          swatchColor="onSurfaceVariant"
-          label={t('insights.forecast')}
-          caption={t('insights.year.typical')}
-          {...formatEnergyParts(sumBy(yearMonths, month => month.forecastKwh))}
-        />
-      </Columns>
+      <FigureList
+        figures={[
+          {
+            swatchColor: 'production',
+            label: t('insights.produced'),
+            caption: t('insights.year.soFar'),
+            ...formatEnergyParts(
+              sumBy(yearMonths, month => month.productionKwh ?? 0),
+            ),
+          },
+          {
+            swatchColor: 'onSurfaceVariant',
+            label: t('insights.forecast'),
+            caption: t('insights.year.typical'),
+            ...formatEnergyParts(sumBy(yearMonths, month => month.forecastKwh)),
+          },
+        ]}
+      />
     </Card>
   );
 }
