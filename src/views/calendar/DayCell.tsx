@@ -6,7 +6,7 @@ import { joinLabel } from '@/components/accessibility/joinLabel';
 import { AppText } from '@/components/AppText';
 import { AppPressable } from '@/components/buttons/AppPressable';
 import { useFormatters } from '@/hooks/useFormatters';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 import { createTextStyle } from '@/theme/typography';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -32,19 +32,20 @@ function DayTile({
   const { formatDay } = useFormatters();
   const { fill, text } =
     productionKwh === null
-      ? { fill: colors.background, text: colors.onSurfaceVariant }
+      ? { fill: colors.surface, text: colors.onSurfaceVariant }
       : scale.getColors(productionKwh);
-  const fillStyle = { backgroundColor: fill };
+  const tileStyle = { backgroundColor: fill, minHeight: scale.tileHeight };
   const textStyle = { color: text };
-  const outlineStyle = { borderColor: colors.onSurface };
+  const isToday = status === 'in_progress';
+  const outlineStyle = isToday
+    ? { borderWidth: 2, borderColor: colors.onSurface }
+    : { borderWidth: 1, borderColor: colors.outlineVariant };
 
   return (
-    <View style={[styles.tile, fillStyle]}>
+    <View style={[styles.tile, tileStyle]}>
       {status === 'missing' && <Hatching />}
-      {status === 'in_progress' && (
-        <View
-          style={[StyleSheet.absoluteFill, styles.todayOutline, outlineStyle]}
-        />
+      {(isToday || productionKwh === null) && (
+        <View style={[StyleSheet.absoluteFill, styles.outline, outlineStyle]} />
       )}
       <AppText
         variant="axisLabel"
@@ -123,13 +124,15 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, padding: SPACING.xxs },
   tile: {
     flexGrow: 1,
-    minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACING.xs,
     overflow: 'hidden',
     borderRadius: CELL_RADIUS,
   },
-  todayOutline: { borderWidth: 2, borderRadius: CELL_RADIUS },
+  outline: { borderRadius: CELL_RADIUS },
   dayNumber: { paddingLeft: 6 },
   content: { flexGrow: 1, justifyContent: 'center' },
-  noData: createTextStyle('semiBold', 10, 11),
+  noData: {
+    ...createTextStyle('semiBold', 10, 11),
+    paddingHorizontal: SPACING.xs,
+  },
 });

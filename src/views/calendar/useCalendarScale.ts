@@ -2,6 +2,8 @@ import { scaleQuantize } from 'd3-scale';
 import { useWindowDimensions } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { joinQuantity } from '@/translations/numberFormatters';
 
@@ -9,18 +11,20 @@ import { getCellFormat } from './cellFormat';
 import { getGridLayout } from './gridLayout';
 
 /** The part of a column's width that is gap and padding. */
-const CELL_INSETS = 9;
+const CELL_INSETS = 12;
 
-const VALUE_FONT_SIZE = 16;
+const PHONE_TILE = { height: MIN_TOUCH_SIZE, fontSize: 16 };
+const TABLET_TILE = { height: 72, fontSize: 22 };
 const CHARACTER_WIDTH_EM = 0.58;
 
 export type CalendarScale = ReturnType<typeof useCalendarScale>;
 
-/** The colours, number format and font size that the cells of one month share. */
+/** The colours, number format and sizes that the cells of one month share. */
 export function useCalendarScale(maxKwh: number) {
   const { calendarScale } = useAppTheme();
   const { energyUnit, formatDecimal, formatNumber } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
+  const tile = useIsTablet() ? TABLET_TILE : PHONE_TILE;
   const { unit, kwhPerUnit, digitCount } = getCellFormat(maxKwh, energyUnit);
   const formatValue = (energyKwh: number) =>
     formatNumber(energyKwh / kwhPerUnit, digitCount);
@@ -35,7 +39,8 @@ export function useCalendarScale(maxKwh: number) {
       calendarScale,
     ),
     formatValue,
-    fontSize: Math.min(VALUE_FONT_SIZE * fontScale, maxFontSize),
+    tileHeight: tile.height,
+    fontSize: Math.min(tile.fontSize * fontScale, maxFontSize),
     maxLabel: joinQuantity({ value: formatDecimal(maxKwh / kwhPerUnit), unit }),
   };
 }
