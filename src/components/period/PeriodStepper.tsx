@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Stepper } from '@/components/pickers/Stepper';
 import type { IsoDate } from '@/domain/entities/primitives';
+import { SPACING } from '@/theme/tokens';
 
 import { PeriodPicker } from './PeriodPicker';
 import type { PeriodProps } from './usePeriod';
@@ -25,7 +27,7 @@ export function PeriodStepper({
   }
 
   return (
-    <>
+    <View style={styles.container}>
       <Stepper
         period={period}
         bounds={historyRange}
@@ -43,6 +45,11 @@ export function PeriodStepper({
           onDismiss={() => setIsPickerOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the buttons with those of the header and widens the title.
+  container: { marginHorizontal: -SPACING.sm, marginVertical: -6 },
+});

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, selectOption } from '@test/screens/formActions';
+import { listAnnouncements } from '@test/screens/listAnnouncements';
 import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { DatePicker } from './DatePicker';
@@ -50,6 +51,14 @@ it('reaches a distant date through its year and month', async () => {
   await selectOption('29 February 2012');
 
   expect(onSelect.mock.calls).toEqual([['2012-02-29']]);
+});
+
+it('announces that the months replace the days', async () => {
+  await renderPicker('2022-05-31');
+
+  await pressButton('May 2022, Select month');
+
+  expect(listAnnouncements().at(-1)).toBe('Select month');
 });
 
 it('disables the days after the bounds', async () => {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { MonthGrid } from '@/components/MonthGrid';
 import type {
   DateRange,
@@ -21,7 +22,8 @@ import { MonthPicker } from './MonthPicker';
 import { PickerOption } from './PickerOption';
 import { Stepper } from './Stepper';
 
-const MAX_WEEK_COUNT = 6;
+/** The stepper, the weekdays and up to six weeks. */
+const MAX_ROW_COUNT = 8;
 
 interface DatePickerProps {
   /** With null, the picker starts in the last month of `bounds`. */
@@ -39,17 +41,23 @@ export function DatePicker({ value, bounds, onSelect }: DatePickerProps) {
   );
   const [isSelectingMonth, setIsSelectingMonth] = useState(false);
   const monthRange = getMonthRange(month);
+  useAnnouncement(isSelectingMonth ? t('history.selectMonth') : null);
 
   function selectMonth(selectedMonth: IsoMonth) {
     setMonth(selectedMonth);
     setIsSelectingMonth(false);
   }
 
-  if (isSelectingMonth)
-    return <MonthPicker value={month} bounds={bounds} onSelect={selectMonth} />;
+  if (isSelectingMonth) {
+    return (
+      <View style={styles.picker}>
+        <MonthPicker value={month} bounds={bounds} onSelect={selectMonth} />
+      </View>
+    );
+  }
 
   return (
-    <>
+    <View style={styles.picker}>
       <Stepper
         period={{ unit: 'month', range: monthRange }}
         bounds={bounds}
@@ -77,11 +85,13 @@ export function DatePicker({ value, bounds, onSelect }: DatePickerProps) {
           )}
         />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The same height in every month keeps the stepper's buttons in position.
-  days: { minHeight: SPACING.xl + MAX_WEEK_COUNT * MIN_TOUCH_SIZE },
+  // With one height for days, months and years, a second tap on the stepper
+  // cannot hit the backdrop of a sheet that has shrunk.
+  picker: { minHeight: MAX_ROW_COUNT * MIN_TOUCH_SIZE },
+  days: { paddingTop: SPACING.lg },
 });

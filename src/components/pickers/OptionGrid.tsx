@@ -1,9 +1,12 @@
 import { chunk } from 'es-toolkit/array/chunk';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactNode } from 'react';
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
+
+import { MAX_OPTION_FONT_SCALE } from './PickerOption';
 
 interface OptionGridProps {
   /** Names the group for screen readers. */
@@ -16,7 +19,9 @@ interface OptionGridProps {
 /** Lays out `PickerOption` children in equal columns. */
 export function OptionGrid({ label, columnCount, children }: OptionGridProps) {
   const { fontScale } = useWindowDimensions();
-  const scaledColumnCount = Math.round(columnCount / Math.max(fontScale, 1));
+  const scaledColumnCount = Math.round(
+    columnCount / clamp(fontScale, 1, MAX_OPTION_FONT_SCALE),
+  );
   const columnStyle = { width: `${100 / scaledColumnCount}%` } as const;
   const rows = chunk(Children.toArray(children), scaledColumnCount);
 
@@ -34,6 +39,10 @@ export function OptionGrid({ label, columnCount, children }: OptionGridProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: SPACING.sm },
+  grid: {
+    flexGrow: 1,
+    justifyContent: 'space-around',
+    paddingHorizontal: SPACING.sm,
+  },
   row: { flexDirection: 'row' },
 });

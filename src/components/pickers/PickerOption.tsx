@@ -5,6 +5,9 @@ import { AppPressable } from '@/components/buttons/AppPressable';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
+/** Two digits at this scale fill a seventh of a 320-point screen. */
+export const MAX_OPTION_FONT_SCALE = 2;
+
 interface PickerOptionProps {
   text: string;
   /** Read by screen readers in place of `text`. */
@@ -30,6 +33,9 @@ export function PickerOption({ text, checked, ...control }: PickerOptionProps) {
           variant="bodyStrong"
           color={checked ? 'onPrimary' : 'onSurface'}
           align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_OPTION_FONT_SCALE}
         >
           {text}
         </AppText>

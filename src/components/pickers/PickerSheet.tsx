@@ -1,17 +1,19 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
 import { DialogModal } from '@/components/dialogs/DialogModal';
+import { DialogScrollView } from '@/components/dialogs/DialogScrollView';
 import { ScreenHeader } from '@/components/screens/ScreenHeader';
 import { DAYS_PER_WEEK } from '@/domain/time/durations';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
-import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
+import { useAppTheme } from '@/theme/useAppTheme';
 
-/** One week of days with a small gap between them. */
-const CONTENT_WIDTH = DAYS_PER_WEEK * (MIN_TOUCH_SIZE + SPACING.xs);
+const MIN_WEEK_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE;
 
 interface PickerSheetProps {
   title: string;
@@ -22,8 +24,9 @@ interface PickerSheetProps {
 }
 
 /**
- * A bottom sheet, because seven days need the whole width of a small phone. It
- * is visible while mounted, and can be the child of a dialog.
+ * A bottom sheet, because seven days need the whole width of a small phone, and
+ * a centred dialog on a tablet. It is visible while mounted, and can be the child
+ * of a dialog.
  */
 export function PickerSheet({
   title,
@@ -32,16 +35,30 @@ export function PickerSheet({
   children,
 }: PickerSheetProps) {
   const { t } = useTranslation();
-  const surface = useBackgroundStyle('surface');
+  const { colors } = useAppTheme();
+  const isTablet = useIsTablet();
   const insets = useSafeAreaInsets();
-  const sheetInsets = {
+  const { width } = useWindowDimensions();
+  const contentStyle = {
+    paddingHorizontal: clamp((width - MIN_WEEK_WIDTH) / 2, 0, SPACING.sm),
+  };
+  const sheetStyle = {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
     marginTop: insets.top + SPACING.lg,
     paddingBottom: insets.bottom + SPACING.lg,
   };
 
   return (
-    <DialogModal title={title} onDismiss={onDismiss} style={styles.container}>
-      <View testID="dialog" style={[styles.sheet, surface, sheetInsets]}>
+    <DialogModal
+      title={title}
+      onDismiss={onDismiss}
+      style={isTablet ? styles.centered : styles.bottomAligned}
+    >
+      <View
+        testID="dialog"
+        style={[styles.sheet, sheetStyle, isTablet && styles.dialog]}
+      >
         <ScreenHeader
           title={title}
           titleVariant="title"
@@ -53,9 +70,9 @@ export function PickerSheet({
             />
           }
         />
-        <ScrollView alwaysBounceVertical={false}>
-          <View style={styles.content}>{children}</View>
-        </ScrollView>
+        <DialogScrollView>
+          <View style={contentStyle}>{children}</View>
+        </DialogScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </DialogModal>
@@ -63,21 +80,22 @@ export function PickerSheet({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'flex-end' },
+  bottomAligned: { justifyContent: 'flex-end' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   sheet: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: 440,
     paddingTop: SPACING.xs,
+    borderTopWidth: 1,
     borderTopLeftRadius: RADII.hero,
     borderTopRightRadius: RADII.hero,
   },
-  content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    gap: SPACING.md,
-    paddingTop: SPACING.sm,
+  dialog: {
+    width: 420,
+    marginBottom: SPACING.xl,
+    paddingHorizontal: SPACING.sm,
+    paddingBottom: SPACING.xl,
+    borderWidth: 1,
+    borderRadius: RADII.hero,
   },
   footer: { paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
 });

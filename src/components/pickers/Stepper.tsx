@@ -14,6 +14,9 @@ import { addDays } from '@/domain/time/isoDate';
 import { usePeriodTitle } from '@/hooks/usePeriodTitle';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
+/** At a larger scale, a week's title would wrap inside one of its dates. */
+const MAX_FONT_SCALE = 1.5;
+
 interface StepperProps {
   period: Pick<Period, 'unit' | 'range'>;
   bounds: DateRange;
@@ -43,7 +46,12 @@ export function Stepper({ period, bounds, onStep, titleAction }: StepperProps) {
         onPress={titleAction.onPress}
         style={styles.titleButton}
       >
-        <AppText variant="cardTitle" align="center" style={styles.title}>
+        <AppText
+          variant="cardTitle"
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <Icon name="menu-down" size={20} color="onSurfaceVariant" />
@@ -59,7 +67,7 @@ export function Stepper({ period, bounds, onStep, titleAction }: StepperProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginVertical: -6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   titleButton: {
     flex: 1,
     flexDirection: 'row',

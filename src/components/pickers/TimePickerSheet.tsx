@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit/math/range';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
 import { joinLabel } from '@/components/accessibility/joinLabel';
+import { AppText } from '@/components/AppText';
 import { PillButton } from '@/components/buttons/PillButton';
 import { Quantity } from '@/components/figures/Quantity';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -49,9 +49,24 @@ export function TimePickerSheet({
     <PickerSheet
       title={title}
       onDismiss={onDismiss}
-      footer={<PillButton label={t('common.save')} onPress={confirmTime} />}
+      footer={
+        <View style={styles.footer}>
+          <Quantity
+            value={formatClockTime(time)}
+
+            style={styles.time}
+          />
+          <PillButton
+            label={t('common.save')}
+            onPress={confirmTime}
+            style={styles.button}
+          />
+        </View>
+      }
     >
-      <Quantity value={formatClockTime(time)} size={36} style={styles.time} />
+      <AppText role="heading" variant="caption" style={styles.heading}>
+        {t('common.picker.hour')}
+      </AppText>
       <OptionGrid
         label={t('common.picker.hour')}
         columnCount={is24HourClock ? 6 : 4}
@@ -66,12 +81,14 @@ export function TimePickerSheet({
           />
         ))}
       </OptionGrid>
-      <Divider bold style={styles.divider} />
+      <AppText role="heading" variant="caption" style={styles.heading}>
+        {t('common.picker.minute')}
+      </AppText>
       <OptionGrid label={t('common.picker.minute')} columnCount={6}>
         {MINUTES.map(minute => (
           <PickerOption
             key={minute}
-            text={`:${minute}`}
+            text={minute}
             label={joinLabel([t('common.picker.minute'), minute])}
             checked={minute === selectedMinute}
             onPress={() => setSelectedMinute(minute)}
@@ -83,6 +100,17 @@ export function TimePickerSheet({
 }
 
 const styles = StyleSheet.create({
-  time: { textAlign: 'center' },
-  divider: { marginHorizontal: SPACING.md },
+  heading: {
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    textAlign: 'center',
+  },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  time: { minWidth: '45%', paddingLeft: SPACING.xs },
+  button: { flexGrow: 1 },
 });
