@@ -12,6 +12,11 @@ type NameWidth = 'long' | 'short' | 'narrow';
 /** An ISO timestamp or epoch milliseconds. */
 type Instant = IsoDateTime | number;
 
+/** A non-breaking space keeps "pm" on the line of its time. */
+function attachDayPeriod(text: string): string {
+  return text.replace(/(:\d\d) /, '$1\u00A0');
+}
+
 /** A null `uses24HourClock` selects the locale's clock. */
 export function createDateFormatters(
   locale: string,
@@ -40,14 +45,14 @@ export function createDateFormatters(
 
   /** "14:05" */
   function formatTime(instant: Instant, timeZone: string): string {
-    return getDateFormat({ ...timeOptions, timeZone }).format(
-      new Date(instant),
+    return attachDayPeriod(
+      getDateFormat({ ...timeOptions, timeZone }).format(new Date(instant)),
     );
   }
 
   /** Formats an `HH:mm` time of day that belongs to no date. */
   function formatClockTime(time: string): string {
-    return formatUtc(`2000-01-01T${time}:00Z`, timeOptions);
+    return formatTime(`2000-01-01T${time}:00Z`, 'UTC');
   }
 
   /** Formats an `HH` hour for an axis: "18" or "6 pm". */
@@ -61,13 +66,14 @@ export function createDateFormatters(
 
   /** "5 Apr 2026, 14:05" */
   function formatDateTime(instant: Instant, timeZone: string): string {
-    return getDateFormat({
+    const dateFormat = getDateFormat({
       day: 'numeric',
       month: 'short',
       year: 'numeric',
       ...timeOptions,
       timeZone,
-    }).format(new Date(instant));
+    });
+    return attachDayPeriod(dateFormat.format(new Date(instant)));
   }
 
   /** "5", without the ordinal point that some locales add. */
