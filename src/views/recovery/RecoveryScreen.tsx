@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
-import { AppText } from '@/components/AppText';
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { PillButton } from '@/components/buttons/PillButton';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { Badge } from '@/components/feedback/Badge';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/screens/Screen';
 import { useAppDispatch } from '@/hooks/useStore';
 import { logError } from '@/log';
 import type { StorageStatus } from '@/slices/runtime';
+import { SPACING } from '@/theme/tokens';
 import { startApp } from '@/workflows/startApp';
 import {
   eraseUnreadableData,
@@ -33,10 +35,13 @@ function FailureMessage() {
   useAnnouncement(message);
 
   return (
-    <Animated.View entering={FadeIn}>
-      <AppText role="alert" variant="bodyStrong" color="error" align="center">
-        {message}
-      </AppText>
+    <Animated.View
+      accessible
+      role="alert"
+      entering={FadeIn}
+      style={styles.failure}
+    >
+      <Badge tone="error" icon="alert-circle-outline" label={message} />
     </Animated.View>
   );
 }
@@ -111,3 +116,7 @@ export function RecoveryScreen({ status }: RecoveryScreenProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { alignItems: 'center', marginBottom: SPACING.xs },
+});
