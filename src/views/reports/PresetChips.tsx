@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AppPressable } from '@/components/buttons/AppPressable';
+import type { DateRange } from '@/domain/entities/primitives';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
