@@ -49,6 +49,12 @@ async function visitInputs(visitor: ScreenVisitor) {
   );
 
   await visitor.enterTexts({
+    'simulator.fields.battery.capacity': '20',
+    'simulator.fields.battery.cost': '20000',
+  });
+  await visitor.inspectState('simulator-best-case-only', 'simulator.noPayback');
+
+  await visitor.enterTexts({
     'simulator.fields.panels.capacity': '3000',
     'simulator.fields.battery.capacity': '5',
     'simulator.fields.battery.cost': '',

@@ -22,13 +22,13 @@ it('acceptance check 7: a battery of 0 kWh saves nothing and lengthens the payba
     'Battery cost': '5000',
     'Price change per year': '0',
   });
-  expect(await findFigure('Battery, €642')).toBeOnTheScreen();
+  expect(await findFigure('Battery €642')).toBeOnTheScreen();
   expect(await findFigure('Payback, best case, Year 8')).toBeOnTheScreen();
 
   await dragSlider(0, 'Battery');
 
   expect(await findFigure('Payback, best case, Year 17')).toBeOnTheScreen();
-  expect(screen.getAllByRole('group', { name: 'Battery, €0' })).toHaveLength(2);
+  expect(screen.getAllByRole('group', { name: 'Battery €0' })).toHaveLength(2);
   expect(
     screen.getByText(
       'No battery is added, but its cost of €5,000 still counts.',

@@ -7,6 +7,7 @@ import { Columns } from '@/components/Columns';
 import { Figure } from '@/components/figures/Figure';
 import type { Baseline } from '@/domain/simulator/baseline';
 import { useFormatters } from '@/hooks/useFormatters';
+import { countPriceDigits } from '@/translations/numberFormatters';
 
 interface BasisCardProps {
   baseline: Baseline;
@@ -21,7 +22,8 @@ export function BasisCard({ baseline, currency }: BasisCardProps) {
     formatPrice,
     formatPriceParts,
   } = useFormatters();
-  const { meteredDayCount, priceBasis } = baseline;
+  const { meteredDayCount, priceBasis, importPrice, feedInTariff } = baseline;
+  const digitCount = countPriceDigits([importPrice, feedInTariff]);
   const meterCaption =
     meteredDayCount === 0
       ? t('simulator.basis.assumed')
@@ -47,12 +49,12 @@ export function BasisCard({ baseline, currency }: BasisCardProps) {
         <Figure
           size={18}
           label={t('simulator.basis.importPrice')}
-          {...formatPriceParts(baseline.importPrice, currency)}
+          {...formatPriceParts(importPrice, currency, digitCount)}
         />
         <Figure
           size={18}
           label={t('simulator.basis.feedInTariff')}
-          {...formatPriceParts(baseline.feedInTariff, currency)}
+          {...formatPriceParts(feedInTariff, currency, digitCount)}
         />
       </Columns>
       <Figure

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,8 +13,6 @@ import { SPACING } from '@/theme/tokens';
 
 const DEFAULT_YEAR_COUNT = 20;
 const PLOT_HEIGHT = 96;
-/** Equals the plot with its labels, so the sliders below do not move. */
-const PLACEHOLDER_HEIGHT = 142;
 
 interface CashFlowChartProps {
   estimate: UpgradeEstimate;
@@ -40,6 +39,7 @@ function getBalanceColor(balance: number) {
 export function CashFlowChart({ estimate, currency }: CashFlowChartProps) {
   const { t } = useTranslation();
   const { formatMoney, formatAxisNumber, getCurrencySymbol } = useFormatters();
+  const [chartHeight, setChartHeight] = useState(PLOT_HEIGHT);
   const { paybackYears } = estimate;
   const yearCount =
     paybackYears !== null && paybackYears <= DEFAULT_YEAR_COUNT
@@ -50,8 +50,10 @@ export function CashFlowChart({ estimate, currency }: CashFlowChartProps) {
     formatMoney(balances[index] ?? null, currency, 0);
 
   if (balances.every(balance => balance === 0)) {
+    // The placeholder keeps the chart's height, so the sliders below do not move.
+    const heightStyle = { minHeight: chartHeight };
     return (
-      <View style={styles.placeholder}>
+      <View style={[styles.placeholder, heightStyle]}>
         <Icon name="tune-variant" size={32} color="onSurfaceVariant" />
         <AppText color="onSurfaceVariant" align="center">
           {t('simulator.chart.empty')}
@@ -61,43 +63,50 @@ export function CashFlowChart({ estimate, currency }: CashFlowChartProps) {
   }
 
   return (
-    <CaptionedChart
-      caption={t('simulator.chart.balance')}
-      unit={getCurrencySymbol(currency)}
+    <View
+      testID="cash-flow-chart"
+      onLayout={event => setChartHeight(event.nativeEvent.layout.height)}
     >
-      <BarChart
-        height={PLOT_HEIGHT}
-        summary={t('simulator.chart.summary', {
-          first: formatBalance(0),
-          last: formatBalance(yearCount - 1),
-          year: yearCount,
-        })}
-        bars={balances.map(value => ({
-          segments: [
-            {
-              value,
-              color: getBalanceColor(value),
-              opacity: value < 0 ? 0.5 : 1,
-            },
-          ],
-        }))}
-        xLabels={listLabelYears(yearCount, paybackYears).map(year => ({
-          x: year - 1,
-          text: String(year),
-        }))}
-        formatYLabel={value => (value > 0 ? '+' : '') + formatAxisNumber(value)}
-        describeBar={index => ({
-          title: t('simulator.year', { year: index + 1 }),
-          rows: [
-            {
-              label: t('simulator.chart.balance'),
-              value: formatBalance(index),
-              color: getBalanceColor(balances[index] ?? 0),
-            },
-          ],
-        })}
-      />
-    </CaptionedChart>
+      <CaptionedChart
+        caption={t('simulator.chart.balance')}
+        unit={getCurrencySymbol(currency)}
+      >
+        <BarChart
+          height={PLOT_HEIGHT}
+          summary={t('simulator.chart.summary', {
+            first: formatBalance(0),
+            last: formatBalance(yearCount - 1),
+            year: yearCount,
+          })}
+          bars={balances.map(value => ({
+            segments: [
+              {
+                value,
+                color: getBalanceColor(value),
+                opacity: value < 0 ? 0.5 : 1,
+              },
+            ],
+          }))}
+          xLabels={listLabelYears(yearCount, paybackYears).map(year => ({
+            x: year - 1,
+            text: String(year),
+          }))}
+          formatYLabel={value =>
+            (value > 0 ? '+' : '') + formatAxisNumber(value)
+          }
+          describeBar={index => ({
+            title: t('simulator.year', { year: index + 1 }),
+            rows: [
+              {
+                label: t('simulator.chart.balance'),
+                value: formatBalance(index),
+                color: getBalanceColor(balances[index] ?? 0),
+              },
+            ],
+          })}
+        />
+      </CaptionedChart>
+    </View>
   );
 }
 
@@ -106,6 +115,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    minHeight: PLACEHOLDER_HEIGHT,
   },
 });

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Notice } from '@/components/feedback/Notice';
-import { AppSlider } from '@/components/forms/AppSlider';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { NumberField } from '@/components/forms/NumberField';
+import { SliderField } from '@/components/forms/SliderField';
 import { SCENARIO_RANGES } from '@/domain/entities/scenario';
 import type { Site } from '@/domain/entities/site';
 import type { Upgrade } from '@/domain/simulator/simulateUpgrade';
 import { useFormatters } from '@/hooks/useFormatters';
-import { SPACING } from '@/theme/tokens';
 
 import { getSliderScales } from './sliderScales';
 import type { UpgradeForm } from './useUpgradeForm';
@@ -30,7 +29,7 @@ interface EquipmentFieldsProps {
   upgrade: Upgrade;
 }
 
-/** The capacity, as a field and a slider, and the cost of the panels or the battery. */
+/** The capacity, as a slider and a field, and the cost of the panels or the battery. */
 export function EquipmentFields({
   equipment,
   site,
@@ -52,33 +51,35 @@ export function EquipmentFields({
   }
 
   return (
-    <View style={styles.group}>
-      <FieldRow>
-        <NumberField
-          control={form.control}
-          name={capacityField}
-          label={t(`simulator.fields.${equipment}.capacity`)}
-          range={SCENARIO_RANGES[capacityField]}
-          unit={unit}
-          selectTextOnFocus
+    <>
+      <View>
+        <SliderField
+          label={t(`simulator.${equipment}`)}
+          value={capacity}
+          quantity={{ value: formatDecimal(capacity), unit }}
+          range={{ min: 0, max }}
+          step={step}
+          onChange={value => setField(capacityField, formatNumberInput(value))}
         />
-        <NumberField
-          control={form.control}
-          name={costField}
-          label={t(`simulator.fields.${equipment}.cost`)}
-          hint={isCostOmitted ? t('simulator.fields.omittedCost') : undefined}
-          range={SCENARIO_RANGES[costField]}
-          unit={getCurrencySymbol(site.currency)}
-        />
-      </FieldRow>
-      <AppSlider
-        label={t(`simulator.${equipment}`)}
-        value={capacity}
-        quantity={{ value: formatDecimal(capacity), unit }}
-        range={{ min: 0, max }}
-        step={step}
-        onChange={value => setField(capacityField, formatNumberInput(value))}
-      />
+        <FieldRow>
+          <NumberField
+            control={form.control}
+            name={capacityField}
+            label={t(`simulator.fields.${equipment}.capacity`)}
+            range={SCENARIO_RANGES[capacityField]}
+            unit={unit}
+            selectTextOnFocus
+          />
+          <NumberField
+            control={form.control}
+            name={costField}
+            label={t(`simulator.fields.${equipment}.cost`)}
+            hint={isCostOmitted ? t('simulator.fields.omittedCost') : undefined}
+            range={SCENARIO_RANGES[costField]}
+            unit={getCurrencySymbol(site.currency)}
+          />
+        </FieldRow>
+      </View>
       {capacity === 0 && cost > 0 && (
         <Notice
           tone="warning"
@@ -93,10 +94,6 @@ export function EquipmentFields({
           }}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { gap: SPACING.xs },
-});

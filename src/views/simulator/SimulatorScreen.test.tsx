@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { upsertScenario } from '@/slices/scenarios';
 import { buildScenario, buildSite } from '@test/builders';
@@ -37,6 +37,27 @@ describe('results', () => {
     const [first, second] = screen.getAllByRole('group', { name: /^Payback/ });
     expect(first).toHaveAccessibleName('Payback, your history, Year 9');
     expect(second).toHaveAccessibleName('Payback, best case, Year 4');
+  });
+
+  it('shows one payback figure until a cost is entered', async () => {
+    await renderSimulator({ dailyTotals: buildRecentDays(365) });
+
+    expect(
+      screen.getByRole('group', { name: /^Payback/ }),
+    ).toHaveAccessibleName('Payback, your history, Enter a cost');
+  });
+
+  it("gives the placeholder the chart's height", async () => {
+    await renderSimulator();
+    await fireEvent(screen.getByTestId('cash-flow-chart'), 'layout', {
+      nativeEvent: { layout: { height: 198 } },
+    });
+
+    await fillFields({ 'Added panels': '0', 'Added battery': '0' });
+
+    expect(screen.getByText(/^No savings yet/).parent).toHaveStyle({
+      minHeight: 198,
+    });
   });
 
   it('shows "No payback" beyond 30 years', async () => {
@@ -106,6 +127,15 @@ describe('scenarios', () => {
         paybackYears: 4,
       },
     ]);
+  });
+
+  it('lists the total cost of a scenario', async () => {
+    const scenario = buildScenario({ panelCost: 2900, batteryCost: 4500 });
+    await renderSimulator({ actions: [upsertScenario(scenario)] });
+
+    await pressButton('Saved scenarios');
+
+    expect(screen.getByRole('button', { name: /€7,400/ })).toBeOnTheScreen();
   });
 
   it('reopens a scenario', async () => {

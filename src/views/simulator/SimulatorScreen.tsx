@@ -94,12 +94,16 @@ function Simulator() {
           form={form}
           upgrade={upgrade}
         />
+      </Card>
+      <Card>
         <EquipmentFields
           equipment="battery"
           site={site}
           form={form}
           upgrade={upgrade}
         />
+      </Card>
+      <Card>
         <NumberField
           control={form.control}
           name="priceChangePct"

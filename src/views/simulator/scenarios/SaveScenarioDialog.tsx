@@ -70,7 +70,6 @@ export function SaveScenarioDialog({
         <PillButton
           variant="text"
           size="small"
-          icon="plus"
           label={t('simulator.scenarios.saveAsNew')}
           onPress={() => saving.start(null)}
         />

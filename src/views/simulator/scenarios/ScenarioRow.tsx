@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
 import { ListRow } from '@/components/lists/ListRow';
 import type { Scenario } from '@/domain/entities/scenario';
+import { useActiveSite } from '@/hooks/useActiveSite';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePaybackFormatter } from '@/views/simulator/usePaybackFormatter';
 
@@ -14,10 +15,16 @@ interface ScenarioRowProps {
 
 export function ScenarioRow({ scenario, onPress, onDelete }: ScenarioRowProps) {
   const { t } = useTranslation();
-  const { formatDecimal } = useFormatters();
+  const { formatDecimal, formatMoney } = useFormatters();
+  const { currency } = useActiveSite();
   const formatPayback = usePaybackFormatter();
   const { name } = scenario;
   const capacities = `${formatDecimal(scenario.addKwp)} kWp · ${formatDecimal(scenario.batteryKwh)} kWh`;
+  const cost = formatMoney(
+    scenario.panelCost + scenario.batteryCost,
+    currency,
+    0,
+  );
   const payback = t('simulator.scenarios.bestCase', {
     payback: formatPayback(scenario.paybackYears),
   });
@@ -26,7 +33,9 @@ export function ScenarioRow({ scenario, onPress, onDelete }: ScenarioRowProps) {
     <ListRow
       title={name}
       value={
-        scenario.paybackYears === 0 ? capacities : `${capacities}\n${payback}`
+        scenario.paybackYears === 0
+          ? capacities
+          : `${capacities} · ${cost}\n${payback}`
       }
       onPress={onPress}
       accessory={
