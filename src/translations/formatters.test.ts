@@ -76,12 +76,20 @@ describe('numbers', () => {
   ])(
     'splits %d kWh at %d kWh into %s and %s',
     (totalKwh, partKwh, part, remainder) => {
-      expect(english.formatEnergySplit(totalKwh, partKwh)).toEqual({
+      expect(english.formatEnergySplit(totalKwh, partKwh)).toMatchObject({
         part: `${part}\u00A0kWh`,
         remainder: `${remainder}\u00A0kWh`,
       });
     },
   );
+
+  it('splits with the decimals of a smaller adjacent energy', () => {
+    expect(english.formatEnergySplit(1.52, 1.46, 0.06)).toEqual({
+      total: '1.52\u00A0kWh',
+      part: '1.46\u00A0kWh',
+      remainder: '0.06\u00A0kWh',
+    });
+  });
 
   it.each([
     [3.912, '€3.91'],

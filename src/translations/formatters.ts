@@ -1,6 +1,7 @@
 import type { Settings } from '@/domain/entities/settings';
 
 import { createDateFormatters } from './dateFormatters';
+import { createEnergyFormatters } from './energyFormatters';
 import { createNumberFormatters } from './numberFormatters';
 
 interface FormatterOptions {
@@ -15,9 +16,11 @@ export function createFormatters({
   uses24HourClock,
   units,
 }: FormatterOptions) {
+  const numberFormatters = createNumberFormatters(locale);
   return {
     locale,
-    ...createNumberFormatters(locale, units),
+    ...numberFormatters,
+    ...createEnergyFormatters(units, numberFormatters.formatNumber),
     ...createDateFormatters(locale, uses24HourClock),
   };
 }

@@ -1,8 +1,6 @@
 import { memoize } from 'es-toolkit/function/memoize';
 import { round } from 'es-toolkit/math/round';
 
-import type { Settings } from '@/domain/entities/settings';
-
 export const MISSING_VALUE = '—';
 
 /** A formatted value and its unit, which `Quantity` draws smaller. */
@@ -13,31 +11,15 @@ export interface QuantityParts {
 
 const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '\u2212';
-const MISSING_PARTS: QuantityParts = { value: MISSING_VALUE };
+export const MISSING_PARTS: QuantityParts = { value: MISSING_VALUE };
 
 export function joinQuantity({ value, unit }: QuantityParts): string {
   if (!unit) return value;
   return unit.startsWith('°') ? value + unit : value + NO_BREAK_SPACE + unit;
 }
 
-function isFiniteNumber(value: number | null): value is number {
+export function isFiniteNumber(value: number | null): value is number {
   return Number.isFinite(value);
-}
-
-/** A 0.1 kWp system produces less than 0.1 kWh in an hour. */
-function countKwhFractionDigits(energyKwh: number): number {
-  const magnitudeKwh = Math.abs(energyKwh);
-  if (magnitudeKwh > 0 && magnitudeKwh < 1) return 2;
-  return magnitudeKwh < 100 ? 1 : 0;
-}
-
-/** Keeps three significant digits in MWh, down to a resolution of 0.1 kWh. */
-function countMwhFractionDigits(energyKwh: number): number {
-  const magnitudeKwh = Math.abs(energyKwh);
-  if (magnitudeKwh === 0) return 0;
-  if (magnitudeKwh < 100) return 4;
-  if (magnitudeKwh < 1000) return 3;
-  return magnitudeKwh < 100_000 ? 2 : 1;
 }
 
 /** Amounts shown together have no decimals once one of them reaches 1,000. */
@@ -63,10 +45,7 @@ export function getPowerResolutionW(powerW: number): number {
 }
 
 /** Every formatter returns `MISSING_VALUE` for null, NaN and Infinity. */
-export function createNumberFormatters(
-  locale: string,
-  units: Settings['units'],
-) {
+export function createNumberFormatters(locale: string) {
   // Constructing an Intl object is slow on Hermes.
   const getNumberFormat = memoize(
     (options: Intl.NumberFormatOptions) =>
@@ -143,44 +122,6 @@ export function createNumberFormatters(
     return { value, unit: 'kW' };
   }
 
-  /** Converts to `energyUnit`, for chart axes. */
-  function convertEnergy(energyKwh: number): number {
-    return units === 'MWh' ? energyKwh / 1000 : energyKwh;
-  }
-
-  const countEnergyDigits =
-    units === 'MWh' ? countMwhFractionDigits : countKwhFractionDigits;
-
-  function formatEnergyParts(energyKwh: number | null): QuantityParts {
-    if (!isFiniteNumber(energyKwh)) return MISSING_PARTS;
-    const digitCount = countEnergyDigits(energyKwh);
-    const energy = round(convertEnergy(energyKwh), digitCount);
-    return { value: formatNumber(energy, digitCount), unit: units };
-  }
-
-  function formatEnergy(energyKwh: number | null): string {
-    return joinQuantity(formatEnergyParts(energyKwh));
-  }
-
-  /**
-   * Formats `partKwh` and its non-negative remainder with the decimals of
-   * `totalKwh`, so that their sum equals the formatted total.
-   */
-  function formatEnergySplit(totalKwh: number | null, partKwh: number | null) {
-    if (totalKwh === null || partKwh === null)
-      return { part: formatEnergy(partKwh), remainder: MISSING_VALUE };
-
-    const digitCount = countEnergyDigits(totalKwh);
-    const total = round(convertEnergy(totalKwh), digitCount);
-    const part = round(convertEnergy(partKwh), digitCount);
-    const formatValue = (value: number) =>
-      joinQuantity({ value: formatNumber(value, digitCount), unit: units });
-    return {
-      part: formatValue(part),
-      remainder: formatValue(Math.max(0, total - part)),
-    };
-  }
-
   function formatMoney(
     amount: number | null,
     currency: string,
@@ -221,8 +162,6 @@ export function createNumberFormatters(
   }
 
   return {
-    energyUnit: units,
-    convertEnergy,
     formatNumber,
     formatDecimal,
     formatNumberInput,
@@ -234,9 +173,6 @@ export function createNumberFormatters(
     formatPowerParts,
     formatPower: (powerW: number | null) =>
       joinQuantity(formatPowerParts(powerW)),
-    formatEnergyParts,
-    formatEnergy,
-    formatEnergySplit,
     formatMoney,
     formatPriceParts,
     formatPrice,

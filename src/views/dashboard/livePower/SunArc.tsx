@@ -20,7 +20,7 @@ const STARS = [
   { x: 0.07, y: 0.42, radius: 1 },
   { x: 0.13, y: 0.17, radius: 1.4 },
   { x: 0.29, y: 0.12, radius: 1 },
-  { x: 0.19, y: 0.3, radius: 0.8 },
+  { x: 0.2, y: 0.24, radius: 0.8 },
   { x: 0.68, y: 0.11, radius: 1.2 },
   { x: 0.96, y: 0.6, radius: 1 },
   { x: 0.84, y: 0.24, radius: 0.9 },
