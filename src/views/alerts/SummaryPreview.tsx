@@ -64,13 +64,15 @@ export function SummaryPreview({ site }: { site: Site }) {
         {formatClockTime(summaryTime)}
       </AppText>
       <Card
-        color={theme.dark ? 'surfaceVariant' : 'surface'}
+        color={theme.dark ? 'surfaceDisabled' : 'surface'}
         style={styles.notification}
       >
         <AppMark size={40} />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption">{body}</AppText>
+          <AppText variant="caption" color="onSurface">
+            {body}
+          </AppText>
         </View>
       </Card>
     </FigureGroup>
