@@ -37,8 +37,8 @@ export function ChartTooltip({
   const leftSpacer = { flexGrow: fraction };
   const rightSpacer = { flexGrow: 1 - fraction };
   const colorStyle = {
-    backgroundColor: colors.surfaceVariant,
-    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+    borderColor: colors.outline,
   };
 
   return (
