@@ -1,5 +1,3 @@
-import { round } from 'es-toolkit/math/round';
-
 import type { Settings } from '@/domain/entities/settings';
 
 import type { QuantityParts } from './numberFormatters';
@@ -41,44 +39,12 @@ export function createEnergyFormatters(
   function formatEnergyParts(energyKwh: number | null): QuantityParts {
     if (!isFiniteNumber(energyKwh)) return MISSING_PARTS;
     const digitCount = countEnergyDigits(energyKwh);
-    const energy = round(convertEnergy(energyKwh), digitCount);
-    return { value: formatNumber(energy, digitCount), unit: units };
+    const value = formatNumber(convertEnergy(energyKwh), digitCount);
+    return { value, unit: units };
   }
 
   function formatEnergy(energyKwh: number | null): string {
     return joinQuantity(formatEnergyParts(energyKwh));
-  }
-
-  /**
-   * Formats `totalKwh`, `partKwh` and their non-negative difference so that the
-   * rounded values add up. Uses at least the decimals of `adjacentKwh`.
-   */
-  function formatEnergySplit(
-    totalKwh: number | null,
-    partKwh: number | null,
-    adjacentKwh?: number,
-  ) {
-    if (totalKwh === null || partKwh === null) {
-      return {
-        total: formatEnergy(totalKwh),
-        part: formatEnergy(partKwh),
-        remainder: MISSING_VALUE,
-      };
-    }
-
-    const digitCount = Math.max(
-      countEnergyDigits(totalKwh),
-      countEnergyDigits(adjacentKwh ?? totalKwh),
-    );
-    const total = round(convertEnergy(totalKwh), digitCount);
-    const part = round(convertEnergy(partKwh), digitCount);
-    const formatValue = (value: number) =>
-      joinQuantity({ value: formatNumber(value, digitCount), unit: units });
-    return {
-      total: formatValue(total),
-      part: formatValue(part),
-      remainder: formatValue(Math.max(0, total - part)),
-    };
   }
 
   return {
@@ -86,6 +52,5 @@ export function createEnergyFormatters(
     convertEnergy,
     formatEnergyParts,
     formatEnergy,
-    formatEnergySplit,
   };
 }

@@ -39,11 +39,6 @@ function countKwFractionDigits(powerW: number): number {
   return Math.abs(powerW) < 100_000 ? 2 : 0;
 }
 
-/** The value of the last digit that `formatPower` shows for `powerW`. */
-export function getPowerResolutionW(powerW: number): number {
-  return 1000 / 10 ** countKwFractionDigits(powerW);
-}
-
 /** Every formatter returns `MISSING_VALUE` for null, NaN and Infinity. */
 export function createNumberFormatters(locale: string) {
   // Constructing an Intl object is slow on Hermes.
