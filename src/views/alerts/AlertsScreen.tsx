@@ -54,7 +54,7 @@ function SiteAlerts({ site }: { site: Site }) {
       </ListGroup>
       <ListGroup title={t('alerts.group.prices')}>
         <AlertSwitch site={site} type="price_spike" permission={permission} />
-        {enabledTypes.includes('price_spike') && site.priceZone !== null && (
+        {enabledTypes.includes('price_spike') && (
           <PriceThresholdRow site={site} />
         )}
       </ListGroup>
