@@ -10,11 +10,12 @@ import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/tokens';
 
 const DURATION_MS = 5000;
 
-/** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 80;
+/** Clears the tab bar. */
+const MIN_BOTTOM_OFFSET = 80;
 
 interface SnackbarControls {
   showSnackbar: (text: string) => void;
+  setFooterHeight: (height: number) => void;
 }
 
 const SnackbarContext = createContext<SnackbarControls | null>(null);
@@ -23,6 +24,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<{ id: number; text: string } | null>(
     null,
   );
+  const [footerHeight, setFooterHeight] = useState(0);
   const controls = useMemo<SnackbarControls>(
     () => ({
       showSnackbar: text => {
@@ -30,11 +32,14 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
         setMessage(previous => ({ id: (previous?.id ?? 0) + 1, text }));
         announceMessage(text);
       },
+      setFooterHeight,
     }),
     [],
   );
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
-  const position = { bottom: BOTTOM_OFFSET + keyboardHeight };
+  const position = {
+    bottom: Math.max(MIN_BOTTOM_OFFSET, footerHeight) + keyboardHeight,
+  };
 
   return (
     <SnackbarContext value={controls}>

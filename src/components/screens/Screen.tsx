@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSnackbarOffset } from '@/components/feedback/useSnackbarOffset';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
@@ -42,7 +43,9 @@ export function Screen({
   const { colors } = useAppTheme();
   const background = useBackgroundStyle('background');
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const footerHeight = footer ? measuredHeight : 0;
+  useSnackbarOffset(footerHeight);
 
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const screenInsets = {
@@ -64,7 +67,7 @@ export function Screen({
           testID="screen-scroll-view"
           // Lets a hardware keyboard scroll a screen that has no controls.
           tabIndex={0}
-          bottomOffset={CARET_BOTTOM_OFFSET + (footer ? footerHeight : 0)}
+          bottomOffset={CARET_BOTTOM_OFFSET + footerHeight}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={styles.scrollContent}
@@ -97,7 +100,10 @@ export function Screen({
           style={[background, footerInsets]}
         >
           <View
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            testID="screen-footer"
+            onLayout={event =>
+              setMeasuredHeight(event.nativeEvent.layout.height)
+            }
             style={[styles.column, styles.footer]}
           >
             {footer}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { pressButton } from '@test/screens/formActions';
-import { renderComponent } from '@test/screens/renderComponent';
+import { renderWithProviders } from '@test/screens/renderWithProviders';
 
 import { AppErrorBoundary } from './AppErrorBoundary';
 
@@ -15,7 +15,7 @@ it('renders its children again after "Try again"', async () => {
     if (shouldThrow) throw new Error('Render failure');
     return <Text>Dashboard</Text>;
   }
-  await renderComponent(
+  await renderWithProviders(
     <AppErrorBoundary>
       <Content />
     </AppErrorBoundary>,
