@@ -1,5 +1,6 @@
 import { calculateDaylightMs } from '@/domain/sun/sunTimes';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
+import type { TimeSpan } from '@/domain/time/localTime';
 
 import type { Alert, SiteSnapshot } from './alert';
 
@@ -7,23 +8,30 @@ const MIN_OUTAGE_DAYLIGHT_MS = 2 * HOUR_MS;
 /** After this time, a fetch no longer shows that the outage continues. */
 const MAX_FETCH_AGE_MS = 15 * MINUTE_MS;
 
-/** Measures up to the last successful fetch, so a phone without network reports no outage. */
-export function planOfflineAlert({
+type OutageInput = Pick<SiteSnapshot, 'site' | 'link' | 'lastReadingMs'>;
+
+/** Ends at the last successful fetch, so a phone without network finds no outage. */
+export function findOutage({
   site,
   link,
   lastReadingMs,
-  nowMs,
-}: Pick<SiteSnapshot, 'site' | 'link' | 'lastReadingMs' | 'nowMs'>): Alert[] {
+}: OutageInput): TimeSpan | null {
   if (link?.status !== 'ok' || !link.lastSyncAt || lastReadingMs === null)
-    return [];
+    return null;
 
-  const fetchedAtMs = Date.parse(link.lastSyncAt);
+  const span = { startMs: lastReadingMs, endMs: Date.parse(link.lastSyncAt) };
+  return calculateDaylightMs(span, site) < MIN_OUTAGE_DAYLIGHT_MS ? null : span;
+}
+
+export function planOfflineAlert(
+  snapshot: OutageInput & Pick<SiteSnapshot, 'nowMs'>,
+): Alert[] {
+  const { site, nowMs } = snapshot;
+  const outage = findOutage(snapshot);
   // The age is negative after the clock was set back.
-  if (Math.abs(nowMs - fetchedAtMs) > MAX_FETCH_AGE_MS) return [];
+  if (!outage || Math.abs(nowMs - outage.endMs) > MAX_FETCH_AGE_MS) return [];
 
-  const outage = { startMs: lastReadingMs, endMs: fetchedAtMs };
-  if (calculateDaylightMs(outage, site) < MIN_OUTAGE_DAYLIGHT_MS) return [];
-
+  const lastReadingMs = outage.startMs;
   const dueAtMs = lastReadingMs + MIN_OUTAGE_DAYLIGHT_MS;
   return [
     {

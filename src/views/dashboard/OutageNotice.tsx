@@ -1,27 +1,28 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
-import { planOfflineAlert } from '@/domain/alerts/offlineAlert';
+import { findOutage } from '@/domain/alerts/offlineAlert';
 import { useFormatters } from '@/hooks/useFormatters';
-import { describeAlert } from '@/workflows/alerts/describeAlert';
 
 import type { DashboardProps } from './useDashboard';
 
 /** Shows the `offline` alert, whether or not its notification is enabled. */
 export function OutageNotice({ dashboard }: DashboardProps) {
-  const { site, link, reading, nowMs } = dashboard;
+  const { site, link, reading } = dashboard;
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const { formatDateTime } = useFormatters();
   const lastReadingMs = reading && Date.parse(reading.ts);
-  const [alert] = planOfflineAlert({ site, link, lastReadingMs, nowMs });
-  if (!alert) return null;
+  const outage = findOutage({ site, link, lastReadingMs });
+  if (!outage) return null;
 
   return (
     <Notice
       tone="warning"
       icon="cloud-off-outline"
       title={t('alerts.name.offline')}
-      body={describeAlert(alert.content, site, { t, formatters }).body}
+      body={t('alerts.body.offline', {
+        time: formatDateTime(outage.startMs, site.timeZone),
+      })}
     />
   );
 }
