@@ -35,7 +35,7 @@ export function DashboardScreen() {
       {hasMeasurements && <TodayTiles dashboard={dashboard} />}
       <FallbackPriceNotice dashboard={dashboard} />
       <BackfillCard siteId={site.id} />
-      <RatiosCard dashboard={dashboard} />
+      {hasMeasurements && <RatiosCard dashboard={dashboard} />}
       <ForecastCard dashboard={dashboard} />
       <PriceCard dashboard={dashboard} />
     </DashboardLayout>

@@ -27,15 +27,13 @@ export function ForecastCard({ dashboard }: DashboardProps) {
     return null;
 
   const total = formatEnergy(dashboard.forecastDayKwh);
-  // After sunset, `expectedKwh` would duplicate `total`.
-  const summary =
-    comparison && formatEnergy(comparison.expectedKwh) !== total
-      ? t('dashboard.forecast.comparison', {
-          actual: formatEnergy(comparison.actualKwh),
-          expected: formatEnergy(comparison.expectedKwh),
-          total,
-        })
-      : t('dashboard.forecast.typical', { total });
+  const summary = comparison
+    ? t('dashboard.forecast.comparison', {
+        actual: formatEnergy(comparison.actualKwh),
+        expected: formatEnergy(comparison.expectedKwh),
+        total,
+      })
+    : t('dashboard.forecast.typical', { total });
 
   // Under the midnight sun, the solar day extends past local midnight.
   const forecastPoints = toChartPoints(forecastCurve).filter(
