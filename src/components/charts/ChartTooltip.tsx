@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { LegendItem } from '@/components/figures/LegendItem';
@@ -8,8 +9,8 @@ import { useAppTheme } from '@/theme/useAppTheme';
 
 import type { ChartDetail } from './chartTypes';
 
-/** The status bar and a screen's header end above this window coordinate. */
-const MIN_WINDOW_Y = 150;
+/** Of a screen's header with a wrapped badge, at font scale 1. */
+const MAX_HEADER_HEIGHT = 102;
 
 interface ChartTooltipProps extends ChartDetail {
   /** 0 at the left edge of the plot and 1 at its right edge. */
@@ -30,9 +31,11 @@ export function ChartTooltip({
 }: ChartTooltipProps) {
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
-  const textHeight =
-    (rows.length + 1) * TYPE_SCALE.caption.lineHeight * fontScale;
-  const fitsAbove = plotWindowY - textHeight >= MIN_WINDOW_Y;
+  const headerBottomY = useSafeAreaInsets().top + MAX_HEADER_HEIGHT * fontScale;
+  const tooltipHeight =
+    (rows.length + 1) * TYPE_SCALE.caption.lineHeight * fontScale +
+    2 * SPACING.sm;
+  const fitsAbove = plotWindowY - tooltipHeight >= headerBottomY;
   const fraction = fitsAbove ? cursorFraction : 1 - Math.round(cursorFraction);
   const leftSpacer = { flexGrow: fraction };
   const rightSpacer = { flexGrow: 1 - fraction };
