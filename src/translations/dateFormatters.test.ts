@@ -10,3 +10,11 @@ it.each(['formatTime', 'formatDateTime'])(
     );
   },
 );
+
+it('attaches the day period to a time with a full stop', () => {
+  const { formatTime } = createDateFormatters('fi', false);
+
+  expect(formatTime('2026-05-18T14:05:00Z', 'UTC')).toMatch(
+    /^2\.05[\u00A0\u202F]ip\.$/,
+  );
+});

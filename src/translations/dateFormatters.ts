@@ -14,7 +14,7 @@ type Instant = IsoDateTime | number;
 
 /** A non-breaking space keeps "pm" on the line of its time. */
 function attachDayPeriod(text: string): string {
-  return text.replace(/(:\d\d) /, '$1\u00A0');
+  return text.replace(/([:.]\d\d) (?=\D)/, '$1\u00A0');
 }
 
 /** A null `uses24HourClock` selects the locale's clock. */

@@ -5,7 +5,6 @@ import {
   isFiniteNumber,
   joinQuantity,
   MISSING_PARTS,
-  MISSING_VALUE,
 } from './numberFormatters';
 
 /** A 0.1 kWp system produces less than 0.1 kWh in an hour. */
