@@ -21,6 +21,8 @@ export interface SimulatedPhone extends MotionSensors {
   startScript(name: MotionScriptName): void;
   /** Emits the samples of that duration synchronously. */
   advanceSeconds(durationSeconds: number): void;
+  /** While paused, only `advanceSeconds` emits samples. */
+  setIsPaused(isPaused: boolean): void;
   getSubscriberCount(): number;
 }
 
@@ -42,6 +44,7 @@ export function createSimulatedPhone({
   let settings = DEFAULT_PHONE_SETTINGS;
   let kinematics = createPhoneKinematics(settings);
   let timestampSeconds = 0;
+  let isPaused = false;
   let timer: ReturnType<typeof setInterval> | undefined;
 
   function advanceSeconds(durationSeconds: number): void {
@@ -69,16 +72,18 @@ export function createSimulatedPhone({
       Promise.resolve(
         pick(settings, ['hasAccelerometer', 'hasGyroscope', 'hasMagnetometer']),
       ),
+    setIsPaused(value) {
+      isPaused = value;
+    },
     updateSettings(changes) {
       settings = { ...settings, ...changes };
       if (listeners.size === 0) kinematics = createPhoneKinematics(settings);
     },
     subscribeToSamples(listener) {
       if (isRealTime && listeners.size === 0) {
-        timer = setInterval(
-          () => advanceSeconds(SAMPLE_INTERVAL_SECONDS),
-          SAMPLE_INTERVAL_SECONDS * 1000,
-        );
+        timer = setInterval(() => {
+          if (!isPaused) advanceSeconds(SAMPLE_INTERVAL_SECONDS);
+        }, SAMPLE_INTERVAL_SECONDS * 1000);
       }
       listeners.add(listener);
       return () => {

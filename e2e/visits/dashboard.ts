@@ -98,12 +98,10 @@ async function visitControls(visitor: ScreenVisitor) {
   await visitor.inspectAndPress('dashboard-site-switcher', 'common.close');
 
   await visitor.pressControl('radio', 'dashboard.prices.tomorrow');
-  await page
-    .getByRole('img', { name: visitor.getPattern('dashboard.prices.summary') })
-    .hover();
-  await page.mouse.down();
-  await page.getByTestId('chart-tooltip').waitFor();
-  await visitor.inspectState('dashboard-price-tooltip');
+  const priceChart = page.getByRole('img', {
+    name: visitor.getPattern('dashboard.prices.summary'),
+  });
+  await visitor.inspectTooltip('dashboard-price-tooltip', priceChart);
 }
 
 async function visitUnpublishedPrices(visitor: ScreenVisitor) {

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { openApp } from '../support/openApp';
 import type { ScreenVisitor } from './screenVisitor';
@@ -15,23 +15,11 @@ function pressCalendarDay(page: Page, dayOfMonth: number) {
     .click();
 }
 
-async function inspectTooltip(
-  { page, inspectState }: ScreenVisitor,
-  target: Locator,
-  stateName: string,
-) {
-  await target.hover();
-  await page.mouse.down();
-  await page.getByTestId('chart-tooltip').waitFor();
-  await inspectState(stateName);
-  await page.mouse.up();
-}
-
 async function visitPeriods(visitor: ScreenVisitor) {
   const { page } = visitor;
   await openApp(page, { fixture: 'demo', now: '2026-05-30T14:05:00Z' });
   await visitor.pressControl('tab', 'navigation.history');
-  await inspectTooltip(visitor, getBar(page, 11), 'history-tooltip');
+  await visitor.inspectTooltip('history-tooltip', getBar(page, 11));
 
   await visitor.pressControl('radio', 'history.units.week');
   await visitor.inspectState('history-week');
@@ -83,7 +71,7 @@ async function visitExtremeValues(visitor: ScreenVisitor) {
   const trendChart = visitor.page.getByRole('img', {
     name: visitor.getPattern('insights.trend.summary'),
   });
-  await inspectTooltip(visitor, trendChart, 'insights-tooltip');
+  await visitor.inspectTooltip('insights-tooltip', trendChart);
 }
 
 export const HISTORY_VISITS = {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
 import type { ParseKeys } from 'i18next';
 
@@ -18,7 +18,7 @@ export type Visit = (visitor: ScreenVisitor) => Promise<void>;
 export function createScreenVisitor(
   page: Page,
   locale: string,
-  runInspector: StateInspector,
+  inspector: StateInspector,
 ) {
   const t = createTranslator(locale);
 
@@ -66,6 +66,13 @@ export function createScreenVisitor(
     await page.locator(':focus').blur();
   }
 
+  /** Pauses the motion samples, so that a slow inspection cannot end the state. */
+  async function runInspector(stateName: string) {
+    await page.evaluate(() => window.devControls.phone.setIsPaused(true));
+    await inspector(stateName);
+    await page.evaluate(() => window.devControls.phone.setIsPaused(false));
+  }
+
   /** Waits for the text of `expectedKey`, if given, before the inspection. */
   async function inspectState(stateName: string, expectedKey?: ParseKeys) {
     if (expectedKey) await waitForText(expectedKey);
@@ -76,6 +83,14 @@ export function createScreenVisitor(
     await getButton(page, t(buttonKey)).last().waitFor();
     await runInspector(stateName);
     await pressButton(buttonKey);
+  }
+
+  async function inspectTooltip(stateName: string, chart: Locator) {
+    await chart.hover();
+    await page.mouse.down();
+    await page.getByTestId('chart-tooltip').waitFor();
+    await runInspector(stateName);
+    await page.mouse.up();
   }
 
   /** Inspects the progress of the batched task that `startTask` starts. */
@@ -103,6 +118,7 @@ export function createScreenVisitor(
     enterTexts,
     inspectState,
     inspectAndPress,
+    inspectTooltip,
     inspectProgress,
   };
 }

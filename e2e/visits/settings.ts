@@ -37,6 +37,7 @@ async function visitAbout(visitor: ScreenVisitor) {
   await visitor.openMoreRow('settings.title');
   await visitor.pressButton('about.title');
   await visitor.inspectAndPress('about', 'about.licenses.title');
+  await visitor.page.getByRole('textbox').waitFor();
   await visitor.inspectState('about-licenses');
 
   await visitor.enterTexts({ 'common.search': 'no-such-package' });

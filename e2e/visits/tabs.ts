@@ -26,6 +26,12 @@ function createTabsVisit(
     await openApp(visitor.page, { fixture });
     for (const tab of tabs) {
       await visitor.pressControl('tab', `navigation.${tab}`);
+      await visitor.page
+        .getByRole('tab', {
+          name: visitor.t(`navigation.${tab}`),
+          selected: true,
+        })
+        .waitFor();
       await visitor.inspectState(`${tab}-${fixture}`);
     }
   };

@@ -47,6 +47,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
       {message && (
         <Snackbar
           key={message.id}
+          testID="snackbar"
           visible
           accessibilityLiveRegion="none"
           duration={DURATION_MS}

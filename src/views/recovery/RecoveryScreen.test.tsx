@@ -72,11 +72,19 @@ it('writes nothing when a retry fails', async () => {
   expect(storage.getWriteCount()).toBe(writeCount);
 });
 
+it('adds no alert to the advice after the first retry of locked data', async () => {
+  await restartApp('locked');
+
+  await pressButton('Try again');
+
+  await screen.findByText('Your data is still locked');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 it('reports a second failed retry of locked data', async () => {
   await restartApp('locked');
   await pressButton('Try again');
   await screen.findByText('Your data is still locked');
-  expect(screen.queryByRole('alert')).toBeNull();
 
   await pressButton('Try again');
 
