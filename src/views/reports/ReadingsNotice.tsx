@@ -23,17 +23,25 @@ function FooterNote({ title, body }: { title: string; body: string }) {
   );
 }
 
-/** Renders nothing when the readings start on the range's first recorded day. */
+/** Renders nothing when every recorded day has readings. */
 export function ReadingsNotice({ summary }: { summary: RangeSummary }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { firstReadingDate, hasEarlierTotals } = summary;
+  const { firstReadingDate, hasEarlierTotals, hasReadingGap } = summary;
 
   if (firstReadingDate === null) {
     return (
       <FooterNote
         title={t('reports.csv.unavailableTitle')}
         body={t('reports.csv.unavailableBody')}
+      />
+    );
+  }
+  if (hasReadingGap) {
+    return (
+      <FooterNote
+        title={t('reports.csv.gapTitle')}
+        body={t('reports.csv.gapBody')}
       />
     );
   }

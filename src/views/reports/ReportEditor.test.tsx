@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { selectActiveSite } from '@/slices/sites';
 import { lightColors } from '@/theme/colors';
-import { buildDailyTotal, buildSite, TEST_SITE_ID } from '@test/builders';
+import {
+  buildDailyTotal,
+  buildReading,
+  buildSite,
+  TEST_SITE_ID,
+} from '@test/builders';
 import { findFigure } from '@test/screens/findFigure';
 import { pressButton, selectOption } from '@test/screens/formActions';
 import { renderReports } from '@test/screens/renderReports';
@@ -91,6 +96,16 @@ it('names the first day with readings when earlier days have only totals', async
   await selectOption('All time');
 
   expect(screen.getByText('The CSV starts on 14 Jun 2026')).toBeOnTheScreen();
+});
+
+it('warns of days without readings after the first reading', async () => {
+  await renderReports({
+    readings: [buildReading({ ts: '2026-05-20T10:00:00.000Z' })],
+  });
+
+  await selectOption('All time');
+
+  expect(screen.getByText("Some days aren't in the CSV")).toBeOnTheScreen();
 });
 
 it('shows another site without making it the active one', async () => {

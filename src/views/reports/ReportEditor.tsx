@@ -12,6 +12,7 @@ import { useActiveSite } from '@/hooks/useActiveSite';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSite } from '@/slices/sites';
+import { selectSyncProgress } from '@/slices/syncProgress';
 
 import { ExportActions } from './ExportActions';
 import { PeriodCard } from './PeriodCard';
@@ -35,13 +36,16 @@ export function ReportEditor({ initialRange }: { initialRange?: DateRange }) {
     () => historyRange && resolveRange(selection, historyRange),
     [selection, historyRange],
   );
+  const loadedDates = useAppSelector(
+    state => selectSyncProgress(state, site.id).readings,
+  );
   const summary = useDatabaseQuery(
     useCallback(
       (reader: DatabaseReader) =>
         historyRange &&
         range &&
-        loadRangeSummary(reader, site, range, historyRange.to),
-      [site, range, historyRange],
+        loadRangeSummary(reader, site, range, historyRange.to, loadedDates),
+      [site, range, historyRange, loadedDates],
     ),
   );
 

@@ -5,6 +5,7 @@ import { sumDailyTotals } from '@/domain/energy/periodTotals';
 import type { DateRange, IsoDate } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
 import { calculatePeriodStatistics } from '@/domain/history/periodStatistics';
+import { includesDate } from '@/domain/time/dateSet';
 import { isDateInRange } from '@/domain/time/isoDate';
 
 export interface RangeSummary {
@@ -14,14 +15,20 @@ export interface RangeSummary {
   firstReadingDate: IsoDate | null;
   /** Days before `firstReadingDate` have energy that a CSV file would omit. */
   hasEarlierTotals: boolean;
+  /** The same for days after it, as after an absence of more than 90 days. */
+  hasReadingGap: boolean;
 }
 
-/** Returns null when nothing was recorded in `range`. */
+/**
+ * Returns null when nothing was recorded in `range`. Sync has loaded the readings
+ * of `loadedDates`, so the search for a gap skips them.
+ */
 export function loadRangeSummary(
   reader: DatabaseReader,
   { id: siteId, installDate }: Site,
   range: DateRange,
   today: IsoDate,
+  loadedDates: DateRange[],
 ): RangeSummary | null {
   const days = reader
     .readDailyTotals(siteId, range)
@@ -39,5 +46,13 @@ export function loadRangeSummary(
     hasEarlierTotals:
       firstReadingDate !== null &&
       recordedDays.some(day => day.date < firstReadingDate),
+    hasReadingGap:
+      firstReadingDate !== null &&
+      recordedDays.some(
+        ({ date }) =>
+          date > firstReadingDate &&
+          !includesDate(loadedDates, date) &&
+          !reader.readReadingDay(siteId, date),
+      ),
   };
 }
