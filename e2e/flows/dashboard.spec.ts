@@ -59,3 +59,13 @@ test('a vertical swipe that starts on a chart scrolls the screen', async ({
 
   await expect.poll(getChartTop).toBeGreaterThan(initialTop + 50);
 });
+
+test('"Fix token" opens the tariff at its token field', async ({ page }) => {
+  await openApp(page, { fixture: 'demo', prices: 'auth' });
+
+  await page.getByRole('button', { name: 'Fix token' }).click();
+
+  await expect(
+    page.getByRole('textbox', { name: 'ENTSO-E token' }),
+  ).toBeInViewport();
+});

@@ -43,6 +43,19 @@ async function visitTariffChange(visitor: ScreenVisitor) {
   await visitor.openMoreRow('tariff.title');
   await snackbar.waitFor({ state: 'hidden' });
   await visitor.inspectState('tariff-earlier', 'tariff.earlierTariffs');
+  await visitor.pressControl('button', 'tariff.earlierDetails');
+  await visitor.inspectAndPress('tariff-last-day', 'common.close');
+
+  await visitor.enterTexts({ 'tariff.fixedTariff.fixed': '0.3' });
+  await visitor.pressButton('common.save');
+  await visitor.pressButton('tariff.scope.firstDay');
+  await visitor.page
+    .getByTestId('month-grid')
+    .getByRole('radio')
+    .first()
+    .click();
+  await visitor.waitForText('tariff.scope.replacesLater');
+  await visitor.inspectAndPress('tariff-backdated', 'common.cancel');
 
   await visitor.pressButton('tariff.currency');
   await visitor.enterTexts({ 'common.search': 'CHF' });

@@ -2,6 +2,7 @@ import { buildSite, TEST_DATE } from '@test/builders';
 
 import {
   applyTariffChange,
+  getLastDateBounds,
   getTariffOnDate,
   listTariffPeriods,
 } from './tariffHistory';
@@ -33,6 +34,21 @@ it.each([
   expect(DATES.map(date => getTariffOnDate(changed, date).fixedTariff)).toEqual(
     expected,
   );
+});
+
+it.each([
+  [0, { from: '2020-03-01', to: '2025-12-30' }],
+  [1, { from: '2025-01-01', to: '2026-06-14' }],
+])('limits the last date of earlier tariff %d to %j', (index, expected) => {
+  const history = changePrice(
+    changePrice(buildSite(), 0.4, '2025-01-01'),
+    0.5,
+    '2026-01-01',
+  );
+
+  expect(
+    getLastDateBounds(history, index, { from: '2020-03-01', to: '2026-06-15' }),
+  ).toEqual(expected);
 });
 
 describe('listTariffPeriods', () => {

@@ -60,3 +60,17 @@ export function applyTariffChange(
     ],
   };
 }
+
+/** The last dates that leave `earlierTariffs[index]` and its successor a day each. */
+export function getLastDateBounds(
+  { earlierTariffs }: TariffHistory,
+  index: number,
+  lifetime: DateRange,
+): DateRange {
+  const previous = earlierTariffs[index - 1];
+  const next = earlierTariffs[index + 1];
+  return {
+    from: previous ? addDays(previous.lastDate, 1) : lifetime.from,
+    to: addDays(next?.lastDate ?? lifetime.to, -1),
+  };
+}

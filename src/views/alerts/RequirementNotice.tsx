@@ -23,6 +23,13 @@ export function RequirementNotice({ site, type }: RequirementNoticeProps) {
   if (requirement === null) return null;
 
   const { icon, route } = REQUIREMENTS[requirement];
+
+  function openRoute() {
+    if (requirement === 'priceToken')
+      navigation.navigate('Tariff', { siteId: site.id, focusToken: true });
+    else navigation.navigate(route, { siteId: site.id });
+  }
+
   return (
     <Notice
       icon={icon}
@@ -30,7 +37,7 @@ export function RequirementNotice({ site, type }: RequirementNoticeProps) {
       body={t(`alerts.requirement.${requirement}.body`)}
       action={{
         label: t(`alerts.requirement.${requirement}.action`),
-        onPress: () => navigation.navigate(route, { siteId: site.id }),
+        onPress: openRoute,
       }}
     />
   );

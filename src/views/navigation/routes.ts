@@ -25,7 +25,7 @@ export type StackRoutes = {
     | undefined;
   InverterLink: { siteId: string };
   Simulator: undefined;
-  Tariff: { siteId: string };
+  Tariff: { siteId: string; focusToken?: boolean };
   Day: { date: IsoDate };
   Alerts: { siteId: string };
   Settings: undefined;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { Notice } from '@/components/feedback/Notice';
 import { DateInput } from '@/components/forms/DateInput';
 import { RadioRow } from '@/components/lists/RadioRow';
 import type { IsoDate } from '@/domain/entities/primitives';
@@ -27,6 +28,9 @@ export function EffectiveDateDialog({
   const today = useToday(site.timeZone);
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('fromDate');
   const [fromDate, setFromDate] = useState(today);
+  const replacesLaterTariff =
+    scope === 'fromDate' &&
+    site.earlierTariffs.some(({ lastDate }) => lastDate >= fromDate);
 
   return (
     <AppDialog
@@ -56,6 +60,9 @@ export function EffectiveDateDialog({
           bounds={{ from: site.installDate, to: today }}
           onChange={setFromDate}
         />
+      )}
+      {replacesLaterTariff && (
+        <Notice tone="warning" title={t('tariff.scope.replacesLater')} />
       )}
     </AppDialog>
   );

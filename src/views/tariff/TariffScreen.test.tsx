@@ -21,6 +21,11 @@ import { TariffScreen } from './TariffScreen';
 
 jest.mock('@/log');
 
+const CHANGED_SITE = {
+  earlierTariffs: [
+    { ...buildSite({ fixedTariff: 0.27 }), lastDate: '2026-06-09' },
+  ],
+};
 const MARKET_SITE = { priceZone: TEST_PRICE_ZONE };
 
 async function renderTariff(siteOverrides = {}, links = []) {
@@ -103,6 +108,36 @@ describe('prices', () => {
     expect(await waitForSavedSite()).toMatchObject({
       currency: 'CHF',
       earlierTariffs: [],
+    });
+  });
+
+  it.each([
+    ['9 June 2026', 1],
+    ['10 June 2026', 0],
+  ])(
+    'gives a first day of %s %d warning about a later tariff',
+    async (date, expectedCount) => {
+      await renderTariff(CHANGED_SITE);
+      await fillFields({ 'Electricity price': '0.25' });
+      await pressButton('Save');
+
+      await pressButton(/^First day/);
+      await selectOption(date);
+
+      expect(screen.queryAllByText(/began after that day/)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
+  it('moves the last day of an earlier tariff', async () => {
+    const { waitForSavedSite } = await renderTariff(CHANGED_SITE);
+
+    await pressButton(/^Fixed price · €0\.27/);
+    await selectOption('3 June 2026');
+
+    expect(await waitForSavedSite()).toMatchObject({
+      earlierTariffs: [{ fixedTariff: 0.27, lastDate: '2026-06-03' }],
     });
   });
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/buttons/PillButton';
@@ -22,7 +23,12 @@ import { EarlierTariffs } from './EarlierTariffs';
 import { EffectiveDateDialog } from './EffectiveDateDialog';
 import { useSaveTariff } from './useSaveTariff';
 
-function TariffEditor({ site }: { site: Site }) {
+interface TariffEditorProps {
+  site: Site;
+  focusToken?: boolean;
+}
+
+function TariffEditor({ site, focusToken }: TariffEditorProps) {
   const { t } = useTranslation();
   const { showSnackbar } = useSnackbar();
   const goBack = useGoBack();
@@ -37,6 +43,11 @@ function TariffEditor({ site }: { site: Site }) {
       allowNavigation();
       goBack();
     });
+
+  const { setFocus } = form;
+  useEffect(() => {
+    if (focusToken) setFocus('token');
+  }, [focusToken, setFocus]);
 
   return (
     <StackScreen
@@ -93,5 +104,13 @@ function TariffEditor({ site }: { site: Site }) {
 
 export function TariffScreen({ route }: StackProps<'Tariff'>) {
   const site = useAppSelector(state => selectSite(state, route.params.siteId));
-  return site && <TariffEditor key={site.id} site={site} />;
+  return (
+    site && (
+      <TariffEditor
+        key={site.id}
+        site={site}
+        focusToken={route.params.focusToken}
+      />
+    )
+  );
 }

@@ -9,7 +9,7 @@ import {
 } from '@test/builders';
 import { createSyncStore, simulateClouds } from '@test/stores/createSyncStore';
 
-import { changeTariff } from './changeTariff';
+import { changeTariff, changeTariffLastDate } from './changeTariff';
 
 jest.mock('@/log');
 
@@ -51,6 +51,23 @@ it('keeps the savings before the start date', async () => {
 
   expect(listSavings(app)).toEqual([4.24, 4.24, 6.64]);
 });
+
+it.each([
+  ['2026-04-29', [6.64, 6.64, 6.64]],
+  ['2026-05-02', [4.24, 4.24, 4.24]],
+])(
+  'reprices the days after moving a last date from 1 May to %s',
+  async (lastDate, expected) => {
+    const app = await createStoreWithTotals();
+    await applyChanges(app, { fixedTariff: 0.5 }, '2026-05-02');
+
+    await app.store.dispatch(
+      changeTariffLastDate({ siteId: TEST_SITE_ID, index: 0, lastDate }),
+    );
+
+    expect(listSavings(app)).toEqual(expected);
+  },
+);
 
 it('reports its progress by month', async () => {
   const app = await createStoreWithTotals();

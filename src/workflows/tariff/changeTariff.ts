@@ -1,7 +1,9 @@
 import type { IsoDate } from '@/domain/entities/primitives';
-import type { Tariff } from '@/domain/entities/site';
+import type { Site, Tariff } from '@/domain/entities/site';
 import { tariffSchema } from '@/domain/entities/site';
+import type { TariffHistory } from '@/domain/tariff/tariffHistory';
 import { applyTariffChange } from '@/domain/tariff/tariffHistory';
+import { getEarlierDate } from '@/domain/time/isoDate';
 import { requestRecalculation } from '@/slices/recalculations';
 import { selectSite } from '@/slices/sites';
 import { resetPriceProgress } from '@/slices/syncProgress';
@@ -17,10 +19,36 @@ interface TariffChange {
   fromDate: IsoDate | null;
 }
 
+interface LastDateChange {
+  siteId: string;
+  /** Into the site's `earlierTariffs`. */
+  index: number;
+  /** Within `getLastDateBounds`. */
+  lastDate: IsoDate;
+}
+
 /**
- * Resolves after the repricing of the stored days. The prices of a new zone
- * load afterwards. Rejects when the tariff cannot be stored.
+ * Resolves after the repricing of the stored days from `fromDate`. The prices of
+ * a new zone load afterwards. Rejects when `changes` cannot be stored.
  */
+function storeTariffHistory(
+  site: Site,
+  changes: Partial<TariffHistory>,
+  fromDate: IsoDate | null,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const siteId = site.id;
+    dispatch(
+      requestRecalculation({ siteId, fromDate, hasLocationChanged: false }),
+    );
+    dispatch(resetPriceProgress(siteId));
+    await dispatch(storeSiteChanges(site, changes));
+
+    await dispatch(recalculateTotals(siteId));
+    void dispatch(syncAllPrices(siteId));
+  };
+}
+
 export function changeTariff({
   siteId,
   tariff,
@@ -35,13 +63,25 @@ export function changeTariff({
       tariffSchema.parse(tariff),
       fromDate,
     );
-    dispatch(
-      requestRecalculation({ siteId, fromDate, hasLocationChanged: false }),
-    );
-    dispatch(resetPriceProgress(siteId));
-    await dispatch(storeSiteChanges(site, changes));
+    await dispatch(storeTariffHistory(site, changes, fromDate));
+  };
+}
 
-    await dispatch(recalculateTotals(siteId));
-    void dispatch(syncAllPrices(siteId));
+/** Moves the boundary between an earlier tariff and its successor. */
+export function changeTariffLastDate({
+  siteId,
+  index,
+  lastDate,
+}: LastDateChange): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const site = selectSite(getState(), siteId);
+    const tariff = site?.earlierTariffs[index];
+    if (!site || !tariff) return;
+
+    const earlierTariffs = site.earlierTariffs.map(earlier =>
+      earlier === tariff ? { ...tariff, lastDate } : earlier,
+    );
+    const fromDate = getEarlierDate(lastDate, tariff.lastDate);
+    await dispatch(storeTariffHistory(site, { earlierTariffs }, fromDate));
   };
 }

@@ -41,7 +41,11 @@ export function FallbackPriceNotice({ dashboard }: DashboardProps) {
       action={
         actionKey && {
           label: t(actionKey),
-          onPress: () => navigation.navigate('Tariff', { siteId: site.id }),
+          onPress: () =>
+            navigation.navigate('Tariff', {
+              siteId: site.id,
+              focusToken: true,
+            }),
         }
       }
     />
