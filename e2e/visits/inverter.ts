@@ -20,7 +20,8 @@ async function visitSolisForm(visitor: ScreenVisitor) {
   await visitor.enterTexts(SOLIS_KEYS);
   await visitor.pressButton('inverterLink.findPlant');
   await visitor.inspectState('link-plants', 'inverterLink.choosePlant');
-  await selectOption(page, /kWp/);
+  await selectOption(page, /Lake house/);
+  await visitor.inspectState('link-capacity', 'inverterLink.capacityAdvice');
 
   await page.evaluate(() =>
     window.devControls.setSwitch('inverter', 'pending'),

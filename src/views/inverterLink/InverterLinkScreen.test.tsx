@@ -158,6 +158,28 @@ describe('the plant picker', () => {
     );
   });
 
+  it.each([
+    [4.2, 1],
+    [9.5, 0],
+  ])(
+    'gives a site of %d kWp %d warning about a plant of 9.8 kWp',
+    async (capacityKwp, expectedCount) => {
+      const { inverter } = await renderInverterLink(SOLIS_LINK, {
+        capacityKwp,
+      });
+      inverter.setData({
+        plants: [{ id: '7', name: 'Barn', capacityKwp: 9.8 }],
+      });
+
+      await pressButton('Find my plant');
+      await selectOption(/^Barn/);
+
+      expect(screen.queryAllByText(/^This plant has 9\.8 kWp/)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
   it('explains an account without plants', async () => {
     const { inverter } = await renderInverterLink(SOLIS_LINK);
     inverter.setData({ plants: [] });

@@ -128,6 +128,7 @@ export function LinkEditor({ site, link, storedCredentials }: LinkEditorProps) {
           form={form}
           brand={brand}
           plantList={plantList}
+          siteCapacityKwp={site.capacityKwp}
           disabled={connectionTest.isPending}
         />
       </Fragment>

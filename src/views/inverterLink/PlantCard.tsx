@@ -13,10 +13,14 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { LinkForm } from './useLinkForm';
 import type { PlantList } from './usePlantList';
 
+/** A smaller share is plausible as rounding in the maker's cloud. */
+const MAX_CAPACITY_DEVIATION = 0.1;
+
 interface PlantCardProps {
   form: LinkForm;
   brand: InverterBrand;
   plantList: PlantList;
+  siteCapacityKwp: number;
   disabled: boolean;
 }
 
@@ -24,6 +28,7 @@ export function PlantCard({
   form,
   brand,
   plantList,
+  siteCapacityKwp,
   disabled,
 }: PlantCardProps) {
   const { t } = useTranslation();
@@ -32,6 +37,9 @@ export function PlantCard({
   const plantId = useWatch({ control: form.control, name: fieldName });
   const plants = plantList.plantsByBrand[brand];
   const selectedPlant = plants?.find(({ id }) => id === plantId);
+  const plantCapacityKwp = selectedPlant?.capacityKwp || siteCapacityKwp;
+  const hasCapacityMismatch =
+    Math.abs(plantCapacityKwp / siteCapacityKwp - 1) > MAX_CAPACITY_DEVIATION;
 
   function toOption({ id, name, capacityKwp }: Plant) {
     const description =
@@ -70,6 +78,17 @@ export function PlantCard({
         autoCorrect={false}
         keyboardType="number-pad"
       />
+      {hasCapacityMismatch && (
+        <Notice
+          tone="warning"
+          title={t('inverterLink.capacityMismatch', {
+            capacity: formatDecimal(plantCapacityKwp),
+          })}
+          body={t('inverterLink.capacityAdvice', {
+            capacity: formatDecimal(siteCapacityKwp),
+          })}
+        />
+      )}
       <SelectDialog
         visible={plantList.openBrand === brand}
         title={t('inverterLink.choosePlant')}
