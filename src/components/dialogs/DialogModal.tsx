@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useEffect, useRef } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,6 +10,9 @@ import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 // The Modal itself is not animated: while one animates out, iOS cannot present
 // the next dialog or a share sheet.
 const ENTERING_ANIMATION = FadeIn.duration(150);
+
+/** The second tap of a double tap that opens a dialog hits its backdrop. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface DialogModalProps {
   title: string;
@@ -30,6 +34,14 @@ export function DialogModal({
   children,
 }: DialogModalProps) {
   const backdrop = useBackgroundStyle('backdrop');
+  const isBackdropEnabled = useRef(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      isBackdropEnabled.current = true;
+    }, DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Modal
@@ -50,7 +62,9 @@ export function DialogModal({
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={onBackdropPress}
+            onPress={() => {
+              if (isBackdropEnabled.current) onBackdropPress();
+            }}
             style={StyleSheet.absoluteFill}
           />
           {children}
