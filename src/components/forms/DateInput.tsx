@@ -12,6 +12,7 @@ export interface DateInputProps extends FieldTextProps {
   /** Empty before a date is selected. */
   value: IsoDate;
   bounds: DateRange;
+  hasIcon?: boolean;
   onChange: (date: IsoDate) => void;
 }
 
@@ -19,6 +20,7 @@ export interface DateInputProps extends FieldTextProps {
 export function DateInput({
   value,
   bounds,
+  hasIcon = true,
   onChange,
   ...frame
 }: DateInputProps) {
@@ -34,7 +36,7 @@ export function DateInput({
     <>
       <PickerButton
         {...frame}
-        icon="calendar-blank-outline"
+        icon={hasIcon ? 'calendar-blank-outline' : null}
         value={value && formatDate(value, 'short')}
         onPress={() => setIsOpen(true)}
       />

@@ -12,7 +12,8 @@ import { FieldFrame } from './FieldFrame';
 
 interface PickerButtonProps extends FieldTextProps {
   value: string;
-  icon?: IconName;
+  /** Null leaves the whole width to `value`. */
+  icon?: IconName | null;
   onPress: () => void;
 }
 
@@ -35,7 +36,7 @@ export function PickerButton({
         style={styles.button}
       >
         <AppText style={styles.value}>{value}</AppText>
-        <Icon name={icon} size={22} color="onSurfaceVariant" />
+        {icon && <Icon name={icon} size={22} color="onSurfaceVariant" />}
       </AppPressable>
     </FieldFrame>
   );

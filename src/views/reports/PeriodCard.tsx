@@ -37,6 +37,7 @@ export function PeriodCard({
           label={t('reports.from')}
           value={range.from}
           bounds={historyRange}
+          hasIcon={false}
           onChange={from =>
             onSelect({ from, to: getLaterDate(from, range.to) })
           }
@@ -45,6 +46,7 @@ export function PeriodCard({
           label={t('reports.to')}
           value={range.to}
           bounds={historyRange}
+          hasIcon={false}
           onChange={to =>
             onSelect({ from: getEarlierDate(to, range.from), to })
           }
