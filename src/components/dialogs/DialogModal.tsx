@@ -60,6 +60,7 @@ export function DialogModal({
       >
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, style]}>
           <Pressable
+            testID="backdrop"
             accessible={false}
             tabIndex={-1}
             onPress={() => {
