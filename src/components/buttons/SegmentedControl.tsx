@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
@@ -22,6 +23,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const trackBackground = useBackgroundStyle('surfaceVariant');
   const selectedBackground = useBackgroundStyle('primary');
+  const hasTwoColumns = useHasLargeText() && options.length > 2;
 
   return (
     <View
@@ -38,7 +40,7 @@ export function SegmentedControl<Value extends string | number>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, hasTwoColumns && styles.halfWidth]}
           >
             <View style={[styles.indicator, isSelected && selectedBackground]}>
               <AppText
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     padding: SPACING.xs,
   },
+  halfWidth: { minWidth: '50%' },
   indicator: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -14,6 +14,9 @@ import { DialogModal } from './DialogModal';
 import { DialogScrollView } from './DialogScrollView';
 import { useDialogQueue } from './useDialogQueue';
 
+/** As in a screen's header. Above it, a long word exceeds the dialog's width. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 export interface DialogProps {
   visible: boolean;
   title: string;
@@ -62,7 +65,11 @@ export function AppDialog({
   };
   const content = (
     <View style={styles.content}>
-      <AppText role="heading" variant="title">
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      >
         {title}
       </AppText>
       {children}

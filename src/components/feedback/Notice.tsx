@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit/array/compact';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/accessibility/useAnnouncement';
 import { AppText } from '@/components/AppText';
@@ -22,7 +22,10 @@ const TONE_DEFAULTS = {
 /** The action wraps below the text unless this width remains beside it. */
 const MIN_TEXT_WIDTH = 300;
 
-interface NoticeProps {
+/** At font scale 1, with padding. The icon is centred on this line. */
+const FIRST_LINE_HEIGHT = 24;
+
+export interface NoticeProps {
   tone?: keyof typeof TONE_DEFAULTS;
   icon?: IconName;
   title: string;
@@ -40,11 +43,15 @@ export function Notice({
 }: NoticeProps) {
   const { container, content } = TONE_COLORS[tone];
   const { defaultIcon, buttonVariant } = TONE_DEFAULTS[tone];
+  const { fontScale } = useWindowDimensions();
+  const firstLineStyle = { minHeight: FIRST_LINE_HEIGHT * fontScale };
   useAnnouncement(compact([title, body]).join('\n'));
 
   return (
     <Card color={container} style={styles.notice}>
-      <Icon name={icon ?? defaultIcon} color={content} />
+      <View style={[styles.icon, firstLineStyle]}>
+        <Icon name={icon ?? defaultIcon} color={content} />
+      </View>
       <View style={styles.content}>
         <View
           accessible
@@ -75,6 +82,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row' },
+  icon: { alignSelf: 'flex-start', justifyContent: 'center' },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   text: {
     flexGrow: 1,

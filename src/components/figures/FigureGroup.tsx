@@ -6,7 +6,7 @@ import { useFigureLabel } from '@/components/accessibility/useFigureLabel';
 
 interface FigureGroupProps {
   labelParts: (string | undefined)[];
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 

@@ -12,14 +12,21 @@ interface LegendItemProps {
   label: string;
   /** Formatted text with its unit, shown at the end of the row. */
   value?: string;
+  /** Shows `value` below `label`. For an item without `color`. */
+  isStacked?: boolean;
 }
 
-export function LegendItem({ color, label, value }: LegendItemProps) {
+export function LegendItem({
+  color,
+  label,
+  value,
+  isStacked = false,
+}: LegendItemProps) {
   const { fontScale } = useWindowDimensions();
   const firstLineStyle = { height: TYPE_SCALE.caption.lineHeight * fontScale };
 
   return (
-    <FigureGroup labelParts={[label, value]} style={styles.row}>
+    <FigureGroup labelParts={[label, value]} style={!isStacked && styles.row}>
       {color && (
         <View style={[styles.swatch, firstLineStyle]}>
           <Swatch color={color} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { AppText } from '@/components/AppText';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
@@ -22,6 +23,8 @@ export function ListGroup({
   children,
 }: ListGroupProps) {
   const background = useBackgroundStyle('surface');
+  const hasLargeText = useHasLargeText();
+  const hasIconInset = hasIcons && !hasLargeText;
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (
@@ -37,7 +40,7 @@ export function ListGroup({
             {index > 0 && (
               <Divider
                 bold
-                style={[styles.divider, hasIcons && styles.iconInset]}
+                style={[styles.divider, hasIconInset && styles.iconInset]}
               />
             )}
             {row}

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { AppPressable } from '@/components/buttons/AppPressable';
 import type { IconName } from '@/components/Icon';
 import { Icon } from '@/components/Icon';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
@@ -21,6 +22,8 @@ interface RowContentProps {
 }
 
 function RowContent({ icon, title, value, destructive }: RowContentProps) {
+  // Large text needs the icon tile's width to keep long words on one line.
+  const hasLargeText = useHasLargeText();
   const color = destructive ? 'error' : 'onSurface';
   const tileBackground = useBackgroundStyle(
     destructive ? 'errorContainer' : 'surfaceVariant',
@@ -28,7 +31,7 @@ function RowContent({ icon, title, value, destructive }: RowContentProps) {
 
   return (
     <>
-      {icon && (
+      {icon && !hasLargeText && (
         <View style={[styles.iconTile, tileBackground]}>
           <Icon name={icon} size={22} color={color} />
         </View>

@@ -9,6 +9,7 @@ import { readDayPrices } from '@/database/dayPrices';
 import type { Site } from '@/domain/entities/site';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useToday } from '@/hooks/useToday';
 import { RADII, SPACING } from '@/theme/tokens';
 import { countPriceDigits } from '@/translations/numberFormatters';
@@ -17,6 +18,7 @@ import { countPriceDigits } from '@/translations/numberFormatters';
 export function TodayPriceRange({ site }: { site: Site }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const today = useToday(site.timeZone);
   const dayPrices = useDatabaseQuery(
     useCallback(
@@ -37,10 +39,12 @@ export function TodayPriceRange({ site }: { site: Site }) {
       <LegendItem
         label={t('alerts.priceSpike.lowest')}
         value={formatPrice(lowest, site.currency, digitCount)}
+        isStacked={hasLargeText}
       />
       <LegendItem
         label={t('alerts.priceSpike.highest')}
         value={formatPrice(highest, site.currency, digitCount)}
+        isStacked={hasLargeText}
       />
     </Card>
   );
