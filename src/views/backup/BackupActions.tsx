@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { PillButton } from '@/components/buttons/PillButton';
-import { Notice } from '@/components/feedback/Notice';
+import { FooterNotice } from '@/components/feedback/FooterNotice';
 import { ProgressCard } from '@/components/feedback/ProgressCard';
 import { useFileExport } from '@/hooks/useFileExport';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -39,7 +39,7 @@ export function BackupActions() {
         <BackupFailureNotice step={state.step} error={state.error} />
       )}
       {state.status === 'idle' && hasSkippedRecords && (
-        <Notice
+        <FooterNotice
           tone="warning"
           title={t('backup.create.skippedTitle')}
           body={t('backup.create.skippedBody')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/feedback/Notice';
+import { FooterNotice } from '@/components/feedback/FooterNotice';
 import type { ExportFailure } from '@/hooks/useFileExport';
 import { BackupError } from '@/workflows/backup/BackupError';
 import { MAX_BACKUP_MB } from '@/workflows/backup/backupFormat';
@@ -18,7 +18,7 @@ export function BackupFailureNotice({ step, error }: ExportFailure) {
   }
 
   return (
-    <Notice
+    <FooterNotice
       tone="error"
       title={t('backup.create.failedTitle')}
       body={describeCause()}

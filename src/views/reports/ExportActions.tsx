@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/buttons/PillButton';
 import { Columns } from '@/components/Columns';
-import { Notice } from '@/components/feedback/Notice';
+import { FooterNotice } from '@/components/feedback/FooterNotice';
 import { ProgressCard } from '@/components/feedback/ProgressCard';
 import type { DateRange } from '@/domain/entities/primitives';
 import type { Site } from '@/domain/entities/site';
@@ -47,7 +47,7 @@ export function ExportActions({ site, range, summary }: ExportActionsProps) {
         />
       )}
       {state.status === 'failed' && (
-        <Notice
+        <FooterNotice
           tone="error"
           title={t(`reports.failure.${state.step}.title`)}
           body={t(`reports.failure.${state.step}.body`)}

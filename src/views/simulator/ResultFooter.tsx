@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { PillButton } from '@/components/buttons/PillButton';
 import type { Simulation } from '@/domain/simulator/simulateUpgrade';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACING } from '@/theme/tokens';
 
 import { roundYearlySavings } from './roundYearlySavings';
@@ -36,6 +37,7 @@ export function ResultFooter({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const formatPayback = usePaybackFormatter();
+  const styles = useHasLargeText() ? columnStyles : rowStyles;
   const estimate = simulation.history ?? simulation.bestCase;
   const { paybackYears } = estimate;
 
@@ -58,7 +60,7 @@ export function ResultFooter({
   }, [isValid, paybackText, savingsText]);
 
   return (
-    <View style={styles.row}>
+    <View style={styles.footer}>
       <View accessible style={styles.result}>
         {isValid ? (
           <>
@@ -70,7 +72,11 @@ export function ResultFooter({
             </AppText>
           </>
         ) : (
-          <AppText variant="captionStrong" color="error">
+          <AppText
+            variant="captionStrong"
+            color="error"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {t('simulator.invalid')}
           </AppText>
         )}
@@ -84,8 +90,14 @@ export function ResultFooter({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+const columnStyles = StyleSheet.create({
+  footer: { gap: SPACING.sm },
+  result: { alignItems: 'center' },
+  button: { paddingHorizontal: SPACING.lg },
+});
+
+const rowStyles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   result: { flex: 1, paddingLeft: SPACING.xs },
   button: { maxWidth: '45%', paddingHorizontal: SPACING.lg },
 });
