@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { clamp } from 'es-toolkit/math/clamp';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
@@ -13,6 +14,9 @@ const CENTER = SIZE / 2;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const GAP_LENGTH = 2;
+
+/** The ring grows with its text up to this font scale. */
+const MAX_FONT_SCALE = 2;
 
 interface RingArcProps {
   startPct: number;
@@ -49,10 +53,17 @@ interface RatioRingProps {
 /** Decorative: the heading beside it has the percentage in its label. */
 export function RatioRing({ ratioPct, remainderColor }: RatioRingProps) {
   const { formatPercent } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const scaledSize = SIZE * clamp(fontScale, 1, MAX_FONT_SCALE);
+  const dimensions = { width: scaledSize, height: scaledSize };
 
   return (
-    <View aria-hidden style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[styles.ring, dimensions]}>
+      <Svg
+        {...dimensions}
+        viewBox={`0 0 ${SIZE} ${SIZE}`}
+        style={StyleSheet.absoluteFill}
+      >
         {ratioPct === null ? (
           <RingArc startPct={0} endPct={100} color="outlineVariant" />
         ) : (
@@ -62,7 +73,7 @@ export function RatioRing({ ratioPct, remainderColor }: RatioRingProps) {
           </>
         )}
       </Svg>
-      <AppText maxFontSizeMultiplier={1.1} style={styles.percentage}>
+      <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.percentage}>
         {formatPercent(ratioPct)}
       </AppText>
     </View>
@@ -70,11 +81,6 @@ export function RatioRing({ ratioPct, remainderColor }: RatioRingProps) {
 }
 
 const styles = StyleSheet.create({
-  ring: {
-    width: SIZE,
-    height: SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   percentage: { ...FONTS.bold, fontSize: 14, letterSpacing: -0.3 },
 });
