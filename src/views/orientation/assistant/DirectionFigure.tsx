@@ -19,7 +19,6 @@ const MIN_DIAL_SIZE = 128;
 const MIN_DIAL_SIZE_WITH_READOUT = 236;
 /** The text inside the dial must fit between the compass points. */
 const MAX_INNER_FONT_SCALE = 1.15;
-const MAX_SIDE_FONT_SCALE = 1.4;
 
 interface ReadoutProps {
   label: string;
@@ -68,13 +67,9 @@ function InnerReadout({
 function SideReadout({ label, value, caption, color }: ReadoutProps) {
   return (
     <View style={styles.sideReadout}>
-      <AppText variant="caption" maxFontSizeMultiplier={MAX_SIDE_FONT_SCALE}>
-        {label}
-      </AppText>
+      <AppText variant="caption">{label}</AppText>
       <Quantity value={value} size={36} color={color} />
-      <AppText variant="caption" maxFontSizeMultiplier={MAX_SIDE_FONT_SCALE}>
-        {caption}
-      </AppText>
+      <AppText variant="caption">{caption}</AppText>
     </View>
   );
 }
@@ -85,7 +80,7 @@ interface DirectionFigureProps {
   isOnTarget: boolean;
 }
 
-/** The dial with the bearing inside it, or beside it in the shortest windows. */
+/** The dial with the bearing inside it, or beside it in the `extraSmall` size class. */
 export function DirectionFigure({
   measurement: { bearingDeg, pose },
   targetDeg,

@@ -8,6 +8,7 @@ import { Quantity } from '@/components/figures/Quantity';
 import type { Measurement } from '@/domain/orientation/measurementSession';
 import { isNorthResolved } from '@/domain/orientation/session/northAcquisition';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACING } from '@/theme/tokens';
 import { TiltGauge } from '@/views/orientation/instruments/TiltGauge';
 import { useSizeClass } from '@/views/orientation/useSizeClass';
@@ -37,6 +38,7 @@ export function TiltCard({
   const { t } = useTranslation();
   const { formatDegrees } = useFormatters();
   const { valueSize, guidanceVariant, gaugeScale } = METRICS[useSizeClass()];
+  const hasLargeText = useHasLargeText();
   const { north, reading } = measurement;
   // Until north is resolved, the user holds the phone away from the panel.
   const alignment = isNorthResolved(north) ? measurement.alignment.tilt : null;
@@ -48,34 +50,31 @@ export function TiltCard({
     angle: formatDegrees(targetDeg, Number.isInteger(targetDeg) ? 0 : 1),
   });
   const value = formatDegrees(reading?.tiltDeg ?? null, 1);
+  const guidanceRow = guidance && (
+    <GuidanceRow {...guidance} variant={guidanceVariant} color={color} />
+  );
 
   return (
     <Card
       color={isOnTarget ? 'successContainer' : 'surface'}
       style={styles.card}
     >
-      <View style={styles.row}>
-        <FigureGroup
-          labelParts={[label, value, guidance?.text]}
-          style={styles.figure}
-        >
-          <AppText variant="caption">{label}</AppText>
-          <Quantity value={value} size={valueSize} color={color} />
-          {guidance && (
-            <GuidanceRow
-              {...guidance}
-              variant={guidanceVariant}
-              color={color}
-            />
-          )}
-        </FigureGroup>
-        <TiltGauge
-          scale={gaugeScale}
-          targetDeg={targetDeg}
-          hasReading={reading !== null}
-          isOnTarget={isOnTarget}
-        />
-      </View>
+      <FigureGroup labelParts={[label, value, guidance?.text]}>
+        <View style={styles.row}>
+          <View style={styles.figure}>
+            <AppText variant="caption">{label}</AppText>
+            <Quantity value={value} size={valueSize} color={color} />
+            {!hasLargeText && guidanceRow}
+          </View>
+          <TiltGauge
+            scale={gaugeScale}
+            targetDeg={targetDeg}
+            hasReading={reading !== null}
+            isOnTarget={isOnTarget}
+          />
+        </View>
+        {hasLargeText && guidanceRow}
+      </FigureGroup>
       {hasHint && <ReadingHint measurement={measurement} />}
     </Card>
   );

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { FigureGroup } from '@/components/figures/FigureGroup';
 import { Quantity } from '@/components/figures/Quantity';
 import { Icon } from '@/components/Icon';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useBackgroundStyle } from '@/theme/useBackgroundStyle';
 
@@ -18,6 +19,7 @@ interface ChangeRowProps {
 export function ChangeRow({ label, from, to, caption }: ChangeRowProps) {
   const { t } = useTranslation();
   const background = useBackgroundStyle('background');
+  const valueSize = useHasLargeText() ? 18 : 22;
 
   return (
     <FigureGroup
@@ -29,7 +31,7 @@ export function ChangeRow({ label, from, to, caption }: ChangeRowProps) {
         <AppText color="onSurfaceVariant">{from}</AppText>
         <View style={styles.newValue}>
           <Icon name="arrow-right" size={18} color="onSurfaceVariant" />
-          <Quantity value={to} style={styles.quantity} />
+          <Quantity value={to} size={valueSize} style={styles.quantity} />
         </View>
       </View>
       {caption !== undefined && (
