@@ -10,7 +10,7 @@ export const SYSTEM_FIELDS = {
   Direction: '180',
   Latitude: '48.137, 11.575',
 };
-export const PRICE_FIELDS = {
+const PRICE_FIELDS = {
   'Electricity price': '0.32',
   'Feed-in tariff': '0.08',
 };

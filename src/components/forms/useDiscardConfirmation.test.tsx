@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen } from '@testing-library/react-native';
 
 import { PillButton } from '@/components/buttons/PillButton';
+import { SnackbarProvider } from '@/components/feedback/SnackbarProvider';
 import { StackScreen } from '@/components/screens/StackScreen';
 import { pressButton } from '@test/screens/formActions';
 import { renderComponent } from '@test/screens/renderComponent';
@@ -30,16 +31,18 @@ function FormScreen({ isDirty }: { isDirty: boolean }) {
 
 function renderForm({ isDirty }: { isDirty: boolean }) {
   return renderComponent(
-    <NavigationContainer
-      initialState={{ routes: [{ name: 'Home' }, { name: 'Form' }] }}
-    >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Home">{() => null}</Stack.Screen>
-        <Stack.Screen name="Form">
-          {() => <FormScreen isDirty={isDirty} />}
-        </Stack.Screen>
-      </Stack.Navigator>
-    </NavigationContainer>,
+    <SnackbarProvider>
+      <NavigationContainer
+        initialState={{ routes: [{ name: 'Home' }, { name: 'Form' }] }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home">{() => null}</Stack.Screen>
+          <Stack.Screen name="Form">
+            {() => <FormScreen isDirty={isDirty} />}
+          </Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </SnackbarProvider>,
   );
 }
 
