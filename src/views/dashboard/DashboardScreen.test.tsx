@@ -80,6 +80,12 @@ describe("today's figures", () => {
   });
 });
 
+it('does not present a restored reading as live', async () => {
+  await renderDashboard({ links: [buildInverterLink({ status: 'untested' })] });
+
+  expect(await findFigure(/^Last reading/)).toBeOnTheScreen();
+});
+
 describe('forecast chart', () => {
   it('is omitted in a polar night', async () => {
     await renderDashboard({

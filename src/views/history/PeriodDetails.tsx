@@ -63,7 +63,10 @@ export function PeriodDetails({
           tone="warning"
           icon="calendar-remove-outline"
           title={t('history.missing.dayTitle')}
-          body={t('history.missing.body', { count: 1 })}
+          body={[
+            t('history.missing.body', { count: 1 }),
+            t('reports.document.notes.dailyCounters'),
+          ].join(' ')}
         />
       )}
       <EnergyCard history={history} onBarPress={onBarPress} />

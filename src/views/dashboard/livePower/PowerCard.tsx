@@ -42,7 +42,7 @@ function CapacityBar({ powerW, capacityKwp }: CapacityBarProps) {
 
 /** Shows the live reading, or the day's forecast while there is none. */
 export function PowerCard({ dashboard }: DashboardProps) {
-  const { site, reading, freshness, forecastDayKwh } = dashboard;
+  const { site, reading, freshness, connection, forecastDayKwh } = dashboard;
   const { t } = useTranslation();
   const { formatEnergyParts, formatPowerParts } = useFormatters();
 
@@ -57,7 +57,8 @@ export function PowerCard({ dashboard }: DashboardProps) {
   }
 
   const flows = listPowerFlows(reading);
-  const isLive = freshness === 'live';
+  // A backup that was just made and restored has a recent reading, but no keys.
+  const isLive = freshness === 'live' && connection !== 'no_credentials';
   return (
     <SkyCard
       dashboard={dashboard}
