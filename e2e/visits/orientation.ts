@@ -17,8 +17,18 @@ async function visitMeasurement(visitor: ScreenVisitor) {
   const { page, inspectState, inspectAndPress, pressButton } = visitor;
   await openOrientation(visitor);
   await inspectAndPress('orientation-help', 'orientation.help.dismiss');
-  await inspectAndPress('orientation-find-north', 'orientation.north.find');
-  await inspectState('orientation-finding-north');
+  await inspectState(
+    'orientation-find-north',
+    'orientation.north.pendingTitle',
+  );
+  // The acquisition lasts two seconds. The next inspection resumes the samples.
+  await page.evaluate(() => window.devControls.phone.setIsPaused(true));
+  await pressButton('orientation.north.find');
+  await advancePhone(page, 0.5);
+  await inspectState(
+    'orientation-finding-north',
+    'orientation.north.acquiringTitle',
+  );
   await inspectState('orientation-adjusting', 'orientation.dial.clockwise');
 
   await visitor.pressControl('button', 'orientation.target.best');

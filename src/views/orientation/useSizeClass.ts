@@ -6,7 +6,10 @@ import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
 
 const MIN_SAFE_HEIGHTS = { small: 690, medium: 760, large: 960 };
 
-/** Classifies the window by the height of its safe area and the font scale. */
+/** In a narrower window, wrapped text takes the height of a full-size dial. */
+const MIN_DIAL_LAYOUT_WIDTH = 360;
+
+/** Classifies the window by its width, the height of its safe area and the font scale. */
 export function useSizeClass() {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
@@ -15,7 +18,7 @@ export function useSizeClass() {
 
   if (safeHeight >= MIN_SAFE_HEIGHTS.large && width >= MAX_CONTENT_WIDTH)
     return 'large';
-  if (hasLargeText) return 'extraSmall';
+  if (hasLargeText || width < MIN_DIAL_LAYOUT_WIDTH) return 'extraSmall';
   if (safeHeight >= MIN_SAFE_HEIGHTS.medium) return 'medium';
   return safeHeight >= MIN_SAFE_HEIGHTS.small ? 'small' : 'extraSmall';
 }
