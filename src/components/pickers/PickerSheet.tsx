@@ -8,12 +8,9 @@ import { LabeledIconButton } from '@/components/buttons/LabeledIconButton';
 import { DialogModal } from '@/components/dialogs/DialogModal';
 import { DialogScrollView } from '@/components/dialogs/DialogScrollView';
 import { ScreenHeader } from '@/components/screens/ScreenHeader';
-import { DAYS_PER_WEEK } from '@/domain/time/durations';
 import { useIsTablet } from '@/hooks/useIsTablet';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
+import { MIN_WEEK_WIDTH, RADII, SPACING } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
-
-const MIN_WEEK_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE;
 
 interface PickerSheetProps {
   title: string;

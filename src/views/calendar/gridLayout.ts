@@ -1,9 +1,8 @@
 import { clamp } from 'es-toolkit/math/clamp';
 
 import { DAYS_PER_WEEK } from '@/domain/time/durations';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
+import { MAX_CONTENT_WIDTH, MIN_WEEK_WIDTH, SPACING } from '@/theme/tokens';
 
-const MIN_GRID_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE;
 const MAX_GRID_INSET = 10;
 
 /**
@@ -13,9 +12,9 @@ const MAX_GRID_INSET = 10;
 export function getGridLayout(windowWidth: number) {
   const insetCardWidth =
     Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
-  const isFullWidth = insetCardWidth < MIN_GRID_WIDTH;
+  const isFullWidth = insetCardWidth < MIN_WEEK_WIDTH;
   const cardWidth = isFullWidth ? windowWidth : insetCardWidth;
-  const gridInset = clamp((cardWidth - MIN_GRID_WIDTH) / 2, 0, MAX_GRID_INSET);
+  const gridInset = clamp((cardWidth - MIN_WEEK_WIDTH) / 2, 0, MAX_GRID_INSET);
 
   return {
     isFullWidth,
