@@ -41,6 +41,18 @@ async function visitFullDisk(visitor: ScreenVisitor) {
   );
 }
 
+/** Sync loads readings for 90 days, so a longer absence leaves a gap. */
+async function visitReadingGap(visitor: ScreenVisitor) {
+  await openApp(visitor.page, { fixture: 'first-day' });
+  await visitor.waitForText('dashboard.today.produced');
+  await visitor.page.evaluate(() =>
+    window.devControls.setNow('2026-10-18T12:05:00Z'),
+  );
+  await visitor.openMoreRow('reports.title');
+  await visitor.pressControl('radio', 'reports.presets.allTime');
+  await visitor.inspectState('reports-reading-gap', 'reports.csv.gapTitle');
+}
+
 async function visitWithoutHistory(visitor: ScreenVisitor) {
   await openApp(visitor.page, { fixture: 'unlinked' });
   await visitor.openMoreRow('reports.title');
@@ -50,5 +62,6 @@ async function visitWithoutHistory(visitor: ScreenVisitor) {
 export const REPORT_VISITS = {
   'reports: selection': visitSelection,
   'reports: full disk': visitFullDisk,
+  'reports: reading gap': visitReadingGap,
   'reports: no history': visitWithoutHistory,
 };
